@@ -1,0 +1,19 @@
+section: zuo-xi
+title:
+  zh: 宮之奇諫假道
+subtitle:
+  zh: 僖公五年
+  en: Duke Xi, year 5 (655 BCE)
+paragraphs:
+  - first: 005-91a.2
+    last: 005-91a.44
+    opening: 晉侯復假
+  - first: 005-91a.45
+    last: 005-92a.1
+    opening: 公曰吾享
+  - first: 005-92a.2
+    last: 005-93a.1
+    opening: 八月甲午
+  - first: 005-93a.2
+    last: 005-95a.1
+    opening: 冬十二月

@@ -1,0 +1,17 @@
+section: zuo-xi
+title:
+  zh: 晉惠公受玉惰
+subtitle:
+  zh: 僖公十一年
+  en: Duke Xi, year 11 (649 BCE)
+paragraphs:
+  - first: 005-174a.2
+    last: 005-177a.3
+    opening: 十有一年
+    kind: annals
+  - first: 005-179a.2
+    last: 005-181a.1
+    opening: 十一年春
+  - first: 005-181a.2
+    last: 005-183a.1
+    opening: 夏揚拒泉

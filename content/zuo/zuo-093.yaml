@@ -1,0 +1,23 @@
+section: zuo-xi
+title:
+  zh: 狐突教子以忠
+subtitle:
+  zh: 僖公二十三年
+  en: Duke Xi, year 23 (637 BCE)
+paragraphs:
+  - first: 005-355a.2
+    last: 005-358a.3
+    opening: 二十有三
+    kind: annals
+  - first: 005-360a.2
+    last: 005-362a.1
+    opening: 二十三年
+  - first: 005-362a.2
+    last: 005-363a.1
+    opening: 秋楚成得
+  - first: 005-363a.2
+    last: 005-365a.1
+    opening: 九月晉惠
+  - first: 005-365a.2
+    last: 005-366a.1
+    opening: 十一月杞

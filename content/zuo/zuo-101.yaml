@@ -1,0 +1,28 @@
+section: zuo-xi
+title:
+  zh: 元咺訟衛侯
+subtitle:
+  zh: 僖公二十八年
+  en: Duke Xi, year 28 (632 BCE)
+paragraphs:
+  - first: 005-491a.2
+    last: 005-492a.25
+    opening: 或訴元咺
+  - first: 005-492a.26
+    last: 005-494a.1
+    opening: 國人聞此
+  - first: 005-494a.2
+    last: 005-496a.1
+    opening: 城濮之戰
+  - first: 005-496a.2
+    last: 005-498a.1
+    opening: 冬會于溫
+  - first: 005-498a.2
+    last: 005-501a.1
+    opening: 是會也晉
+  - first: 005-501a.2
+    last: 005-502a.1
+    opening: 晉侯有疾
+  - first: 005-502a.2
+    last: 005-503a.1
+    opening: 晉侯作三

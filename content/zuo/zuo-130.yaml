@@ -1,0 +1,25 @@
+section: zuo-xuan
+title:
+  zh: 晉靈公不君
+subtitle:
+  zh: 宣公二年
+  en: Duke Xuan, year 2 (607 BCE)
+paragraphs:
+  - first: 007-40a.2
+    last: 007-40a.25
+    opening: 晉靈公不
+  - first: 007-40a.26
+    last: 007-42a.1
+    opening: 稽首而對
+  - first: 007-42a.2
+    last: 007-43a.1
+    opening: 秋九月晉
+  - first: 007-43a.2
+    last: 007-44a.1
+    opening: 初宣子田
+  - first: 007-44a.2
+    last: 007-46a.1
+    opening: 乙丑趙穿
+  - first: 007-46a.2
+    last: 007-48a.1
+    opening: 初麗姬之

@@ -1,0 +1,17 @@
+section: zuo-xiang
+title:
+  zh: 諸侯圍宋彭城
+subtitle:
+  zh: 襄公元年
+  en: Duke Xiang, year 1 (572 BCE)
+paragraphs:
+  - first: 009-2a.2
+    last: 009-8a.4
+    opening: 元年春王
+    kind: annals
+  - first: 009-10a.2
+    last: 009-13a.1
+    opening: 元年春己
+  - first: 009-13a.2
+    last: 009-17a.1
+    opening: 夏五月晉

@@ -1,0 +1,20 @@
+section: zuo-xiang
+title:
+  zh: 樂喜備火
+subtitle:
+  zh: 襄公九年
+  en: Duke Xiang, year 9 (564 BCE)
+paragraphs:
+  - first: 009-186a.2
+    last: 009-191a.2
+    opening: 九年春宋
+    kind: annals
+  - first: 009-193a.2
+    last: 009-193a.32
+    opening: 九年春宋
+  - first: 009-193a.33
+    last: 009-195a.1
+    opening: 二師命四
+  - first: 009-195a.2
+    last: 009-196a.1
+    opening: 夏季武子

@@ -1,0 +1,27 @@
+section: zuo-xiang
+title:
+  zh: 駒支不屈于晉
+subtitle:
+  zh: 襄公十四年
+  en: Duke Xiang, year 14 (559 BCE)
+paragraphs:
+  - first: 009-301a.2
+    last: 009-302a.3
+    opening: 十有四年
+    kind: annals
+  - first: 009-303a.2
+    last: 009-307a.8
+    opening: 夏四月叔
+    kind: annals
+  - first: 009-309a.2
+    last: 009-311a.19
+    opening: 十四年春
+  - first: 009-311a.20
+    last: 009-311a.48
+    opening: 對曰昔秦
+  - first: 009-311a.49
+    last: 009-313a.1
+    opening: 自是以來
+  - first: 009-313a.2
+    last: 009-314a.1
+    opening: 吳子諸樊

@@ -1,0 +1,23 @@
+section: zuo-ai
+title:
+  zh: 齊景公立荼
+subtitle:
+  zh: 哀公五年
+  en: Duke Ai, year 5 (490 BCE)
+paragraphs:
+  - first: 012-68a.2
+    last: 012-73a.3
+    opening: 五年春城
+    kind: annals
+  - first: 012-75a.2
+    last: 012-77a.1
+    opening: 五年春晉
+  - first: 012-77a.2
+    last: 012-78a.1
+    opening: 夏趙鞅伐
+  - first: 012-78a.2
+    last: 012-79a.1
+    opening: 齊燕姬生
+  - first: 012-79a.2
+    last: 012-80a.1
+    opening: 鄭駟秦富
