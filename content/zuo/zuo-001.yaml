@@ -5,7 +5,12 @@ subtitle:
   zh: 隱公元年
   en: Duke Yin, year 1 (722 BCE)
 corrections:
-  - {segment: 001-5a.2, old: A1.1.1, new: '', reason: Item label transcribed as text.}
+  - {segment: 001-5a.2, old: A1.1.1元, new: 元, reason: 'Transcription artifact, not part of the text.'}
+  - {segment: 001-16a.25, old: 都，, new: 都, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 001-18a.2, old: 完、聚, new: 完聚, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 001-18a.3, old: 甲、兵, new: 甲兵, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 001-18a.4, old: 卒、乘, new: 卒乘, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 001-21a.39, old: 『『孝, new: 『孝, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 001-2a.2
     last: 001-4a.1

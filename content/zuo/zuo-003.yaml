@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 隱公三年
   en: Duke Yin, year 3 (720 BCE)
+corrections:
+  - {segment: 001-62a.3, old: 卒。, new: 卒，, reason: 'Transcription artifact, not part of the text.'}
+  - {segment: 001-62a.4, old: －－聲, new: 聲, reason: 'Transcription artifact, not part of the text.'}
+  - {segment: 001-67a.8, old: 『『殷, new: 『殷, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 001-53a.2
     last: 001-59a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 隱公四年
   en: Duke Yin, year 4 (719 BCE)
+corrections:
+  - {segment: 001-86a.6, old: 『『大, new: 『大, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 001-72a.2
     last: 001-78a.3

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 隱公五年
   en: Duke Yin, year 5 (718 BCE)
+corrections:
+  - {segment: 001-96a.2, old: 鄭圍, new: 鄭，圍, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 001-98a.32, old: 獸，其肉, new: 獸之肉, reason: 'Received reading 之, as in sbck-zuo and siku-zuo.'}
+  - {segment: 001-105a.23, old: 『『師, new: 『師, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 001-89a.2
     last: 001-96a.2

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 隱公六年
   en: Duke Yin, year 6 (717 BCE)
+corrections:
+  - {segment: 001-119a.7, old: 徒自, new: 從自, reason: 'Received reading 從, as in sbck-zuo and siku-zuo.'}
+  - {segment: 001-119a.11, old: 『『惡, new: 『惡, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 001-119a.16, old: 『『為, new: 『為, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 001-109a.2
     last: 001-112a.3

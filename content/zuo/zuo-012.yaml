@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 隱公十一年
   en: Duke Yin, year 11 (712 BCE)
+corrections:
+  - {segment: 001-198a.4, old: 『周, new: 周, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 001-192a.2
     last: 001-195a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 隱公十一年
   en: Duke Yin, year 11 (712 BCE)
+corrections:
+  - {segment: 001-208a.8, old: 隰成、, new: 隰郕、, reason: 'Received reading 郕, as in sbck-zuo.'}
 paragraphs:
   - first: 001-202a.2
     last: 001-204a.1

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 桓公二年
   en: Duke Huan, year 2 (710 BCE)
+corrections:
+  - {segment: 002-28a.35, old: 德、, new: 德，, reason: Enumeration comma used after a topic.}
+  - {segment: 002-29a.3, old: 曰；, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 002-41a.4, old: 而立桓, new: 而納桓, reason: 'Received reading 納, as in sbck-zuo and siku-zuo.'}
 paragraphs:
   - first: 002-14a.2
     last: 002-22a.3

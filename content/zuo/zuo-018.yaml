@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 桓公五年
   en: Duke Huan, year 5 (707 BCE)
+corrections:
+  - {segment: 002-86a.11, old: 王不能, new: 王亦能, reason: 'Received reading 亦, as in sbck-zuo and siku-zuo.'}
+retained:
+  - {segment: 002-81a.8, text: 太, reason: 太 and 大 are alternative writings or accepted edition variants here; the sense is unaffected.}
+  - {segment: 002-89a.1, text: 弱也, reason: 'Edition difference, not a copying error: a witness adds 來聘.'}
 paragraphs:
   - first: 002-71a.2
     last: 002-79a.3

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 桓公六年
   en: Duke Huan, year 6 (706 BCE)
+corrections:
+  - {segment: 002-102a.35, old: 『『博, new: 『博, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 002-102a.41, old: 『『絜, new: 『絜, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 002-102a.45, old: 『『嘉, new: 『嘉, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 002-92a.2
     last: 002-97a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 桓公六年
   en: Duke Huan, year 6 (706 BCE)
+corrections:
+  - {segment: 002-106a.11, old: 『『自, new: 『自, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 002-104a.2
     last: 002-107a.1

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 桓公八年
   en: Duke Huan, year 8 (704 BCE)
+corrections:
+  - {segment: 002-130a.4, old: 也」。, new: 也。」, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 002-120a.2
     last: 002-125a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 桓公十年
   en: Duke Huan, year 10 (702 BCE)
+corrections:
+  - {segment: 002-155a.9, old: 『『匹, new: 『匹, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 002-147a.2
     last: 002-150a.5

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 桓公十一年
   en: Duke Huan, year 11 (701 BCE)
+corrections:
+  - {segment: 002-169a.5, old: 曰；, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 002-159a.2
     last: 002-165a.3

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 桓公十二年
   en: Duke Huan, year 12 (700 BCE)
+corrections:
+  - {segment: 002-186a.2, old: 曰；, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 002-186a.6, old: 『『君, new: 『君, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 002-174a.2
     last: 002-182a.5

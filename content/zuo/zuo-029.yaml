@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 桓公十五年
   en: Duke Huan, year 15 (697 BCE)
+corrections:
+  - {segment: 002-227a.13, old: 曰；, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 002-227a.21, old: 曰；, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 002-215a.2
     last: 002-224a.6

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 桓公十八年
   en: Duke Huan, year 18 (694 BCE)
+retained:
+  - {segment: 002-278a.2, text: 弒, reason: 弒 and 弑 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 002-266a.2
     last: 002-270a.3

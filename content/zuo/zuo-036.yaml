@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 莊公四年
   en: Duke Zhuang, year 4 (690 BCE)
+corrections:
+  - {segment: 003-43a.3, old: 王正月, new: 王三月, reason: 'Received reading 三, as in sbck-zuo and siku-zuo.'}
 paragraphs:
   - first: 003-35a.2
     last: 003-41a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 莊公六年
   en: Duke Zhuang, year 6 (688 BCE)
+corrections:
+  - {segment: 003-63a.1, old: 『「, new: 「, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 003-54a.2
     last: 003-58a.3

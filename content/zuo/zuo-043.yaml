@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 莊公十一年
   en: Duke Zhuang, year 11 (683 BCE)
+corrections:
+  - {segment: 003-126a.4, old: 「敗, new: 敗, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 003-127a.1, old: 「王, new: 王, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 003-120a.2
     last: 003-123a.3

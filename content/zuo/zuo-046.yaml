@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 莊公十四年
   en: Duke Zhuang, year 14 (680 BCE)
+corrections:
+  - {segment: 003-158a.29, old: 非二乎, new: 非貳乎, reason: 'Received reading 貳, as in sbck-zuo and siku-zuo.'}
+  - {segment: 003-160a.4, old: 『『惡, new: 『惡, reason: Unbalanced or misplaced quotation mark.}
 paragraphs:
   - first: 003-150a.2
     last: 003-153a.6

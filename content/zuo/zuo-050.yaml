@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 莊公十八年
   en: Duke Zhuang, year 18 (676 BCE)
+corrections:
+  - {segment: 003-199a.8, old: 馬四匹, new: 馬三匹, reason: 'Received reading 三, as in sbck-zuo.'}
+retained:
+  - {segment: 003-200a.4, text: 媯, reason: 媯 and 嬀 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 003-194a.2
     last: 003-197a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 莊公二十三年
   en: Duke Zhuang, year 23 (671 BCE)
+corrections:
+  - {segment: 003-261a.7, old: 禮、, new: 禮，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 003-250a.2
     last: 003-259a.3

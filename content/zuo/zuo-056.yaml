@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 莊公二十四年
   en: Duke Zhuang, year 24 (670 BCE)
+corrections:
+  - {segment: 003-277a.7, old: 儉、, new: 儉，, reason: Enumeration comma used after a topic.}
+  - {segment: 003-277a.9, old: 侈、, new: 侈，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 003-265a.2
     last: 003-275a.2

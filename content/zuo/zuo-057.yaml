@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 莊公二十五年
   en: Duke Zhuang, year 25 (669 BCE)
+corrections:
+  - {segment: 003-283a.2, old: 未，, new: 未, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 003-281a.2
     last: 003-286a.3

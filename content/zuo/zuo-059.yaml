@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 莊公二十七年
   en: Duke Zhuang, year 27 (667 BCE)
+retained:
+  - {segment: 003-305a.3, text: 會齊侯, reason: 'Edition difference, not a copying error: a witness adds 公.'}
 paragraphs:
   - first: 003-304a.2
     last: 003-310a.2

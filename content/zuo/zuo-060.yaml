@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 莊公二十八年
   en: Duke Zhuang, year 28 (666 BCE)
+corrections:
+  - {segment: 003-326a.16, old: 關五, new: 關嬖五, reason: 嬖 is omitted; restored from sbck-zuo and siku-zuo.}
 paragraphs:
   - first: 003-319a.2
     last: 003-323a.3

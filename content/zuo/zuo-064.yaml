@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 莊公三十二年
   en: Duke Zhuang, year 32 (662 BCE)
+corrections:
+  - {segment: 003-377a.12, old: 神、, new: 神，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 003-365a.2
     last: 003-371a.2

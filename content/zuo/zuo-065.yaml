@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 閔公元年
   en: Duke Min, year 1 (661 BCE)
+corrections:
+  - {segment: 004-16a.4, old: 萬、, new: 萬，, reason: Enumeration comma used after a topic.}
+  - {segment: 004-16a.6, old: 魏、, new: 魏，, reason: Enumeration comma used after a topic.}
+  - {segment: 004-17a.4, old: 》䷂之, new: 》之, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 004-17a.5, old: ䷇。, new: 。, reason: 'Hexagram symbol, not part of the text.'}
 paragraphs:
   - first: 004-2a.2
     last: 004-6a.3

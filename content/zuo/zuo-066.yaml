@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 閔公二年
   en: Duke Min, year 2 (660 BCE)
+corrections:
+  - {segment: 004-32a.14, old: 》䷍之, new: 》之, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 004-32a.15, old: ䷀曰, new: ，曰, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 004-33a.32, old: 我、, new: 我，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 004-19a.2
     last: 004-26a.2

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 僖公元年
   en: Duke Xi, year 1 (659 BCE)
+corrections:
+  - {segment: 005-18a.5, old: 挐。, new: 挐，, reason: 'Transcription artifact, not part of the text.'}
+  - {segment: 005-18a.6, old: －－非, new: 非, reason: 'Transcription artifact, not part of the text.'}
 paragraphs:
   - first: 005-2a.2
     last: 005-11a.3

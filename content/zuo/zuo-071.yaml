@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 僖公四年
   en: Duke Xi, year 4 (656 BCE)
+corrections:
+  - {segment: 005-60a.22, old: 漢以, new: 漢水以, reason: 水 is omitted; restored from sbck-zuo and siku-zuo.}
+  - {segment: 005-60a.23, old: 雖君之眾, new: 雖眾, reason: 君之 is intruded; absent from siku-zuo.}
 paragraphs:
   - first: 005-49a.2
     last: 005-56a.8

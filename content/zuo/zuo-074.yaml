@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 僖公五年
   en: Duke Xi, year 5 (655 BCE)
+corrections:
+  - {segment: 005-91a.5, old: 虢、, new: 虢，, reason: Enumeration comma used after a topic.}
+  - {segment: 005-91a.20, old: 晉、, new: 晉，, reason: Enumeration comma used after a topic.}
+  - {segment: 005-91a.39, old: 罪？, new: 罪，, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 005-91a.40, old: 戮？, new: 戮，, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 005-91a.2
     last: 005-91a.44

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 僖公七年
   en: Duke Xi, year 7 (653 BCE)
+retained:
+  - {segment: 005-119a.9, text: 君, reason: 'Edition difference, not a copying error: a witness lacks 君.'}
+  - {segment: 005-119a.9, text: 君若去之以為成, reason: 'Edition difference, not a copying error: a witness adds 君.'}
 paragraphs:
   - first: 005-106a.2
     last: 005-112a.3

@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 僖公九年
   en: Duke Xi, year 9 (651 BCE)
+corrections:
+  - {segment: 005-144a.21, old: -恐, new: 恐, reason: 'Transcription artifact, not part of the text.'}
+  - {segment: 005-149a.13, old: 以貣。, new: 以貳。, reason: 'Received reading 貳, as in sbck-zuo and siku-zuo.'}
+retained:
+  - {segment: 005-147a.4, text: 丕, reason: 丕 and 㔻 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 005-135a.2
     last: 005-140a.3

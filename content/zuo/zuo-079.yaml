@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 僖公十年
   en: Duke Xi, year 10 (650 BCE)
+corrections:
+  - {segment: 005-167a.13, old: 子殺二, new: 子弒二, reason: 'Received reading 弒, as in sbck-zuo and siku-zuo.'}
 paragraphs:
   - first: 005-158a.2
     last: 005-164a.3

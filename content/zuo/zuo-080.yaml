@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 僖公十一年
   en: Duke Xi, year 11 (649 BCE)
+corrections:
+  - {segment: 005-180a.13, old: 禮、, new: 禮，, reason: Enumeration comma used after a topic.}
+  - {segment: 005-180a.15, old: 敬、, new: 敬，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 005-174a.2
     last: 005-177a.3

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 僖公十九年
   en: Duke Xi, year 19 (641 BCE)
+corrections:
+  - {segment: 005-302a.10, old: 民、神, new: 民，神, reason: Enumeration comma used after a topic.}
+  - {segment: 005-306a.10, old: 至」。, new: 至。」, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 005-292a.2
     last: 005-298a.2

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 僖公二十一年
   en: Duke Xi, year 21 (639 BCE)
+retained:
+  - {segment: 005-331a.5, text: 尪, reason: 尪 and 尫 are alternative writings or accepted edition variants here; the sense is unaffected.}
+  - {segment: 005-331a.14, text: 尪, reason: 尪 and 尫 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 005-322a.2
     last: 005-328a.4

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 僖公二十三年
   en: Duke Xi, year 23 (637 BCE)
+corrections:
+  - {segment: 005-365a.6, old: 杞、, new: 杞，, reason: Enumeration comma used after a topic.}
+retained:
+  - {segment: 005-363a.4, text: 立, reason: 'Edition difference, not a copying error: a witness lacks 立.'}
 paragraphs:
   - first: 005-355a.2
     last: 005-358a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 僖公二十三年
   en: Duke Xi, year 23 (637 BCE)
+corrections:
+  - {segment: 005-371a.5, old: 啟。, new: 啟，, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 005-366a.2
     last: 005-367a.1

@@ -4,6 +4,12 @@ title:
 subtitle:
   zh: 僖公二十四年
   en: Duke Xi, year 24 (636 BCE)
+corrections:
+  - {segment: 005-383a.7, old: 罪其多, new: 罪甚多, reason: 'Received reading 甚, as in sbck-zuo and siku-zuo.'}
+  - {segment: 005-384a.19, old: 入于絳，, new: '', reason: 入于絳 is intruded; absent from sbck-zuo and siku-zuo.}
+  - {segment: 005-385a.40, old: 者其眾, new: 者甚眾, reason: 'Received reading 甚, as in sbck-zuo and siku-zuo.'}
+  - {segment: 005-386a.20, old: 者其眾, new: 者甚眾, reason: 'Received reading 甚, as in sbck-zuo and siku-zuo.'}
+  - {segment: 005-388a.38, old: 言、, new: 言，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 005-376a.2
     last: 005-380a.2

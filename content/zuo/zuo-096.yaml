@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 僖公二十四年
   en: Duke Xi, year 24 (636 BCE)
+corrections:
+  - {segment: 005-392a.15, old: 以攻, new: 以狄師攻, reason: 狄師 is omitted; restored from sbck-zuo and siku-zuo.}
+  - {segment: 005-395a.8, old: 之及，, new: 之服，, reason: 'Received reading 服, as in sbck-zuo and siku-zuo.'}
+  - {segment: 005-396a.9, old: 宋、, new: 宋，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 005-389a.2
     last: 005-389a.15

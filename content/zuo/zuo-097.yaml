@@ -4,6 +4,13 @@ title:
 subtitle:
   zh: 僖公二十五年
   en: Duke Xi, year 25 (635 BCE)
+corrections:
+  - {segment: 005-410a.13, old: 「曰, new: 曰, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 005-412a.15, old: 》䷍之, new: 》之, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 005-412a.16, old: ䷥，, new: ，, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 005-417a.13, old: 信、, new: 信，, reason: Enumeration comma used after a topic.}
+retained:
+  - {segment: 005-415a.4, text: 倉, reason: 倉 and 蒼 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 005-402a.2
     last: 005-408a.5

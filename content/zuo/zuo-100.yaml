@@ -4,6 +4,12 @@ title:
 subtitle:
   zh: 僖公二十八年
   en: Duke Xi, year 28 (632 BCE)
+corrections:
+  - {segment: 005-478a.26, old: 伯（󰇚）, new: 伯, reason: 'Transcription artifact, not part of the text.'}
+  - {segment: 005-483a.3, old: 、靳、, new: 、靷、, reason: 'Received reading 靷, as in sbck-zuo and siku-zuo.'}
+  - {segment: 005-487a.28, old: 休、, new: 休, reason: Punctuation misdivides or fails to end the sentence.}
+retained:
+  - {segment: 005-476a.8, text: 稱, reason: 'Edition difference, not a copying error: a witness adds 曰.'}
 paragraphs:
   - first: 005-453a.2
     last: 005-461a.2

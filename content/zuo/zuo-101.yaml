@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 僖公二十八年
   en: Duke Xi, year 28 (632 BCE)
+corrections:
+  - {segment: 005-492a.23, old: 相反也, new: 相及也, reason: 'Received reading 及, as in sbck-zuo and siku-zuo.'}
+  - {segment: 005-493a.9, old: 叔孫將, new: 叔武將, reason: 'Received reading 武, as in sbck-zuo.'}
 paragraphs:
   - first: 005-491a.2
     last: 005-492a.25

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 僖公三十一年
   en: Duke Xi, year 31 (629 BCE)
+corrections:
+  - {segment: 005-541a.9, old: 其先。, new: 其共。, reason: 'Received reading 共, as in siku-zuo.'}
 paragraphs:
   - first: 005-534a.2
     last: 005-539a.4

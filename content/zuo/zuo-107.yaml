@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 僖公三十三年
   en: Duke Xi, year 33 (627 BCE)
+corrections:
+  - {segment: 005-575a.13, old: 具圃也, new: 具囿也, reason: 'Received reading 囿, as in sbck-zuo and siku-zuo.'}
+  - {segment: 005-576a.1, old: 揚孫, new: 楊孫, reason: 'Received reading 楊, as in siku-zuo.'}
+retained:
+  - {segment: 005-581a.9, text: 曰, reason: 'Edition difference, not a copying error: a witness lacks 曰.'}
 paragraphs:
   - first: 005-559a.2
     last: 005-571a.4

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 僖公三十三年
   en: Duke Xi, year 33 (627 BCE)
+corrections:
+  - {segment: 005-586a.11, old: 敬、, new: 敬，, reason: Enumeration comma used after a topic.}
+  - {segment: 005-586a.26, old: 仲、桓, new: 仲，桓, reason: Enumeration comma used after a topic.}
+  - {segment: 005-592a.7, old: 卒器而, new: 卒哭而, reason: 'Received reading 哭, as in sbck-zuo and siku-zuo.'}
 paragraphs:
   - first: 005-584a.2
     last: 005-586a.19

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 文公二年
   en: Duke Wen, year 2 (625 BCE)
+corrections:
+  - {segment: 006-45a.4, old: 祀、, new: 祀，, reason: Enumeration comma used after a topic.}
+  - {segment: 006-49a.1, old: 孝、禮, new: 孝，禮, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 006-27a.2
     last: 006-34a.2

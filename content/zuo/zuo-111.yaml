@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 文公三年
   en: Duke Wen, year 3 (624 BCE)
+corrections:
+  - {segment: 006-62a.12, old: 曰，, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
+retained:
+  - {segment: 006-62a.3, text: 秦穆之為君也, reason: 'Edition difference, not a copying error: a witness adds 公.'}
 paragraphs:
   - first: 006-50a.2
     last: 006-56a.2

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 文公四年
   en: Duke Wen, year 4 (623 BCE)
+corrections:
+  - {segment: 006-82a.3, old: 云，, new: 云：, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 006-83a.6, old: 不荅賦, new: 不答賦, reason: Rare graphic form of 答.}
 paragraphs:
   - first: 006-68a.2
     last: 006-74a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 文公五年
   en: Duke Wen, year 5 (622 BCE)
+retained:
+  - {segment: 006-97a.3, text: 公, reason: 'Edition difference, not a copying error: a witness lacks 公.'}
 paragraphs:
   - first: 006-86a.2
     last: 006-92a.3

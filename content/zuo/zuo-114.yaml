@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 文公六年
   en: Duke Wen, year 6 (621 BCE)
+corrections:
+  - {segment: 006-104a.3, old: 卒, new: 卒。, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 006-116a.12, old: 秦、, new: 秦，, reason: Enumeration comma used after a topic.}
+  - {segment: 006-116a.31, old: 二君嬖, new: 二嬖, reason: 君 is intruded; absent from sbck-zuo and siku-zuo.}
 paragraphs:
   - first: 006-101a.2
     last: 006-109a.3

@@ -4,6 +4,12 @@ title:
 subtitle:
   zh: 文公七年
   en: Duke Wen, year 7 (620 BCE)
+corrections:
+  - {segment: 006-137a.5, old: 族、, new: 族，, reason: Enumeration comma used after a topic.}
+  - {segment: 006-143a.9, old: 衰、, new: 衰，, reason: Enumeration comma used after a topic.}
+  - {segment: 006-143a.11, old: 盾、, new: 盾，, reason: Enumeration comma used after a topic.}
+  - {segment: 006-146a.18, old: 寇、猶, new: 寇，猶, reason: Enumeration comma used after a topic.}
+  - {segment: 006-146a.19, old: 亂、自, new: 亂，自, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 006-123a.2
     last: 006-132a.2

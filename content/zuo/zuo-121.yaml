@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 文公十三年
   en: Duke Wen, year 13 (614 BCE)
+corrections:
+  - {segment: 006-259a.18, old: 人、, new: 人，, reason: Enumeration comma used after a topic.}
+  - {segment: 006-265a.1, old: 公荅拜, new: 公答拜, reason: Rare graphic form of 答.}
 paragraphs:
   - first: 006-247a.2
     last: 006-255a.3

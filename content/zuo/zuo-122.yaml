@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 文公十四年
   en: Duke Wen, year 14 (613 BCE)
+corrections:
+  - {segment: 006-282a.6, old: 國。, new: 國，, reason: Punctuation misdivides or fails to end the sentence.}
+retained:
+  - {segment: 006-281a.1, text: 懲不敬也, reason: 'Edition difference, not a copying error: a witness adds 懲.'}
 paragraphs:
   - first: 006-266a.2
     last: 006-278a.2

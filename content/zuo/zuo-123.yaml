@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 文公十五年
   en: Duke Wen, year 15 (612 BCE)
+corrections:
+  - {segment: 006-314a.4, old: 魯、, new: 魯，, reason: Enumeration comma used after a topic.}
+  - {segment: 006-314a.26, old: 喪、, new: 喪，, reason: Enumeration comma used after a topic.}
+  - {segment: 006-320a.10, old: 為也, new: 為故也, reason: 故 is omitted; restored from sbck-zuo.}
 paragraphs:
   - first: 006-297a.2
     last: 006-308a.4

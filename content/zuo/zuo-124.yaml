@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 文公十六年
   en: Duke Wen, year 16 (611 BCE)
+corrections:
+  - {segment: 006-342a.18, old: 子、, new: 子，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 006-325a.2
     last: 006-331a.3

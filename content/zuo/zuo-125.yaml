@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 文公十七年
   en: Duke Wen, year 17 (610 BCE)
+corrections:
+  - {segment: 006-359a.43, old: 「『, new: 『, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 006-359a.52, old: 德、, new: 德，, reason: Enumeration comma used after a topic.}
+  - {segment: 006-359a.54, old: 德、, new: 德，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 006-348a.2
     last: 006-353a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 宣公元年
   en: Duke Xuan, year 1 (608 BCE)
+corrections:
+  - {segment: 007-18a.3, old: 衛。, new: 衛，, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 007-2a.2
     last: 007-13a.3

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 宣公二年
   en: Duke Xuan, year 2 (607 BCE)
+corrections:
+  - {segment: 007-34a.9, old: 戎、, new: 戎，, reason: Enumeration comma used after a topic.}
+retained:
+  - {segment: 007-35a.3, text: 焉, reason: 'Edition difference, not a copying error: a witness lacks 焉.'}
 paragraphs:
   - first: 007-27a.2
     last: 007-31a.3

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 宣公三年
   en: Duke Xuan, year 3 (606 BCE)
+corrections:
+  - {segment: 007-60a.28, old: 小、, new: 小，, reason: Enumeration comma used after a topic.}
+  - {segment: 007-60a.31, old: 大、, new: 大，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 007-49a.2
     last: 007-56a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 宣公四年
   en: Duke Xuan, year 4 (605 BCE)
+corrections:
+  - {segment: 007-77a.15, old: 羹，, new: ，, reason: 羹 is intruded; absent from sbck-zuo and siku-zuo.}
 paragraphs:
   - first: 007-68a.2
     last: 007-74a.3

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 宣公四年
   en: Duke Xuan, year 4 (605 BCE)
+corrections:
+  - {segment: 007-83a.18, old: 曰穀, new: 曰鬭穀, reason: 鬭 is omitted; restored from sbck-zuo and siku-zuo.}
+  - {segment: 007-84a.10, old: 君、, new: 君，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 007-81a.2
     last: 007-82a.16

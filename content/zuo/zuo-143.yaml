@@ -4,6 +4,16 @@ title:
 subtitle:
   zh: 宣公十二年
   en: Duke Xuan, year 12 (597 BCE)
+corrections:
+  - {segment: 007-231a.5, old: 》䷆之, new: 》之, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 007-231a.6, old: ䷒，, new: ，, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 007-231a.21, old: 行謂之《, new: 行之謂《, reason: 'Received reading 之謂, as in sbck-zuo.'}
+  - {segment: 007-233a.35, old: 「『, new: 『, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 007-233a.51, old: 良、, new: 良，, reason: Enumeration comma used after a topic.}
+  - {segment: 007-233a.53, old: 叔、, new: 叔，, reason: Enumeration comma used after a topic.}
+  - {segment: 007-238a.39, old: 之可也, new: 之也, reason: 可 is intruded; absent from sbck-zuo and siku-zuo.}
+retained:
+  - {segment: 007-230a.29, text: 君, reason: 'Edition difference, not a copying error: a witness has 軍 for 君.'}
 paragraphs:
   - first: 007-230a.2
     last: 007-230a.21

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 宣公十五年
   en: Duke Xuan, year 15 (594 BCE)
+corrections:
+  - {segment: 007-293a.9, old: 能荅。, new: 能答。, reason: Rare graphic form of 答.}
 paragraphs:
   - first: 007-279a.2
     last: 007-288a.2

@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 宣公十六年
   en: Duke Xuan, year 16 (593 BCE)
+corrections:
+  - {segment: 007-303a.3, old: 月。, new: 月，, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 007-309a.1, old: 吁鐸, new: 吁、鐸, reason: Punctuation misdivides or fails to end the sentence.}
+retained:
+  - {segment: 007-313a.7, text: 季, reason: 'Edition difference, not a copying error: a witness has 子 for 季.'}
 paragraphs:
   - first: 007-303a.2
     last: 007-306a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 宣公十八年
   en: Duke Xuan, year 18 (591 BCE)
+retained:
+  - {segment: 007-342a.4, text: 內, reason: 'Edition difference, not a copying error: a witness lacks 內.'}
 paragraphs:
   - first: 007-331a.2
     last: 007-338a.4

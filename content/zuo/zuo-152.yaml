@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公元年
   en: Duke Cheng, year 1 (590 BCE)
+corrections:
+  - {segment: 008-10a.2, old: 春。, new: 春，, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 008-2a.2
     last: 008-8a.2

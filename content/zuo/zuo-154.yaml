@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 成公二年
   en: Duke Cheng, year 2 (589 BCE)
+corrections:
+  - {segment: 008-39a.3, old: 輿。, new: 輿，, reason: Punctuation misdivides or fails to end the sentence.}
+retained:
+  - {segment: 008-37a.4, text: 旦, reason: 'Edition difference, not a copying error: a witness has 且 for 旦.'}
 paragraphs:
   - first: 008-33a.2
     last: 008-35a.2

@@ -4,6 +4,12 @@ title:
 subtitle:
   zh: 成公二年
   en: Duke Cheng, year 2 (589 BCE)
+corrections:
+  - {segment: 008-44a.4, old: 臣、, new: 臣，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-46a.15, old: 德、, new: 德，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-46a.17, old: 罰、, new: 罰，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-46a.55, old: 父、, new: 父，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-46a.103, old: 忠、, new: 忠，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 008-43a.2
     last: 008-45a.1

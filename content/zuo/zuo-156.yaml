@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公二年
   en: Duke Cheng, year 2 (589 BCE)
+corrections:
+  - {segment: 008-55a.32, old: 齊、, new: 齊，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 008-49a.2
     last: 008-50a.1

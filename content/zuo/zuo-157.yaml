@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公三年
   en: Duke Cheng, year 3 (588 BCE)
+corrections:
+  - {segment: 008-80a.8, old: 「仲行, new: 「中行, reason: 'Received reading 中, as in siku-zuo.'}
 paragraphs:
   - first: 008-57a.2
     last: 008-72a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公六年
   en: Duke Cheng, year 6 (585 BCE)
+corrections:
+  - {segment: 008-146a.11, old: 子，范, new: 子、范, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 008-124a.2
     last: 008-134a.2

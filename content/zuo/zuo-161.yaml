@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 成公七年
   en: Duke Cheng, year 7 (584 BCE)
+corrections:
+  - {segment: 008-168a.6, old: 以一, new: 以兩之一, reason: 兩之 is omitted; restored from sbck-zuo.}
+  - {segment: 008-168a.22, old: 大, new: 大，, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 008-149a.2
     last: 008-158a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公八年
   en: Duke Cheng, year 8 (583 BCE)
+corrections:
+  - {segment: 008-192a.14, old: 然、, new: 然，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 008-171a.2
     last: 008-181a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公九年
   en: Duke Cheng, year 9 (582 BCE)
+corrections:
+  - {segment: 008-222a.32, old: 囚、, new: 囚，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 008-197a.2
     last: 008-210a.2

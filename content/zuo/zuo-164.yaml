@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公十年
   en: Duke Cheng, year 10 (581 BCE)
+corrections:
+  - {segment: 008-243a.5, old: 使逆葬, new: 使送葬, reason: 'Received reading 送, as in sbck-zuo and siku-zuo.'}
 paragraphs:
   - first: 008-230a.2
     last: 008-236a.2

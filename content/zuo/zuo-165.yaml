@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公十一年
   en: Duke Cheng, year 11 (580 BCE)
+corrections:
+  - {segment: 008-258a.7, old: 溫、, new: 溫，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 008-246a.2
     last: 008-250a.2

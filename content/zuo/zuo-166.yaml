@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公十二年
   en: Duke Cheng, year 12 (579 BCE)
+corrections:
+  - {segment: 008-270a.28, old: 樂，, new: 樂？, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 008-262a.2
     last: 008-265a.2

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 成公十三年
   en: Duke Cheng, year 13 (578 BCE)
+corrections:
+  - {segment: 008-280a.7, old: 禮、, new: 禮，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-280a.9, old: 敬、, new: 敬，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 008-273a.2
     last: 008-278a.3

@@ -4,6 +4,17 @@ title:
 subtitle:
   zh: 成公十三年
   en: Duke Cheng, year 13 (578 BCE)
+corrections:
+  - {segment: 008-284a.2, old: 「及, new: 及, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 008-284a.39, old: 我：, new: 我，, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 008-284a.40, old: 「昭, new: 昭, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 008-284a.43, old: 『余, new: 「余, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 008-284a.44, old: 。』, new: 。」, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 008-284a.47, old: 。」, new: 。』, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 008-285a.1, old: 。』」, new: 。」, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 008-286a.1, old: 訝晉, new: 迓晉, reason: 'Received reading 迓, as in sbck-zuo.'}
+retained:
+  - {segment: 008-283a.6, text: 勠, reason: 勠 and 戮 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 008-283a.2
     last: 008-283a.27

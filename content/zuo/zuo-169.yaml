@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公十四年
   en: Duke Cheng, year 14 (577 BCE)
+retained:
+  - {segment: 008-299a.6, text: 叔, reason: 'Edition difference, not a copying error: a witness lacks 叔.'}
 paragraphs:
   - first: 008-290a.2
     last: 008-296a.2

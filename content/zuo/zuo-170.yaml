@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 成公十五年
   en: Duke Cheng, year 15 (576 BCE)
+corrections:
+  - {segment: 008-325a.11, old: 向𢄔為, new: 向帶為, reason: Rare graphic form of 帶.}
+  - {segment: 008-326a.2, old: 華、, new: 華，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-326a.4, old: 城、, new: 城，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 008-305a.2
     last: 008-310a.2

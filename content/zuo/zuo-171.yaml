@@ -4,6 +4,23 @@ title:
 subtitle:
   zh: 成公十六年
   en: Duke Cheng, year 16 (575 BCE)
+corrections:
+  - {segment: 008-342a.2, old: 子，, new: 子、, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 008-357a.11, old: 復徒，, new: 復從，, reason: 'Received reading 從, as in sbck-zuo and siku-zuo.'}
+  - {segment: 008-359a.4, old: 州犂侍, new: 州犁侍, reason: Rare graphic form of 犁.}
+  - {segment: 008-359a.34, old: 州犂以, new: 州犁以, reason: Rare graphic form of 犁.}
+  - {segment: 008-359a.46, old: 而四軍, new: 而三軍, reason: 'Received reading 三, as in sbck-zuo and siku-zuo.'}
+  - {segment: 008-359a.52, old: ䷗，, new: ，, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 008-360a.17, old: 官、, new: 官，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-360a.19, old: 官、, new: 官，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-360a.21, old: 局、, new: 局，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-361a.19, old: 姓、, new: 姓，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-361a.21, old: 姓、, new: 姓，, reason: Enumeration comma used after a topic.}
+  - {segment: 008-362a.9, old: 有𩎟韋, new: 有韎韋, reason: Rare graphic form of 韎.}
+  - {segment: 008-363a.4, old: 之？, new: 之！, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 008-368a.14, old: 重復謂, new: 重使謂, reason: 'Received reading 使, as in sbck-zuo and siku-zuo.'}
+retained:
+  - {segment: 008-355a.49, text: 厎, reason: 厎 and 底 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 008-333a.2
     last: 008-340a.8
@@ -36,7 +53,7 @@ paragraphs:
     opening: 楚子登巢
   - first: 008-359a.34
     last: 008-359a.58
-    opening: 伯州犂以
+    opening: 伯州犁以
   - first: 008-360a.1
     last: 008-361a.1
     opening: 公從之有

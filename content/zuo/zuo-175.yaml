@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 成公十八年
   en: Duke Cheng, year 18 (573 BCE)
+corrections:
+  - {segment: 008-430a.8, old: 、土魴, new: 、士魴, reason: 'Received reading 士, as in sbck-zuo and siku-zuo.'}
 paragraphs:
   - first: 008-414a.2
     last: 008-421a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公元年
   en: Duke Xiang, year 1 (572 BCE)
+corrections:
+  - {segment: 009-10a.6, old: 討魯石, new: 討魚石, reason: 'Received reading 魚, as in sbck-zuo and siku-zuo.'}
 paragraphs:
   - first: 009-2a.2
     last: 009-8a.4

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公二年
   en: Duke Xiang, year 2 (571 BCE)
+corrections:
+  - {segment: 009-32a.5, old: 婦、, new: 婦，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-18a.2
     last: 009-27a.2

@@ -4,6 +4,13 @@ title:
 subtitle:
   zh: 襄公三年
   en: Duke Xiang, year 3 (570 BCE)
+corrections:
+  - {segment: 009-52a.6, old: 駕、, new: 駕，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-52a.8, old: 廖、, new: 廖，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-53a.1, old: 心病而, new: 心疾而, reason: 'Received reading 疾, as in sbck-zuo and siku-zuo.'}
+  - {segment: 009-54a.7, old: 易不, new: 易，不, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-56a.10, old: 曰，, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-56a.21, old: 云，, new: 云：, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 009-41a.2
     last: 009-49a.3

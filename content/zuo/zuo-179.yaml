@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公三年
   en: Duke Xiang, year 3 (570 BCE)
+corrections:
+  - {segment: 009-62a.1, old: 為侯奄, new: 為候奄, reason: 'Received reading 候, as in sbck-zuo.'}
 paragraphs:
   - first: 009-60a.2
     last: 009-60a.44

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公四年
   en: Duke Xiang, year 4 (569 BCE)
+retained:
+  - {segment: 009-77a.17, text: 使, reason: 'Edition difference, not a copying error: a witness lacks 使.'}
 paragraphs:
   - first: 009-65a.2
     last: 009-71a.2

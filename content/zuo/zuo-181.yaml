@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公四年
   en: Duke Xiang, year 4 (569 BCE)
+corrections:
+  - {segment: 009-84a.38, old: 浞、, new: 浞，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-84a.2
     last: 009-84a.26

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 襄公七年
   en: Duke Xiang, year 7 (566 BCE)
+corrections:
+  - {segment: 009-153a.5, old: 有癈疾, new: 有廢疾, reason: Rare graphic form of 廢.}
+  - {segment: 009-158a.20, old: 。𥳑, new: 。簡, reason: Rare graphic form of 簡.}
 paragraphs:
   - first: 009-136a.2
     last: 009-145a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公九年
   en: Duke Xiang, year 9 (564 BCE)
+corrections:
+  - {segment: 009-202a.12, old: 之閒，, new: 之間，, reason: Rare graphic form of 間.}
 paragraphs:
   - first: 009-200a.2
     last: 009-201a.9

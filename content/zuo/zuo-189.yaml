@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 襄公十年
   en: Duke Xiang, year 10 (563 BCE)
+corrections:
+  - {segment: 009-227a.31, old: 陽、, new: 陽，, reason: Enumeration comma used after a topic.}
+retained:
+  - {segment: 009-233a.3, text: 侵, reason: 'Edition difference, not a copying error: a witness has 伐 for 侵.'}
 paragraphs:
   - first: 009-209a.2
     last: 009-213a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公十年
   en: Duke Xiang, year 10 (563 BCE)
+corrections:
+  - {segment: 009-243a.2, old: 子矯曰, new: 子蟜曰, reason: 'Received reading 蟜, as in siku-zuo.'}
 paragraphs:
   - first: 009-237a.2
     last: 009-239a.4

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公十一年
   en: Duke Xiang, year 11 (562 BCE)
+retained:
+  - {segment: 009-255a.2, text: 人, reason: 'Edition difference, not a copying error: a witness lacks 人.'}
 paragraphs:
   - first: 009-246a.2
     last: 009-250a.3

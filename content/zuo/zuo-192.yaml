@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公十一年
   en: Duke Xiang, year 11 (562 BCE)
+corrections:
+  - {segment: 009-267a.48, old: 賞、, new: 賞，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-264a.2
     last: 009-265a.7

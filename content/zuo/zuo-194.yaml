@@ -4,6 +4,14 @@ title:
 subtitle:
   zh: 襄公十三年
   en: Duke Xiang, year 13 (560 BCE)
+corrections:
+  - {segment: 009-293a.3, old: 讓、, new: 讓，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-293a.7, old: 為汏，, new: 為汰，, reason: 'Received reading 汰, as in sbck-zuo and siku-zuo.'}
+  - {segment: 009-293a.8, old: 弗取違, new: 弗敢違, reason: 'Received reading 敢, as in sbck-zuo and siku-zuo.'}
+  - {segment: 009-294a.16, old: 事、, new: 事，, reason: Enumeration comma used after a topic.}
+retained:
+  - {segment: 009-292a.12, text: 使, reason: 'Edition difference, not a copying error: a witness lacks 使.'}
+  - {segment: 009-294a.15, text: 沒, reason: 沒 and 歿 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 009-285a.2
     last: 009-288a.3

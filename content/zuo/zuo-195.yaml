@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 襄公十四年
   en: Duke Xiang, year 14 (559 BCE)
+corrections:
+  - {segment: 009-311a.26, old: 裔冑也, new: 裔胄也, reason: 冑 (helmet) is confused with 胄 (descendant).}
+  - {segment: 009-311a.42, old: 實。, new: 實, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-311a.43, old: 然, new: 然。, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-313a.13, old: 君、, new: 君，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-301a.2
     last: 009-302a.3

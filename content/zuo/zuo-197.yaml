@@ -4,6 +4,12 @@ title:
 subtitle:
   zh: 襄公十四年
   en: Duke Xiang, year 14 (559 BCE)
+corrections:
+  - {segment: 009-320a.7, old: 行請於, new: 行於, reason: 請 is intruded; absent from sbck-zuo and siku-zuo.}
+  - {segment: 009-321a.10, old: 射而禮, new: 射為禮, reason: 'Received reading 為, as in sbck-zuo and siku-zuo.'}
+  - {segment: 009-322a.14, old: 而暴蔑, new: 而蔑, reason: 暴 is intruded; absent from sbck-zuo and siku-zuo.}
+  - {segment: 009-322a.17, old: 而（暴）妾, new: 而暴妾, reason: Editorial parentheses; the word is in sbck-zuo and siku-zuo.}
+  - {segment: 009-323a.19, old: 佞, new: 佞，, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 009-318a.2
     last: 009-319a.1

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 襄公十四年
   en: Duke Xiang, year 14 (559 BCE)
+corrections:
+  - {segment: 009-330a.18, old: 君、, new: 君，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-336a.14, old: 忠、, new: 忠，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-330a.2
     last: 009-330a.31

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 襄公十五年
   en: Duke Xiang, year 15 (558 BCE)
+corrections:
+  - {segment: 009-349a.4, old: 人、, new: 人，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-349a.8, old: 云，, new: 云：, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 009-338a.2
     last: 009-344a.3

@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 襄公十六年
   en: Duke Xiang, year 16 (557 BCE)
+corrections:
+  - {segment: 009-369a.15, old: 莒犂比, new: 莒犁比, reason: Rare graphic form of 犁.}
+retained:
+  - {segment: 009-359a.12, text: 湨, reason: 湨 and 溴 are alternative writings or accepted edition variants here; the sense is unaffected.}
+  - {segment: 009-369a.12, text: 湨, reason: 湨 and 溴 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 009-358a.2
     last: 009-367a.3

@@ -4,6 +4,13 @@ title:
 subtitle:
   zh: 襄公十八年
   en: Duke Xiang, year 18 (555 BCE)
+corrections:
+  - {segment: 009-408a.4, old: 言, new: 言，, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-410a.30, old: 甲而縛, new: 甲面縛, reason: 'Received reading 面, as in sbck-zuo.'}
+  - {segment: 009-413a.8, old: 使揚豚, new: 使楊豚, reason: 'Received reading 楊, as in sbck-zuo and siku-zuo.'}
+  - {segment: 009-415a.1, old: 師, new: 師。, reason: Punctuation misdivides or fails to end the sentence.}
+retained:
+  - {segment: 009-408a.4, text: 湨, reason: 湨 and 溴 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 009-397a.2
     last: 009-402a.2

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 襄公十九年
   en: Duke Xiang, year 19 (554 BCE)
+corrections:
+  - {segment: 009-437a.23, old: 也（乎）？, new: 也乎？, reason: 'Transcription artifact, not part of the text.'}
+  - {segment: 009-440a.6, old: 銘、, new: 銘，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-418a.2
     last: 009-432a.2

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 襄公二十年
   en: Duke Xiang, year 20 (553 BCE)
+corrections:
+  - {segment: 009-467a.4, old: 履、其, new: 履，其, reason: Enumeration comma used after a topic.}
+  - {segment: 009-469a.16, old: 也：, new: 也；, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 009-454a.2
     last: 009-462a.2

@@ -4,6 +4,14 @@ title:
 subtitle:
   zh: 襄公二十一年
   en: Duke Xiang, year 21 (552 BCE)
+corrections:
+  - {segment: 009-489a.7, old: 曰，, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-492a.4, old: (corr=妬, new: 妬, reason: 'Transcription artifact, not part of the text.'}
+  - {segment: 009-492a.13, old: 女、敝, new: 女，敝, reason: Enumeration comma used after a topic.}
+  - {segment: 009-493a.19, old: 臣、, new: 臣，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-493a.21, old: 氏。, new: 氏，, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-496a.7, old: 禮、, new: 禮，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-496a.9, old: 政、, new: 政，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-488a.2
     last: 009-488a.35

@@ -4,6 +4,14 @@ title:
 subtitle:
   zh: 襄公二十二年
   en: Duke Xiang, year 22 (551 BCE)
+corrections:
+  - {segment: 009-507a.7, old: 酒, new: 酒，, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-507a.11, old: 己，, new: 己, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-508a.49, old: 事。, new: 事, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-508a.50, old: 期不, new: 期。不, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-509a.2, old: 「大, new: 大, reason: Unbalanced or misplaced quotation mark.}
+retained:
+  - {segment: 009-508a.41, text: 湨, reason: 湨 and 溴 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 009-500a.2
     last: 009-505a.2

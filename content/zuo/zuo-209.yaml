@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 襄公二十三年
   en: Duke Xiang, year 23 (550 BCE)
+corrections:
+  - {segment: 009-533a.7, old: 禮、, new: 禮，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-539a.3, old: 豹、, new: 豹，, reason: Enumeration comma used after a topic.}
+retained:
+  - {segment: 009-538a.1, text: 解, reason: 解 and 懈 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 009-519a.2
     last: 009-531a.2

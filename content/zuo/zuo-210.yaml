@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 襄公二十三年
   en: Duke Xiang, year 23 (550 BCE)
+corrections:
+  - {segment: 009-547a.17, old: 於孟氏, new: 於臧氏, reason: 'Received reading 臧, as in sbck-zuo and siku-zuo.'}
+  - {segment: 009-553a.9, old: 鼠、, new: 鼠，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-544a.2
     last: 009-546a.1

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公二十四年
   en: Duke Xiang, year 24 (549 BCE)
+corrections:
+  - {segment: 009-570a.7, old: 曰，, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 009-556a.2
     last: 009-568a.2

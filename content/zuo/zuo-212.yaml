@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 襄公二十四年
   en: Duke Xiang, year 24 (549 BCE)
+corrections:
+  - {segment: 009-572a.2, old: 「夫令名、, new: 夫令名，, reason: Unbalanced or misplaced quotation mark. Enumeration comma used after a topic.}
+  - {segment: 009-572a.4, old: 德、, new: 德，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-574a.12, old: 請請罪, new: 請罪, reason: 請 is intruded; absent from sbck-zuo and siku-zuo.}
+  - {segment: 009-580a.18, old: 部, new: 「不然。部, reason: 不然 is omitted; restored from sbck-zuo and siku-zuo.}
 paragraphs:
   - first: 009-571a.2
     last: 009-572a.9

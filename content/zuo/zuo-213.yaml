@@ -4,6 +4,13 @@ title:
 subtitle:
   zh: 襄公二十五年
   en: Duke Xiang, year 25 (548 BCE)
+corrections:
+  - {segment: 009-599a.16, old: 》䷮之, new: 》之, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 009-599a.17, old: ䷛。, new: 。, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 009-599a.24, old: 其《繇》曰, new: 其繇曰, reason: Unbalanced or misplaced quotation mark.}
+  - {segment: 009-601a.24, old: 勿許, new: 弗許, reason: 'Received reading 弗, as in sbck-zuo.'}
+retained:
+  - {segment: 009-606a.2, text: 縛, reason: 縛 and 縳 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 009-587a.2
     last: 009-596a.5

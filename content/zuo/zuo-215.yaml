@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公二十六年
   en: Duke Xiang, year 26 (547 BCE)
+corrections:
+  - {segment: 009-639a.38, old: 以貣。, new: 以貳。, reason: 'Received reading 貳, as in sbck-zuo and siku-zuo.'}
 paragraphs:
   - first: 009-627a.2
     last: 009-636a.2

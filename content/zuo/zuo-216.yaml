@@ -4,6 +4,13 @@ title:
 subtitle:
   zh: 襄公二十六年
   en: Duke Xiang, year 26 (547 BCE)
+corrections:
+  - {segment: 009-645a.14, old: 州犂。, new: 州犁。, reason: Rare graphic form of 犁.}
+  - {segment: 009-645a.15, old: 州犂曰, new: 州犁曰, reason: Rare graphic form of 犁.}
+  - {segment: 009-645a.18, old: 州犂曰, new: 州犁曰, reason: Rare graphic form of 犁.}
+  - {segment: 009-652a.60, old: 我？」, new: 我。」, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-653a.13, old: 曰，, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-653a.14, old: 獻」。, new: 獻。」, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 009-645a.2
     last: 009-645a.33

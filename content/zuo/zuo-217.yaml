@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 襄公二十六年
   en: Duke Xiang, year 26 (547 BCE)
+corrections:
+  - {segment: 009-656a.20, old: 有, new: 有，, reason: Punctuation misdivides or fails to end the sentence.}
+  - {segment: 009-656a.66, old: 者、, new: 者，, reason: Enumeration comma used after a topic.}
+retained:
+  - {segment: 009-655a.3, text: 大, reason: 大 and 太 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 009-655a.2
     last: 009-656a.16

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公二十七年
   en: Duke Xiang, year 27 (546 BCE)
+retained:
+  - {segment: 009-672a.10, text: 衹, reason: 衹 and 祗 are alternative writings or accepted edition variants here; the sense is unaffected.}
 paragraphs:
   - first: 009-663a.2
     last: 009-668a.3

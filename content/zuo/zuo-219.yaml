@@ -4,6 +4,12 @@ title:
 subtitle:
   zh: 襄公二十七年
   en: Duke Xiang, year 27 (546 BCE)
+corrections:
+  - {segment: 009-675a.9, old: 兵、, new: 兵，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-677a.13, old: 州犂曰, new: 州犁曰, reason: Rare graphic form of 犁.}
+  - {segment: 009-678a.8, old: 滕、, new: 滕，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-678a.10, old: 我、, new: 我，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-678a.13, old: 衛、, new: 衛，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-675a.2
     last: 009-676a.1

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 襄公二十七年
   en: Duke Xiang, year 27 (546 BCE)
+corrections:
+  - {segment: 009-683a.31, old: 」；, new: 」, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 009-683a.2
     last: 009-683a.21

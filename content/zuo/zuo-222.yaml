@@ -4,6 +4,14 @@ title:
 subtitle:
   zh: 襄公二十八年
   en: Duke Xiang, year 28 (545 BCE)
+corrections:
+  - {segment: 009-703a.11, old: 龍、宋, new: 龍，宋, reason: Enumeration comma used after a topic.}
+  - {segment: 009-703a.14, old: 枵、, new: 枵，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-703a.16, old: 枵、秏名, new: 枵，耗名, reason: Rare graphic form of 耗. Enumeration comma used after a topic.}
+  - {segment: 009-703a.17, old: 民秏，, new: 民耗，, reason: Rare graphic form of 耗.}
+  - {segment: 009-712a.12, old: 》䷗之, new: 》之, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 009-712a.13, old: ䷚，, new: ，, reason: 'Hexagram symbol, not part of the text.'}
+  - {segment: 009-712a.14, old: 曰，, new: 曰：, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 009-693a.2
     last: 009-701a.3

@@ -4,6 +4,14 @@ title:
 subtitle:
   zh: 襄公二十八年
   en: Duke Xiang, year 28 (545 BCE)
+corrections:
+  - {segment: 009-720a.15, old: 富、, new: 富，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-720a.31, old: 富、, new: 富，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-720a.35, old: 民、, new: 民，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-722a.11, old: 敬、, new: 敬，, reason: Enumeration comma used after a topic.}
+retained:
+  - {segment: 009-718a.26, text: 弗, reason: 弗 and 不 are alternative writings or accepted edition variants here; the sense is unaffected.}
+  - {segment: 009-721a.7, text: 武王有亂十人, reason: 'Edition difference, not a copying error: a witness adds 臣.'}
 paragraphs:
   - first: 009-714a.2
     last: 009-714a.23

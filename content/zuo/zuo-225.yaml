@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 襄公二十九年
   en: Duke Xiang, year 29 (544 BCE)
+corrections:
+  - {segment: 009-755a.56, old: 遺風乎, new: 遺民乎, reason: 'Received reading 民, as in sbck-zuo and siku-zuo.'}
+  - {segment: 009-755a.58, old: 何其憂, new: 何憂, reason: 其 is intruded; absent from sbck-zuo and siku-zuo.}
+  - {segment: 009-765a.12, old: 有」？, new: 有？」, reason: Punctuation misdivides or fails to end the sentence.}
 paragraphs:
   - first: 009-754a.2
     last: 009-755a.7

@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 襄公三十年
   en: Duke Xiang, year 30 (543 BCE)
+corrections:
+  - {segment: 009-788a.10, old: 有汏侈, new: 有汰侈, reason: 'Received reading 汰, as in siku-zuo.'}
+  - {segment: 009-789a.29, old: 禮、, new: 禮，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-790a.11, old: 上, new: 上盟，, reason: 盟 is omitted; restored from sbck-zuo and siku-zuo.}
+  - {segment: 009-795a.6, old: 人、, new: 人，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-787a.2
     last: 009-787a.15

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 襄公三十一年
   en: Duke Xiang, year 31 (542 BCE)
+corrections:
+  - {segment: 009-824a.2, old: 莒犂比, new: 莒犁比, reason: Rare graphic form of 犁.}
+  - {segment: 009-824a.5, old: 犂比, new: 犁比, reason: Rare graphic form of 犁.}
+  - {segment: 009-825a.25, old: 子、, new: 子，, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-820a.2
     last: 009-821a.39

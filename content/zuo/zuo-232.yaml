@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 襄公三十一年
   en: Duke Xiang, year 31 (542 BCE)
+corrections:
+  - {segment: 009-830a.51, old: 我、, new: 我，, reason: Enumeration comma used after a topic.}
+  - {segment: 009-830a.55, old: 邑、所, new: 邑，所, reason: Enumeration comma used after a topic.}
 paragraphs:
   - first: 009-830a.2
     last: 009-830a.44
