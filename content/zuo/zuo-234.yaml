@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公元年
   en: Duke Zhao, year 1 (541 BCE)
+retained:
+  - {segment: 010-12a.2, text: 楚, reason: sbck-zuo also has 楚 in this entry.}
 paragraphs:
   - first: 010-2a.2
     last: 010-12a.2

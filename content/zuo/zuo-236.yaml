@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公元年
   en: Duke Zhao, year 1 (541 BCE)
+corrections:
+  - {segment: 010-29a.24, old: 夭, new: 天, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-24a.2
     last: 010-25a.1

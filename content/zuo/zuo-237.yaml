@@ -4,6 +4,13 @@ title:
 subtitle:
   zh: 昭公元年
   en: Duke Zhao, year 1 (541 BCE)
+corrections:
+  - {segment: 010-38a.6, old: 女，, new: 女室，, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-38a.7, old: 生疾, new: 疾, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-43a.11, old: 汏, new: 汰, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-39a.34, old: ䷑, new: '', reason: Hexagram symbol; the name precedes it.}
+retained:
+  - {segment: 010-42a.9, text: 厎, reason: Valid form of 底 in the sense "to confer".}
 paragraphs:
   - first: 010-35a.2
     last: 010-35a.39

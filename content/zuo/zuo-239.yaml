@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 昭公三年
   en: Duke Zhao, year 3 (539 BCE)
+corrections:
+  - {segment: 010-76a.11, old: 曰：, new: '', reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-76a.10, old: 之，, new: 之。, reason: Punctuation follows the corrected wording.}
+  - {segment: 010-76a.12, old: 「諺, new: 「且諺, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-62a.2
     last: 010-68a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公三年
   en: Duke Zhao, year 3 (539 BCE)
+corrections:
+  - {segment: 010-79a.17, old: 二宣子, new: 二子, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-77a.2
     last: 010-79a.1

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公四年
   en: Duke Zhao, year 4 (538 BCE)
+retained:
+  - {segment: 010-100a.68, text: 丕, reason: 丕鄭 is the person meant; siku-zuo agrees.}
 paragraphs:
   - first: 010-92a.2
     last: 010-97a.3

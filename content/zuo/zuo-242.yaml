@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 昭公四年
   en: Duke Zhao, year 4 (538 BCE)
+corrections:
+  - {segment: 010-104a.7, old: 吾所未, new: 吾未, reason: siku-zuo lacks 所.}
+  - {segment: 010-107a.27, old: －－, new: '', reason: Redundant dash after a punctuation mark.}
 paragraphs:
   - first: 010-103a.2
     last: 010-103a.31

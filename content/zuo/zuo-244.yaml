@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 昭公五年
   en: Duke Zhao, year 5 (537 BCE)
+corrections:
+  - {segment: 010-134a.5, old: ䷣, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-134a.5, old: ䷎, new: '', reason: Hexagram symbol; the name precedes it.}
+retained:
+  - {segment: 010-134a.6, text: 楚丘曰, reason: Repeats the subject; an edition difference that leaves the sense unchanged.}
 paragraphs:
   - first: 010-120a.2
     last: 010-127a.10

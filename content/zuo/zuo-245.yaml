@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 昭公五年
   en: Duke Zhao, year 5 (537 BCE)
+corrections:
+  - {segment: 010-145a.43, old: 當, new: 常, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-146a.5, old: 繁陽, new: 繁揚, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-137a.2
     last: 010-138a.15

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 昭公六年
   en: Duke Zhao, year 6 (536 BCE)
+corrections:
+  - {segment: 010-163a.2, old: 「, new: '', reason: Repeated opening mark inside a continuing quotation.}
+  - {segment: 010-163a.34, old: 「, new: '', reason: Unbalanced quotation mark.}
 paragraphs:
   - first: 010-150a.2
     last: 010-158a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公七年
   en: Duke Zhao, year 7 (535 BCE)
+corrections:
+  - {segment: 010-192a.10, old: 公曰：, new: 公曰：「何賀？」, reason: Omitted text; sbck-zuo and siku-zuo have it.}
 paragraphs:
   - first: 010-176a.2
     last: 010-183a.3

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 昭公七年
   en: Duke Zhao, year 7 (535 BCE)
+corrections:
+  - {segment: 010-193a.3, old: 晉侯疾, new: 晉侯有疾, reason: Omitted text; sbck-zuo and siku-zuo have it.}
+  - {segment: 010-193a.23, old: （乎）, new: 乎, reason: Editorial parentheses.}
+  - {segment: 010-199a.4, old: 臣簡, new: 成簡, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-193a.2
     last: 010-194a.1

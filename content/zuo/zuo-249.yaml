@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 昭公七年
   en: Duke Zhao, year 7 (535 BCE)
+corrections:
+  - {segment: 010-200a.4, old: 不能禮, new: 不能相禮, reason: Omitted text; sbck-zuo and siku-zuo have it.}
+  - {segment: 010-203a.21, old: ䷂, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-203a.25, old: ䷂, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-203a.26, old: ䷇, new: '', reason: Hexagram symbol; the name precedes it.}
 paragraphs:
   - first: 010-200a.2
     last: 010-200a.16

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 昭公八年
   en: Duke Zhao, year 8 (534 BCE)
+corrections:
+  - {segment: 010-225a.6, old: 公曰：, new: 公曰：「何故？」, reason: Omitted text; sbck-zuo and siku-zuo have it.}
+retained:
+  - {segment: 010-217a.8, text: 癈, reason: Valid form of 廢 for a chronic illness.}
 paragraphs:
   - first: 010-205a.2
     last: 010-214a.2

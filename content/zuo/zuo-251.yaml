@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公九年
   en: Duke Zhao, year 9 (533 BCE)
+corrections:
+  - {segment: 010-235a.53, old: 蔑, new: 滅, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-227a.2
     last: 010-231a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公十一年
   en: Duke Zhao, year 11 (531 BCE)
+corrections:
+  - {segment: 010-285a.21, old: 視不道, new: 貌不道, reason: The received text has 貌; 視 repeats the preceding clause.}
 paragraphs:
   - first: 010-263a.2
     last: 010-272a.5

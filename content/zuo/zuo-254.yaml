@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 昭公十二年
   en: Duke Zhao, year 12 (530 BCE)
+corrections:
+  - {segment: 010-316a.13, old: ䷁, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-316a.13, old: ䷇, new: '', reason: Hexagram symbol; the name precedes it.}
 paragraphs:
   - first: 010-292a.2
     last: 010-301a.2

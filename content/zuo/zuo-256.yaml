@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 昭公十三年
   en: Duke Zhao, year 13 (529 BCE)
+corrections:
+  - {segment: 010-345a.98, old: 貣, new: 貳, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-338a.29, old: 袛, new: 祇, reason: Standard form of 祇 (only).}
 paragraphs:
   - first: 010-323a.2
     last: 010-326a.15

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公十三年
   en: Duke Zhao, year 13 (529 BCE)
+retained:
+  - {segment: 010-360a.3, text: 子旗, reason: 子旗 (蔓成然) is the 令尹 of this year; 子期 is another person.}
 paragraphs:
   - first: 010-346a.2
     last: 010-348a.1

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公十四年
   en: Duke Zhao, year 14 (528 BCE)
+corrections:
+  - {segment: 010-377a.9, old: 由義, new: 曰義, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-363a.2
     last: 010-368a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公十五年
   en: Duke Zhao, year 15 (527 BCE)
+corrections:
+  - {segment: 010-380a.3, old: 大事, new: 有事, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-379a.2
     last: 010-384a.3

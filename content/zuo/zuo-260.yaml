@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公十六年
   en: Duke Zhao, year 16 (526 BCE)
+corrections:
+  - {segment: 010-407a.2, old: 二月, new: 三月, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-395a.2
     last: 010-401a.3
@@ -17,7 +19,7 @@ paragraphs:
     opening: 齊侯伐徐
   - first: 010-407a.2
     last: 010-407a.26
-    opening: 二月晉韓
+    opening: 三月晉韓
   - first: 010-407a.27
     last: 010-408a.1
     opening: 子產怒曰

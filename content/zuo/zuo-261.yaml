@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公十七年
   en: Duke Zhao, year 17 (525 BCE)
+corrections:
+  - {segment: 010-428a.7, old: 官學, new: 學, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-418a.2
     last: 010-423a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公十八年
   en: Duke Zhao, year 18 (524 BCE)
+corrections:
+  - {segment: 010-449a.20, old: 𢵧, new: 撊, reason: Standard form inside the BMP.}
 paragraphs:
   - first: 010-434a.2
     last: 010-438a.3

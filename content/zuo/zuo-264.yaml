@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 昭公二十年
   en: Duke Zhao, year 20 (522 BCE)
+corrections:
+  - {segment: 010-478a.31, old: 貣, new: 貳, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-479a.15, old: 棠尹, new: 棠君, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-471a.2
     last: 010-475a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公二十年
   en: Duke Zhao, year 20 (522 BCE)
+corrections:
+  - {segment: 010-486a.20, old: 貣, new: 貳, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-482a.2
     last: 010-483a.1

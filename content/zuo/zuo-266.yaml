@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公二十年
   en: Duke Zhao, year 20 (522 BCE)
+corrections:
+  - {segment: 010-492a.95, old: 尒, new: 介, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-492a.2
     last: 010-492a.32

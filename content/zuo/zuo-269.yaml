@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公二十一年
   en: Duke Zhao, year 21 (521 BCE)
+corrections:
+  - {segment: 010-516a.44, old: 汝, new: 女, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-501a.2
     last: 010-507a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公二十二年
   en: Duke Zhao, year 22 (520 BCE)
+corrections:
+  - {segment: 010-532a.38, old: 司馬, new: 司城, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-520a.2
     last: 010-529a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公二十三年
   en: Duke Zhao, year 23 (519 BCE)
+corrections:
+  - {segment: 010-554a.2, old: 取, new: 聚, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-540a.2
     last: 010-549a.6

@@ -4,6 +4,13 @@ title:
 subtitle:
   zh: 昭公二十四年
   en: Duke Zhao, year 24 (518 BCE)
+corrections:
+  - {segment: 010-573a.12, old: 亂十, new: 亂臣十, reason: Omitted text; sbck-zuo and siku-zuo have it.}
+  - {segment: 010-575a.5, old: 丌, new: 介, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-577a.1, old: 其將, new: 莫將, reason: sbck-zuo and siku-zuo agree on this reading.}
+retained:
+  - {segment: 010-565a.2, text: 有, reason: Regular form of the year heading in the Annals.}
+  - {segment: 010-580a.3, text: 沈, reason: 沈 (to sink an offering) is an edition difference that makes the sense explicit.}
 paragraphs:
   - first: 010-565a.2
     last: 010-571a.2

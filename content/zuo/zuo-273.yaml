@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 昭公二十五年
   en: Duke Zhao, year 25 (517 BCE)
+corrections:
+  - {segment: 010-600a.2, old: 「「, new: 「, reason: Unbalanced quotation mark.}
+retained:
+  - {segment: 010-600a.19, text: 裯, reason: 裯 is Duke Zhao's name as written in Xiang 31.}
 paragraphs:
   - first: 010-585a.2
     last: 010-592a.3

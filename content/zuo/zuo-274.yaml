@@ -4,6 +4,20 @@ title:
 subtitle:
   zh: 昭公二十五年
   en: Duke Zhao, year 25 (517 BCE)
+corrections:
+  - {segment: 010-603a.2, old: 后, new: 郈, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-603a.4, old: 后, new: 郈, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-603a.6, old: 后, new: 郈, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-604a.1, old: 后, new: 郈, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-605a.25, old: 后, new: 郈, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-605a.26, old: 后, new: 郈, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-606a.33, old: 后, new: 郈, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-607a.2, old: 后, new: 郈, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-607a.25, old: 后, new: 郈, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-612a.14, old: 護, new: 獲, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-612a.29, old: 衹, new: 祇, reason: Standard form of 祇 (only).}
+retained:
+  - {segment: 010-612a.14, text: 沒, reason: 沒 and 歿 are interchangeable.}
 paragraphs:
   - first: 010-602a.2
     last: 010-602a.21

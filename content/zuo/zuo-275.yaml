@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 昭公二十六年
   en: Duke Zhao, year 26 (516 BCE)
+corrections:
+  - {segment: 010-634a.1, old: 汝寬, new: 女寬, reason: sbck-zuo and siku-zuo agree on this reading.}
+retained:
+  - {segment: 010-628a.29, text: 邪, reason: 邪 and 耶 are interchangeable.}
 paragraphs:
   - first: 010-617a.2
     last: 010-623a.6

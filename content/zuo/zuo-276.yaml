@@ -4,6 +4,13 @@ title:
 subtitle:
   zh: 昭公二十六年
   en: Duke Zhao, year 26 (516 BCE)
+corrections:
+  - {segment: 010-636a.33, old: －－, new: '', reason: Redundant dash after a punctuation mark.}
+  - {segment: 010-636a.9, old: 「, new: '', reason: Unbalanced quotation mark.}
+  - {segment: 010-637a.2, old: 「, new: '', reason: Repeated opening mark inside a continuing quotation.}
+  - {segment: 010-638a.2, old: 「, new: '', reason: Repeated opening mark inside a continuing quotation.}
+retained:
+  - {segment: 010-635a.20, text: 使, reason: sbck-zuo also has 使.}
 paragraphs:
   - first: 010-635a.2
     last: 010-635a.17

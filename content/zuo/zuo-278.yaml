@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公二十七年
   en: Duke Zhao, year 27 (515 BCE)
+corrections:
+  - {segment: 010-654a.7, old: 王尹, new: 工尹, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 010-643a.2
     last: 010-651a.3

@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 昭公二十七年
   en: Duke Zhao, year 27 (515 BCE)
+corrections:
+  - {segment: 010-660a.13, old: 烏呼, new: 嗚呼, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-661a.32, old: 無及, new: 無極, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-661a.39, old: 族。, new: 族，, reason: Punctuation follows the corrected wording.}
+  - {segment: 010-661a.40, old: 三族、, new: '', reason: 'Repeated phrase, absent from sbck-zuo and siku-zuo.'}
 paragraphs:
   - first: 010-658a.2
     last: 010-658a.29

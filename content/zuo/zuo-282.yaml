@@ -4,6 +4,19 @@ title:
 subtitle:
   zh: 昭公二十九年
   en: Duke Zhao, year 29 (513 BCE)
+corrections:
+  - {segment: 010-687a.9, old: 衹, new: 祇, reason: Standard form of 祇 (only).}
+  - {segment: 010-692a.15, old: 甚, new: 其, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-693a.109, old: 暭, new: 皞, reason: The form used for this name in Zhao 17.}
+  - {segment: 010-693a.88, old: ䷀, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-693a.89, old: ䷫, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-693a.92, old: ䷌, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-693a.94, old: ䷍, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-693a.96, old: （䷰）䷪, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-693a.98, old: ䷁, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 010-693a.101, old: ䷖, new: '', reason: Hexagram symbol; the name precedes it.}
+retained:
+  - {segment: 010-692a.1, text: 帷, reason: 帷 and 幃 are interchangeable.}
 paragraphs:
   - first: 010-681a.2
     last: 010-685a.3

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 昭公三十年
   en: Duke Zhao, year 30 (512 BCE)
+corrections:
+  - {segment: 010-704a.19, old: 好吾, new: 好吳, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-703a.46, old: －－, new: '', reason: Redundant dash after a punctuation mark.}
 paragraphs:
   - first: 010-697a.2
     last: 010-700a.4
@@ -23,7 +26,7 @@ paragraphs:
     opening: 吳子使徐
   - first: 010-704a.19
     last: 010-705a.1
-    opening: 若好吾邊
+    opening: 若好吳邊
   - first: 010-705a.2
     last: 010-706a.1
     opening: 吳子怒冬

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 昭公三十一年
   en: Duke Zhao, year 31 (511 BCE)
+corrections:
+  - {segment: 010-722a.14, old: 不為不義, new: 不為義, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 010-721a.1, old: －－, new: '', reason: Redundant dash after a punctuation mark.}
 paragraphs:
   - first: 010-708a.2
     last: 010-714a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 昭公三十二年
   en: Duke Zhao, year 32 (510 BCE)
+corrections:
+  - {segment: 010-739a.37, old: ䷡, new: '', reason: Hexagram symbol; the name precedes it.}
 paragraphs:
   - first: 010-725a.2
     last: 010-730a.3

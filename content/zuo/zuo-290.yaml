@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 定公四年
   en: Duke Ding, year 4 (506 BCE)
+corrections:
+  - {segment: 011-56a.21, old: 祗, new: 祇, reason: Standard form of 祇 (only).}
+retained:
+  - {segment: 011-59a.20, text: 蕃, reason: 蕃 and 藩 are interchangeable.}
 paragraphs:
   - first: 011-41a.2
     last: 011-44a.3

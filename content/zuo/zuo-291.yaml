@@ -4,6 +4,11 @@ title:
 subtitle:
   zh: 定公四年
   en: Duke Ding, year 4 (506 BCE)
+corrections:
+  - {segment: 011-66a.4, old: 雎, new: 睢, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 011-69a.2, old: 雎, new: 睢, reason: sbck-zuo and siku-zuo agree on this reading.}
+retained:
+  - {segment: 011-69a.77, text: 宦, reason: 宦 (to serve in a household) fits the context; 官 is an edition difference.}
 paragraphs:
   - first: 011-61a.2
     last: 011-64a.1

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 定公五年
   en: Duke Ding, year 5 (505 BCE)
+corrections:
+  - {segment: 011-91a.1, old: 敗, new: 役, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 011-72a.2
     last: 011-77a.3

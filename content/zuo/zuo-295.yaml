@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 定公八年
   en: Duke Ding, year 8 (502 BCE)
+corrections:
+  - {segment: 011-148a.1, old: 陽州。, new: 陽州」。, reason: Unbalanced quotation mark.}
+  - {segment: 011-144a.2, old: 三月, new: 二月, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 011-126a.2
     last: 011-141a.3
@@ -14,7 +17,7 @@ paragraphs:
     opening: 八年春王
   - first: 011-144a.2
     last: 011-145a.1
-    opening: 三月己丑
+    opening: 二月己丑
   - first: 011-145a.2
     last: 011-146a.1
     opening: 趙鞅言於

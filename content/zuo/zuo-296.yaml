@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 定公九年
   en: Duke Ding, year 9 (501 BCE)
+corrections:
+  - {segment: 011-170a.1, old: 之有靳, new: 之靳, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 011-157a.2
     last: 011-163a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 定公十年
   en: Duke Ding, year 10 (500 BCE)
+retained:
+  - {segment: 011-196a.63, text: 侯犯, reason: The full name; an edition difference that leaves the sense unchanged.}
 paragraphs:
   - first: 011-195a.2
     last: 011-196a.1

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 定公十三年
   en: Duke Ding, year 13 (497 BCE)
+corrections:
+  - {segment: 011-229a.2, old: 晉趙, new: 秋，晉趙, reason: Omitted season; sbck-zuo has it.}
+retained:
+  - {segment: 011-234a.3, text: 郹, reason: sbck-zuo also has 郹.}
 paragraphs:
   - first: 011-225a.2
     last: 011-232a.2

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 定公十四年
   en: Duke Ding, year 14 (496 BCE)
+retained:
+  - {segment: 011-265a.4, text: 也, reason: A final particle; an edition difference that leaves the sense unchanged.}
 paragraphs:
   - first: 011-243a.2
     last: 011-248a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 定公十五年
   en: Duke Ding, year 15 (495 BCE)
+corrections:
+  - {segment: 011-292a.1, old: 袝, new: 祔, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 011-271a.2
     last: 011-284a.3

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 哀公元年
   en: Duke Ai, year 1 (494 BCE)
+corrections:
+  - {segment: 012-14a.2, old: 十月, new: 十一月, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 012-2a.2
     last: 012-6a.3
@@ -38,4 +40,4 @@ paragraphs:
     opening: 勤恤其民
   - first: 012-14a.2
     last: 012-15a.1
-    opening: 冬十月晉
+    opening: 冬十一月

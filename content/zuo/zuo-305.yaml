@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 哀公二年
   en: Duke Ai, year 2 (493 BCE)
+corrections:
+  - {segment: 012-26a.1, old: 衹, new: 祇, reason: Standard form of 祇 (only).}
+  - {segment: 012-29a.5, old: 太子, new: 大子, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 012-16a.2
     last: 012-22a.4

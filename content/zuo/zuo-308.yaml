@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 哀公五年
   en: Duke Ai, year 5 (490 BCE)
+corrections:
+  - {segment: 012-78a.25, old: 三軍事, new: 三軍之事, reason: Omitted text; sbck-zuo and siku-zuo have it.}
+  - {segment: 012-79a.1, old: （乎）, new: 乎, reason: Editorial parentheses.}
 paragraphs:
   - first: 012-68a.2
     last: 012-73a.3

@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 哀公六年
   en: Duke Ai, year 6 (489 BCE)
+corrections:
+  - {segment: 012-98a.11, old: 雎, new: 睢, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 012-96a.38, old: 壁, new: 塗, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 012-81a.2
     last: 012-90a.2

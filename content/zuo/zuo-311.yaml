@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 哀公八年
   en: Duke Ai, year 8 (487 BCE)
+corrections:
+  - {segment: 012-131a.24, old: 疾之, new: 病之, reason: sbck-zuo and siku-zuo agree on this reading.}
+retained:
+  - {segment: 012-130a.12, text: 陽, reason: The ruler's name; an edition difference that leaves the sense unchanged.}
 paragraphs:
   - first: 012-122a.2
     last: 012-128a.2

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 哀公九年
   en: Duke Ai, year 9 (486 BCE)
+corrections:
+  - {segment: 012-152a.9, old: 予商, new: 子商, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 012-152a.31, old: ䷊, new: '', reason: Hexagram symbol; the name precedes it.}
+  - {segment: 012-152a.31, old: ䷄, new: '', reason: Hexagram symbol; the name precedes it.}
 paragraphs:
   - first: 012-141a.2
     last: 012-145a.2

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 哀公十二年
   en: Duke Ai, year 12 (483 BCE)
+corrections:
+  - {segment: 012-213a.1, old: 厤, new: 歷, reason: sbck-zuo has the standard form.}
+retained:
+  - {segment: 012-211a.16, text: 嚭, reason: The minister's name; an edition difference that leaves the sense unchanged.}
 paragraphs:
   - first: 012-200a.2
     last: 012-205a.3

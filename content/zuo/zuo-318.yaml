@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 哀公十三年
   en: Duke Ai, year 13 (482 BCE)
+corrections:
+  - {segment: 012-232a.36, old: 太宰, new: 大宰, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 012-232a.37, old: 先公, new: 先王, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 012-215a.2
     last: 012-226a.3

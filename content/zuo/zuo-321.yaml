@@ -4,6 +4,9 @@ title:
 subtitle:
   zh: 哀公十四年
   en: Duke Ai, year 14 (481 BCE)
+corrections:
+  - {segment: 012-263a.79, old: 衹, new: 祇, reason: Standard form of 祇 (only).}
+  - {segment: 012-263a.41, old: 「, new: '', reason: Unbalanced quotation mark.}
 paragraphs:
   - first: 012-263a.2
     last: 012-263a.27

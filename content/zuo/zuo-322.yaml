@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 哀公十五年
   en: Duke Ai, year 15 (480 BCE)
+corrections:
+  - {segment: 012-281a.5, old: 寡君, new: 寡人, reason: sbck-zuo and siku-zuo agree on this reading.}
 paragraphs:
   - first: 012-268a.2
     last: 012-275a.2

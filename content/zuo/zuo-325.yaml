@@ -4,6 +4,13 @@ title:
 subtitle:
   zh: 哀公十六年
   en: Duke Ai, year 16 (479 BCE)
+corrections:
+  - {segment: 012-296a.38, old: －－, new: '', reason: Redundant dash after a punctuation mark.}
+  - {segment: 012-296a.41, old: 處竟, new: 處吳竟, reason: Omitted text; sbck-zuo and siku-zuo have it.}
+  - {segment: 012-301a.42, old: 事也克, new: 事克, reason: sbck-zuo and siku-zuo agree on this reading.}
+  - {segment: 012-304a.15, old: 公曰：, new: 公曰：「其盟免三死。」, reason: Omitted phrase; sbck-zuo has it.}
+retained:
+  - {segment: 012-298a.21, text: 弒, reason: sbck-zuo also has 弒.}
 paragraphs:
   - first: 012-296a.2
     last: 012-296a.27

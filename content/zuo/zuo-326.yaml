@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 哀公十七年
   en: Duke Ai, year 17 (478 BCE)
+retained:
+  - {segment: 012-307a.9, text: 禦, reason: 禦 and 御 are interchangeable.}
 paragraphs:
   - first: 012-306a.2
     last: 012-307a.1

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 哀公二十五年
   en: Duke Ai, year 25 (470 BCE)
+corrections:
+  - {segment: 012-351a.26, old: j, new: '', reason: Stray Latin letter.}
 paragraphs:
   - first: 012-349a.2
     last: 012-351a.1

@@ -4,6 +4,8 @@ title:
 subtitle:
   zh: 哀公二十六年
   en: Duke Ai, year 26 (469 BCE)
+retained:
+  - {segment: 012-355a.4, text: 舌庸, reason: 舌庸 and 后庸 are both attested forms of this name.}
 paragraphs:
   - first: 012-355a.2
     last: 012-356a.19

@@ -4,6 +4,10 @@ title:
 subtitle:
   zh: 哀公二十七年
   en: Duke Ai, year 27 (468 BCE)
+corrections:
+  - {segment: 012-369a.16, old: 「入之, new: 知伯謂趙孟：「入之, reason: Omitted text; sbck-zuo and siku-zuo have it.}
+retained:
+  - {segment: 012-363a.3, text: 舌庸, reason: 舌庸 and 后庸 are both attested forms of this name.}
 paragraphs:
   - first: 012-363a.2
     last: 012-366a.1
