@@ -1,0 +1,358 @@
+name:
+  zh: 詩經
+  en: Book of Songs
+source: data/tls/KR1c0001.xml
+sections:
+- {id: shijing-zhou-nan, name: {zh: 周南, en: Zhou and South}}
+- {id: shijing-shao-nan, name: {zh: 召南, en: Shao and South}}
+- {id: shijing-bei-feng, name: {zh: 邶風, en: Airs of Bei}}
+- {id: shijing-yong-feng, name: {zh: 鄘風, en: Airs of Yong}}
+- {id: shijing-wey-feng, name: {zh: 衛風, en: Airs of Wey}}
+- {id: shijing-wang-feng, name: {zh: 王風, en: Airs of the Royal Domain}}
+- {id: shijing-zheng-feng, name: {zh: 鄭風, en: Airs of Zheng}}
+- {id: shijing-qi-feng, name: {zh: 齊風, en: Airs of Qi}}
+- {id: shijing-wei-feng, name: {zh: 魏風, en: Airs of Wei}}
+- {id: shijing-tang-feng, name: {zh: 唐風, en: Airs of Tang}}
+- {id: shijing-qin-feng, name: {zh: 秦風, en: Airs of Qin}}
+- {id: shijing-chen-feng, name: {zh: 陳風, en: Airs of Chen}}
+- {id: shijing-kuai-feng, name: {zh: 檜風, en: Airs of Kuai}}
+- {id: shijing-cao-feng, name: {zh: 曹風, en: Airs of Cao}}
+- {id: shijing-bin-feng, name: {zh: 豳風, en: Airs of Bin}}
+- {id: shijing-xiao-ya-lu-ming, name: {zh: 小雅·鹿鳴之什, en: 'Minor Odes: Deer Call'}}
+- {id: shijing-xiao-ya-nan-you-jia-yu, name: {zh: 小雅·南有嘉魚之什, en: 'Minor Odes: Fine Fish in the South'}}
+- {id: shijing-xiao-ya-hong-yan, name: {zh: 小雅·鴻雁之什, en: 'Minor Odes: Wild Geese'}}
+- {id: shijing-xiao-ya-jie-nan-shan, name: {zh: 小雅·節南山之什, en: 'Minor Odes: Lofty Southern Hill'}}
+- {id: shijing-xiao-ya-gu-feng, name: {zh: 小雅·谷風之什, en: 'Minor Odes: Valley Wind'}}
+- {id: shijing-xiao-ya-fu-tian, name: {zh: 小雅·甫田之什, en: 'Minor Odes: Broad Fields'}}
+- {id: shijing-xiao-ya-yu-zao, name: {zh: 小雅·魚藻之什, en: 'Minor Odes: Fish in the Waterweed'}}
+- {id: shijing-da-ya-wen-wang, name: {zh: 大雅·文王之什, en: 'Major Odes: King Wen'}}
+- {id: shijing-da-ya-sheng-min, name: {zh: 大雅·生民之什, en: 'Major Odes: Birth of the People'}}
+- {id: shijing-da-ya-dang, name: {zh: 大雅·蕩之什, en: 'Major Odes: Vast'}}
+- {id: shijing-zhou-song, name: {zh: 周頌, en: Hymns of Zhou}}
+- {id: shijing-lu-song, name: {zh: 魯頌, en: Hymns of Lu}}
+- {id: shijing-shang-song, name: {zh: 商頌, en: Hymns of Shang}}
+replacements:
+- {old: 鍾, new: 鐘, reason: 'Standard form for "bell", as in siku-shijing.'}
+- {old: 鴈, new: 雁, reason: Standard form of a graphic variant.}
+- {old: 緜, new: 綿, reason: Standard form of a graphic variant.}
+- {old: 鷄, new: 雞, reason: Standard form of a graphic variant.}
+- {old: 荅, new: 答, reason: Standard form of a graphic variant.}
+- {old: 勑, new: 敕, reason: Standard form of a graphic variant.}
+- {old: 肈, new: 肇, reason: Standard form of a graphic variant.}
+- {old: 羡, new: 羨, reason: Standard form of a graphic variant.}
+- {old: 恒, new: 恆, reason: Standard form of a graphic variant.}
+- {old: 孼, new: 孽, reason: Standard form of a graphic variant.}
+- {old: 襃, new: 褒, reason: Standard form of a graphic variant.}
+- {old: 媿, new: 愧, reason: Standard form of a graphic variant.}
+- {old: 遟, new: 遲, reason: Standard form of a graphic variant.}
+- {old: 䟽, new: 疏, reason: Standard form of a graphic variant.}
+- {old: 冑, new: 胄, reason: Standard form of a graphic variant.}
+- {old: ！, new: 。, reason: The source marks most stanza ends and vocatives as exclamations.}
+excluded:
+- {first: 001-1a.3, last: 001-2a.104, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-6a.2, last: 001-8a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-12a.2, last: 001-14a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-19a.2, last: 001-21a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-25a.2, last: 001-27a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-31a.2, last: 001-33a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-37a.2, last: 001-39a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-43a.2, last: 001-45a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-49a.2, last: 001-51a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-55a.2, last: 001-57a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-61a.2, last: 001-63a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 001-67a.2, last: 002-2a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-6a.2, last: 002-8a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-12a.2, last: 002-14a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-18a.2, last: 002-20a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-24a.2, last: 002-26a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-30a.2, last: 002-32a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-36a.2, last: 002-38a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-42a.2, last: 002-44a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-46a.2, last: 002-46a.7, reason: Repeats the first stanza.}
+- {first: 002-48a.2, last: 002-50a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-54a.2, last: 002-56a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-59a.2, last: 002-61a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-65a.2, last: 002-67a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-71a.2, last: 002-73a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-77a.2, last: 002-79a.11, reason: 'Colophon, title or Mao preface.'}
+- {first: 002-82a.2, last: 003-2a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-8a.2, last: 003-10a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-15a.2, last: 003-17a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-22a.2, last: 003-24a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-29a.2, last: 003-31a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-36a.2, last: 003-38a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-44a.2, last: 003-46a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-51a.2, last: 003-53a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-58a.2, last: 003-60a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-65a.2, last: 003-67a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-74a.2, last: 003-76a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-79a.2, last: 003-81a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-86a.2, last: 003-88a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-93a.2, last: 003-95a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-100a.2, last: 003-102a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-106a.2, last: 003-108a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-112a.2, last: 003-114a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-118a.2, last: 003-120a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-124a.2, last: 003-126a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 003-129a.2, last: 004-2a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-5a.2, last: 004-7a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-11a.2, last: 004-13a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-17a.2, last: 004-19a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-23a.2, last: 004-25a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-28a.2, last: 004-30a.11, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-34a.2, last: 004-36a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-40a.2, last: 004-42a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-46a.2, last: 004-48a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-52a.2, last: 004-54a.14, reason: 'Colophon, title or Mao preface.'}
+- {first: 004-59a.2, last: 005-2a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-6a.2, last: 005-8a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-12a.2, last: 005-14a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-19a.2, last: 005-21a.15, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-28a.2, last: 005-30a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-35a.2, last: 005-37a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-40a.2, last: 005-42a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-45a.2, last: 005-47a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-52a.2, last: 005-54a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-58a.2, last: 005-60a.11, reason: 'Colophon, title or Mao preface.'}
+- {first: 005-64a.2, last: 006-2a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-6a.2, last: 006-8a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-11a.2, last: 006-13a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-16a.2, last: 006-18a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-22a.2, last: 006-24a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-28a.2, last: 006-30a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-34a.2, last: 006-36a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-40a.2, last: 006-42a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-46a.2, last: 006-48a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-52a.2, last: 006-54a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 006-58a.2, last: 007-2a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-6a.2, last: 007-8a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-12a.2, last: 007-14a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-18a.2, last: 007-20a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-24a.2, last: 007-26a.16, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-30a.2, last: 007-32a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-36a.2, last: 007-38a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-41a.2, last: 007-43a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-47a.2, last: 007-49a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-52a.2, last: 007-54a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-57a.2, last: 007-59a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-62a.2, last: 007-65a.1, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-67a.2, last: 007-69a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-72a.2, last: 007-74a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-79a.2, last: 007-81a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-84a.2, last: 007-86a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-90a.2, last: 007-92a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-96a.2, last: 007-98a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-101a.2, last: 007-103a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-106a.2, last: 007-108a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-111a.2, last: 007-113a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 007-116a.2, last: 008-2a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-6a.2, last: 008-8a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-12a.2, last: 008-14a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-18a.2, last: 008-20a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-23a.2, last: 008-25a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-29a.2, last: 008-31a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-36a.2, last: 008-38a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-42a.2, last: 008-44a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-48a.2, last: 008-50a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-54a.2, last: 008-56a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-61a.2, last: 008-63a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 008-67a.2, last: 009-2a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 009-5a.2, last: 009-7a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 009-11a.2, last: 009-13a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 009-16a.2, last: 009-18a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 009-22a.2, last: 009-24a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 009-27a.2, last: 009-29a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 009-33a.2, last: 009-35a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 009-39a.2, last: 010-2a.12, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-6a.2, last: 010-8a.12, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-12a.2, last: 010-14a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-18a.2, last: 010-20a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-23a.2, last: 010-25a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-29a.2, last: 010-31a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-34a.2, last: 010-36a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-39a.2, last: 010-41a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-45a.2, last: 010-47a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-50a.2, last: 010-52a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-55a.2, last: 010-57a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-63a.2, last: 010-65a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 010-69a.2, last: 011-2a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-6a.2, last: 011-8a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-12a.2, last: 011-14a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-18a.2, last: 011-20a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-24a.2, last: 011-26a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-29a.2, last: 011-31a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-35a.2, last: 011-37a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-41a.2, last: 011-43a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-47a.2, last: 011-49a.15, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-52a.2, last: 011-54a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 011-57a.2, last: 012-2a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-6a.2, last: 012-8a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-12a.2, last: 012-14a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-18a.2, last: 012-20a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-24a.2, last: 012-26a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-29a.2, last: 012-31a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-34a.2, last: 012-36a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-39a.2, last: 012-41a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-45a.2, last: 012-47a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-50a.2, last: 012-52a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 012-56a.2, last: 013-2a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 013-6a.2, last: 013-8a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 013-12a.2, last: 013-14a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 013-18a.2, last: 013-20a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 013-24a.2, last: 014-2a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 014-6a.2, last: 014-8a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 014-13a.2, last: 014-15a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 014-20a.2, last: 014-22a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 014-27a.2, last: 015-2a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 015-11a.2, last: 015-13a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 015-18a.2, last: 015-20a.21, reason: 'Colophon, title or Mao preface.'}
+- {first: 015-25a.2, last: 015-27a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 015-31a.2, last: 015-33a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 015-36a.2, last: 015-38a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 015-43a.2, last: 015-45a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 015-48a.2, last: 016-2a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-6a.2, last: 016-8a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-14a.2, last: 016-16a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-22a.2, last: 016-24a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-33a.2, last: 016-35a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-42a.2, last: 016-44a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-51a.2, last: 016-53a.12, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-60a.2, last: 016-62a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-69a.2, last: 016-71a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-76a.2, last: 016-78a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 016-85a.2, last: 017-2a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-7a.2, last: 017-9a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-15a.2, last: 017-20a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-25a.2, last: 017-27a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-32a.2, last: 017-34a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-38a.2, last: 017-40a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-45a.2, last: 017-47a.51, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-53a.2, last: 017-55a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-60a.2, last: 017-62a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-71a.2, last: 017-73a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 017-78a.2, last: 018-2a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-6a.2, last: 018-8a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-12a.2, last: 018-14a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-18a.2, last: 018-20a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-23a.2, last: 018-25a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-29a.2, last: 018-31a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-36a.2, last: 018-38a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-42a.2, last: 018-44a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-48a.2, last: 018-50a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-60a.2, last: 018-62a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 018-67a.2, last: 019-2a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-12a.2, last: 019-14a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-28a.2, last: 019-30a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-39a.2, last: 019-41a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-49a.2, last: 019-50a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-58a.2, last: 019-60a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-67a.2, last: 019-69a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-78a.2, last: 019-80a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-87a.2, last: 019-89a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-98a.2, last: 019-100a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 019-108a.2, last: 020-2a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-6a.2, last: 020-8a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-14a.2, last: 020-16a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-24a.2, last: 020-26a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-35a.2, last: 020-37a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-44a.2, last: 020-46a.2, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-50a.2, last: 020-52a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-58a.2, last: 020-60a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-65a.2, last: 020-67a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-74a.2, last: 020-76a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 020-83a.2, last: 021-2a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-7a.2, last: 021-9a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-14a.2, last: 021-16a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-20a.2, last: 021-22a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-27a.2, last: 021-29a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-34a.2, last: 021-36a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-41a.2, last: 021-43a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-47a.2, last: 021-49a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-55a.2, last: 021-57a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-61a.2, last: 021-63a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 021-69a.2, last: 022-2a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-6a.2, last: 022-8a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-14a.2, last: 022-16a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-25a.2, last: 022-27a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-31a.2, last: 022-33a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-39a.2, last: 022-41a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-46a.2, last: 022-48a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-54a.2, last: 022-56a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-61a.2, last: 022-63a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-72a.2, last: 022-74a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-78a.2, last: 022-80a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-85a.2, last: 022-87a.8, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-91a.2, last: 022-93a.11, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-97a.2, last: 022-99a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 022-104a.2, last: 023-2a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-10a.2, last: 023-12a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-21a.2, last: 023-23a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-33a.2, last: 023-35a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-41a.2, last: 023-43a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-50a.2, last: 023-52a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-58a.2, last: 023-60a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-69a.2, last: 023-71a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-76a.2, last: 023-78a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-85a.2, last: 023-87a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 023-96a.2, last: 024-2a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-11a.2, last: 024-13a.9, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-18a.2, last: 024-20a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-29a.2, last: 024-31a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-37a.2, last: 024-39a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-44a.2, last: 024-46a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-53a.2, last: 024-55a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-59a.2, last: 024-61a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-72a.2, last: 024-74a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-80a.2, last: 024-82a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 024-91a.2, last: 025-2a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-11a.2, last: 025-13a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-26a.2, last: 025-28a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-45a.2, last: 025-47a.11, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-56a.2, last: 025-58a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-67a.2, last: 025-69a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-78a.2, last: 025-80a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-87a.2, last: 025-89a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-96a.2, last: 025-98a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-105a.2, last: 025-107a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-115a.2, last: 025-117a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 025-125a.2, last: 026-2a.6, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-4a.2, last: 026-6a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-8a.2, last: 026-10a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-12a.2, last: 026-14a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-16a.2, last: 026-18a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-20a.2, last: 026-22a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-24a.2, last: 026-26a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-28a.2, last: 026-30a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-32a.2, last: 026-34a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-36a.2, last: 026-38a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 026-40a.2, last: 027-2a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-4a.2, last: 027-6a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-8a.2, last: 027-10a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-12a.2, last: 027-14a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-16a.2, last: 027-18a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-20a.2, last: 027-22a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-24a.2, last: 027-26a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-28a.2, last: 027-30a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-32a.2, last: 027-34a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-36a.2, last: 027-38a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 027-40a.2, last: 028-2a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-4a.2, last: 028-6a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-8a.2, last: 028-10a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-12a.2, last: 028-14a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-16a.2, last: 028-18a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-20a.2, last: 028-22a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-24a.2, last: 028-26a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-28a.2, last: 028-30a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-32a.2, last: 028-34a.4, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-36a.2, last: 028-38a.5, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-40a.2, last: 028-42a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 028-44a.2, last: 029-2a.10, reason: 'Colophon, title or Mao preface.'}
+- {first: 029-7a.2, last: 029-9a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 029-13a.2, last: 029-15a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 029-24a.2, last: 029-26a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 029-36a.2, last: 030-2a.7, reason: 'Colophon, title or Mao preface.'}
+- {first: 030-4a.2, last: 030-6a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 030-8a.2, last: 030-10a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 030-12a.2, last: 030-14a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 030-22a.2, last: 030-24a.3, reason: 'Colophon, title or Mao preface.'}
+- {first: 030-31a.2, last: 030-32a.4, reason: 'Colophon, title or Mao preface.'}
