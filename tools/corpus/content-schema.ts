@@ -67,7 +67,8 @@ const correction = z.strictObject({ segment: segmentId, old: text, new: z.string
 
 export const passageFileSchema = z.strictObject({
   section: text,
-  title: z.strictObject({ zh: text, en: text.optional() }),
+  /** `pinyin` overrides the reading rules for the title, one syllable per character. */
+  title: z.strictObject({ zh: text, en: text.optional(), pinyin: text.optional() }),
   /** The reign year of a Zuo passage: 隱公元年, "Duke Yin, year 1 (722 BCE)". */
   subtitle: bilingualText.optional(),
   aliases: z.array(text).default([]),
@@ -101,6 +102,54 @@ export const classicFileSchema = z.strictObject({
   excluded: z.array(z.strictObject({ first: segmentId, last: segmentId, reason: text })).default([]),
 });
 
+export const CLASSIC_IDS = ['shijing', 'shujing', 'liji', 'zhouyi', 'zuo'] as const;
+
+/** `isVerse` marks a translation whose line breaks are kept; other files are reflowed. */
+export const sourceLockSchema = z.array(
+  z.strictObject({
+    repository: text,
+    commit: text,
+    path: text,
+    sha256: z.string().regex(/^[0-9a-f]{64}$/),
+    isVerse: z.boolean().default(false),
+  }),
+);
+
+/** Maps a character to its default classical reading. */
+export const characterReadingsSchema = z.record(z.string(), text);
+
+export const phraseReadingsSchema = z.array(
+  z.strictObject({
+    phrase: text,
+    pinyin: text,
+    reason: bilingualText.optional(),
+    classics: z.array(z.enum(CLASSIC_IDS)).optional(),
+  }),
+);
+
+/** Maps a key to its text: `說 yuè` in readings/reasons.yaml, a witness id in witnesses.yaml. */
+export const bilingualMapSchema = z.record(z.string(), bilingualText);
+
+/** A usage is the first line of `passage` that contains `lemma`, which in turn contains `head`. */
+export const glossaryFileSchema = z.array(
+  z.strictObject({
+    head: text,
+    reading: text,
+    zh: text,
+    en: text,
+    usage: z
+      .array(z.strictObject({ passage: text, lemma: text }))
+      .min(1)
+      .max(3),
+  }),
+);
+
+export type ClassicId = (typeof CLASSIC_IDS)[number];
+export type BilingualText = z.infer<typeof bilingualText>;
+export type SourceEntry = z.infer<typeof sourceLockSchema>[number];
+export type PhraseReading = z.infer<typeof phraseReadingsSchema>[number];
+export type GlossEntry = z.infer<typeof glossaryFileSchema>[number];
+export type Locator = z.infer<z.ZodObject<typeof locator>>;
 export type PassageFile = z.infer<typeof passageFileSchema>;
 export type ClassicFile = z.infer<typeof classicFileSchema>;
 export type ParagraphEntry = PassageFile['paragraphs'][number];
