@@ -1,0 +1,376 @@
+# The longest matching phrase overrides the default readings. A paragraph's own readings override both.
+- { phrase: 大子, pinyin: tài zǐ }
+- { phrase: 大廟, pinyin: tài miào }
+- { phrase: 大宰, pinyin: tài zǎi }
+- { phrase: 大史, pinyin: tài shǐ }
+- { phrase: 大傅, pinyin: tài fù }
+- { phrase: 大祖, pinyin: tài zǔ }
+- { phrase: 大叔, pinyin: tài shū }
+- { phrase: 大室, pinyin: tài shì }
+- { phrase: 大牢, pinyin: tài láo }
+- { phrase: 大王, pinyin: tài wáng }
+- { phrase: 大姒, pinyin: tài sì }
+- { phrase: 大伯, pinyin: tài bó }
+- { phrase: 大姬, pinyin: tài jī }
+- { phrase: 大甲, pinyin: tài jiǎ }
+- { phrase: 大蔟, pinyin: tài cù }
+- { phrase: 大皞, pinyin: tài hào }
+- { phrase: 大宮, pinyin: tài gōng }
+- { phrase: 大羹, pinyin: tài gēng }
+- { phrase: 大古, pinyin: tài gǔ }
+- { phrase: 大任, pinyin: tài rén, classics: [shijing] }
+- { phrase: 大師, pinyin: tài shī }
+- { phrase: 大夫, pinyin: dà fū }
+- { phrase: 皋陶, pinyin: gāo yáo }
+- { phrase: 參差, pinyin: cēn cī }
+- { phrase: 湯湯, pinyin: shāng shāng }
+- { phrase: 長子, pinyin: zhǎng zǐ }
+- { phrase: 少牢, pinyin: shào láo }
+- { phrase: 齊衰, pinyin: zī cuī }
+- { phrase: 齊戒, pinyin: zhāi jiè }
+- { phrase: 致齊, pinyin: zhì zhāi }
+- { phrase: 散齊, pinyin: sàn zhāi }
+- { phrase: 將仲子, pinyin: qiāng zhòng zǐ }
+- { phrase: 將將, pinyin: qiāng qiāng, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 見龍, pinyin: xiàn lóng }
+- { phrase: 否之匪人, pinyin: pǐ zhī fěi rén }
+- { phrase: 臧否, pinyin: zāng pǐ }
+- { phrase: 休否, pinyin: xiū pǐ }
+- { phrase: 傾否, pinyin: qīng pǐ }
+- { phrase: 虎賁, pinyin: hǔ bēn }
+- { phrase: 樂記, pinyin: yuè jì }
+- { phrase: 說命, pinyin: yuè mìng }
+- { phrase: 說卦, pinyin: shuō guà }
+- { phrase: 乾肉, pinyin: gān ròu }
+- { phrase: 乾胏, pinyin: gān zǐ }
+- { phrase: 乾侯, pinyin: gān hóu }
+- { phrase: 乾谿, pinyin: gān xī }
+- { phrase: 乾豆, pinyin: gān dòu }
+- { phrase: 乾時, pinyin: gān shí }
+- { phrase: 其音徵, pinyin: qí yīn zhǐ }
+- { phrase: 召公, pinyin: shào gōng }
+- { phrase: 召伯, pinyin: shào bó }
+- { phrase: 召南, pinyin: shào nán }
+- { phrase: 召陵, pinyin: shào líng }
+- { phrase: 召穆公, pinyin: shào mù gōng }
+- { phrase: 召康公, pinyin: shào kāng gōng }
+- { phrase: 召虎, pinyin: shào hǔ }
+- { phrase: 召誥, pinyin: shào gào }
+- { phrase: 召武公, pinyin: shào wǔ gōng }
+- { phrase: 召忽, pinyin: shào hū }
+- { phrase: 祭仲, pinyin: zhài zhòng }
+- { phrase: 祭伯, pinyin: zhài bó }
+- { phrase: 祭公, pinyin: zhài gōng }
+- { phrase: 祭足, pinyin: zhài zú }
+- { phrase: 祭叔, pinyin: zhài shū }
+- { phrase: 華元, pinyin: huà yuán }
+- { phrase: 華氏, pinyin: huà shì }
+- { phrase: 華亥, pinyin: huà hài }
+- { phrase: 華定, pinyin: huà dìng }
+- { phrase: 華臣, pinyin: huà chén }
+- { phrase: 華閱, pinyin: huà yuè }
+- { phrase: 華耦, pinyin: huà ǒu }
+- { phrase: 華喜, pinyin: huà xǐ }
+- { phrase: 華父, pinyin: huà fǔ }
+- { phrase: 華費遂, pinyin: huà fèi suì }
+- { phrase: 華貙, pinyin: huà chū }
+- { phrase: 華登, pinyin: huà dēng }
+- { phrase: 華弱, pinyin: huà ruò }
+- { phrase: 華孫, pinyin: huà sūn }
+- { phrase: 華合比, pinyin: huà hé bǐ }
+- { phrase: 華御事, pinyin: huà yù shì }
+- { phrase: 華椒, pinyin: huà jiāo }
+- { phrase: 華牼, pinyin: huà kēng }
+- { phrase: 華山, pinyin: huà shān }
+- { phrase: 華陽, pinyin: huà yáng }
+- { phrase: 儀父, pinyin: yí fǔ }
+- { phrase: 孔父, pinyin: kǒng fǔ }
+- { phrase: 行父, pinyin: xíng fǔ }
+- { phrase: 林父, pinyin: lín fǔ }
+- { phrase: 慶父, pinyin: qìng fǔ }
+- { phrase: 歸父, pinyin: guī fǔ }
+- { phrase: 處父, pinyin: chǔ fǔ }
+- { phrase: 考父, pinyin: kǎo fǔ }
+- { phrase: 亶父, pinyin: dǎn fǔ }
+- { phrase: 尚父, pinyin: shàng fǔ }
+- { phrase: 尼父, pinyin: ní fǔ }
+- { phrase: 祈父, pinyin: qí fǔ }
+- { phrase: 皇父, pinyin: huáng fǔ }
+- { phrase: 丑父, pinyin: chǒu fǔ }
+- { phrase: 羽父, pinyin: yǔ fǔ }
+- { phrase: 蹶父, pinyin: guì fǔ }
+- { phrase: 圻父, pinyin: qí fǔ }
+- { phrase: 謀父, pinyin: móu fǔ }
+- { phrase: 箕鄭父, pinyin: jī zhèng fǔ }
+- { phrase: 富父, pinyin: fù fǔ }
+- { phrase: 莒父, pinyin: jǔ fǔ }
+- { phrase: 甲父, pinyin: jiǎ fǔ }
+- { phrase: 雞父, pinyin: jī fǔ }
+- { phrase: 重耳, pinyin: chóng ěr }
+- { phrase: 重丘, pinyin: chóng qiū }
+- { phrase: 重華, pinyin: chóng huá }
+- { phrase: 重黎, pinyin: chóng lí }
+- { phrase: 重巽, pinyin: chóng xùn }
+- { phrase: 重明, pinyin: chóng míng }
+- { phrase: 重門, pinyin: chóng mén }
+- { phrase: 重席, pinyin: chóng xí }
+- { phrase: 再重, pinyin: zài chóng }
+- { phrase: 五重, pinyin: wǔ chóng }
+- { phrase: 千乘, pinyin: qiān shèng }
+- { phrase: 百乘, pinyin: bǎi shèng }
+- { phrase: 十乘, pinyin: shí shèng }
+- { phrase: 乘黃, pinyin: shèng huáng }
+- { phrase: 卒乘, pinyin: zú shèng }
+- { phrase: 車乘, pinyin: chē shèng }
+- { phrase: 驂乘, pinyin: cān shèng }
+- { phrase: 乘丘, pinyin: shèng qiū }
+- { phrase: 乘韋, pinyin: shèng wéi }
+- { phrase: 朝夕, pinyin: zhāo xī }
+- { phrase: 終朝, pinyin: zhōng zhāo }
+- { phrase: 崇朝, pinyin: chóng zhāo }
+- { phrase: 朝陽, pinyin: zhāo yáng }
+- { phrase: 一朝一夕, pinyin: yī zhāo yī xī }
+- { phrase: 豈弟, pinyin: kǎi tì }
+- { phrase: 孝弟, pinyin: xiào tì }
+- { phrase: 濟濟, pinyin: jǐ jǐ }
+- { phrase: 濟西, pinyin: jǐ xī }
+- { phrase: 北燕, pinyin: běi yān }
+- { phrase: 燕人, pinyin: yān rén }
+- { phrase: 燕伯, pinyin: yān bó }
+- { phrase: 葉公, pinyin: shè gōng }
+- { phrase: 無射, pinyin: wú yì }
+- { phrase: 姑洗, pinyin: gū xiǎn }
+- { phrase: 委蛇, pinyin: wēi yí }
+- { phrase: 綢繆, pinyin: chóu móu }
+- { phrase: 雨雪, pinyin: yù xuě }
+- { phrase: 雨雹, pinyin: yù báo }
+- { phrase: 雨螽, pinyin: yù zhōng }
+- { phrase: 於乎, pinyin: wū hū }
+- { phrase: 於穆清廟, pinyin: wū mù qīng miào }
+- { phrase: 於穆不已, pinyin: wū mù bù yǐ }
+- { phrase: 於皇, pinyin: wū huáng, classics: [shijing] }
+- { phrase: 於昭于天, pinyin: wū zhāo yú tiān }
+- { phrase: 若夫, pinyin: ruò fú }
+- { phrase: 今夫, pinyin: jīn fú }
+- { phrase: 且夫, pinyin: qiě fú }
+- { phrase: 矣夫, pinyin: yǐ fú }
+- { phrase: 也夫, pinyin: yě fú }
+- { phrase: 故夫, pinyin: gù fú }
+- { phrase: 也與哉, pinyin: yě yú zāi }
+- { phrase: 胡為, pinyin: hú wèi }
+- { phrase: 為之請, pinyin: wèi zhī qǐng }
+- { phrase: 好惡, pinyin: hào wù }
+- { phrase: 好學, pinyin: hào xué }
+- { phrase: 好德, pinyin: hào dé }
+- { phrase: 好仁, pinyin: hào rén }
+- { phrase: 好禮, pinyin: hào lǐ }
+- { phrase: 好色, pinyin: hào sè }
+- { phrase: 好賢, pinyin: hào xián }
+- { phrase: 好生, pinyin: hào shēng }
+- { phrase: 修好, pinyin: xiū hào }
+- { phrase: 脩好, pinyin: xiū hào }
+- { phrase: 舊好, pinyin: jiù hào }
+- { phrase: 繼好, pinyin: jì hào }
+- { phrase: 同好, pinyin: tóng hào }
+- { phrase: 結好, pinyin: jié hào }
+- { phrase: 所好, pinyin: suǒ hào }
+- { phrase: 所惡, pinyin: suǒ wù }
+- { phrase: 惡之, pinyin: wù zhī }
+- { phrase: 好之, pinyin: hào zhī }
+- { phrase: 患難, pinyin: huàn nàn }
+- { phrase: 禍難, pinyin: huò nàn }
+- { phrase: 之難, pinyin: zhī nàn, classics: [zuo] }
+- { phrase: 國難, pinyin: guó nàn }
+- { phrase: 多難, pinyin: duō nàn }
+- { phrase: 作難, pinyin: zuò nàn }
+- { phrase: 於難, pinyin: yú nàn, classics: [zuo] }
+- { phrase: 幾何, pinyin: jǐ hé }
+- { phrase: 無幾, pinyin: wú jǐ }
+- { phrase: 未幾, pinyin: wèi jǐ }
+- { phrase: 幾日, pinyin: jǐ rì }
+- { phrase: 粢盛, pinyin: zī chéng }
+- { phrase: 齊盛, pinyin: zī chéng }
+- { phrase: 會稽, pinyin: kuài jī }
+- { phrase: 稽古, pinyin: jī gǔ }
+- { phrase: 稽疑, pinyin: jī yí }
+- { phrase: 稽首, pinyin: qǐ shǒu }
+- { phrase: 行列, pinyin: háng liè }
+- { phrase: 周行, pinyin: zhōu háng }
+- { phrase: 戎行, pinyin: róng háng }
+- { phrase: 啟行, pinyin: qǐ háng }
+- { phrase: 行葦, pinyin: háng wěi }
+- { phrase: 將中軍, pinyin: jiàng zhōng jūn }
+- { phrase: 將上軍, pinyin: jiàng shàng jūn }
+- { phrase: 將下軍, pinyin: jiàng xià jūn }
+- { phrase: 將新軍, pinyin: jiàng xīn jūn }
+- { phrase: 將左軍, pinyin: jiàng zuǒ jūn }
+- { phrase: 將右軍, pinyin: jiàng yòu jūn }
+- { phrase: 將帥, pinyin: jiàng shuài }
+- { phrase: 哀樂, pinyin: āi lè }
+- { phrase: 喜樂, pinyin: xǐ lè }
+- { phrase: 安樂, pinyin: ān lè }
+- { phrase: 和樂, pinyin: hé lè }
+- { phrase: 康樂, pinyin: kāng lè }
+- { phrase: 逸樂, pinyin: yì lè }
+- { phrase: 樂只, pinyin: lè zhǐ }
+- { phrase: 樂土, pinyin: lè tǔ }
+- { phrase: 樂郊, pinyin: lè jiāo }
+- { phrase: 樂國, pinyin: lè guó }
+- { phrase: 樂胥, pinyin: lè xū }
+- { phrase: 樂天, pinyin: lè tiān }
+- { phrase: 燕樂, pinyin: yàn lè, classics: [shijing] }
+- { phrase: 不樂, pinyin: bù lè, classics: [shijing] }
+- { phrase: 長久, pinyin: cháng jiǔ }
+- { phrase: 長短, pinyin: cháng duǎn }
+- { phrase: 長勺, pinyin: cháng sháo }
+- { phrase: 長狄, pinyin: cháng dí }
+- { phrase: 長魚矯, pinyin: cháng yú jiǎo }
+- { phrase: 長葛, pinyin: cháng gé }
+- { phrase: 長發, pinyin: cháng fā }
+- { phrase: 長岸, pinyin: cháng àn }
+- { phrase: 長樗, pinyin: cháng chū }
+- { phrase: 多少, pinyin: duō shǎo }
+- { phrase: 六畜, pinyin: liù chù }
+- { phrase: 適子, pinyin: dí zǐ }
+- { phrase: 適孫, pinyin: dí sūn }
+- { phrase: 適婦, pinyin: dí fù }
+- { phrase: 適室, pinyin: dí shì }
+- { phrase: 適士, pinyin: dí shì }
+- { phrase: 冢適, pinyin: zhǒng dí }
+- { phrase: 期年, pinyin: jī nián }
+- { phrase: 期月, pinyin: jī yuè }
+- { phrase: 再期, pinyin: zài jī }
+- { phrase: 期之喪, pinyin: jī zhī sāng }
+- { phrase: 冠義, pinyin: guàn yì }
+- { phrase: 冠禮, pinyin: guàn lǐ }
+- { phrase: 冠者, pinyin: guàn zhě }
+- { phrase: 馮河, pinyin: píng hé }
+- { phrase: 相禮, pinyin: xiàng lǐ }
+- { phrase: 輔相, pinyin: fǔ xiàng }
+- { phrase: 相維辟公, pinyin: xiàng wéi bì gōng }
+- { phrase: 相鼠, pinyin: xiàng shǔ }
+- { phrase: 疏食, pinyin: shū sì }
+- { phrase: 簞食, pinyin: dān sì }
+- { phrase: 強之, pinyin: qiǎng zhī }
+- { phrase: 不與焉, pinyin: bù yù yān }
+- { phrase: 與聞, pinyin: yù wén }
+- { phrase: 與知, pinyin: yù zhī }
+- { phrase: 南鄉, pinyin: nán xiàng }
+- { phrase: 北鄉, pinyin: běi xiàng }
+- { phrase: 東鄉, pinyin: dōng xiàng }
+- { phrase: 西鄉, pinyin: xī xiàng }
+- { phrase: 喪師, pinyin: sàng shī }
+- { phrase: 喪亂, pinyin: sàng luàn }
+- { phrase: 喪馬, pinyin: sàng mǎ }
+- { phrase: 喪羊, pinyin: sàng yáng }
+- { phrase: 喪牛, pinyin: sàng niú }
+- { phrase: 喪朋, pinyin: sàng péng }
+- { phrase: 正月, pinyin: zhēng yuè }
+- { phrase: 正朔, pinyin: zhēng shuò }
+- { phrase: 伍員, pinyin: wǔ yún }
+- { phrase: 盛衰, pinyin: shèng shuāi }
+- { phrase: 德之衰, pinyin: dé zhī shuāi }
+- { phrase: 矜寡, pinyin: guān guǎ }
+- { phrase: 施于中, pinyin: yì yú zhōng }
+- { phrase: 匪解, pinyin: fěi xiè }
+- { phrase: 不解于位, pinyin: bù xiè yú wèi }
+- { phrase: 解揚, pinyin: xiè yáng }
+- { phrase: 解狐, pinyin: xiè hú }
+- { phrase: 屬辭, pinyin: zhǔ cí }
+- { phrase: 語之, pinyin: yù zhī, classics: [zuo] }
+- { phrase: 語女, pinyin: yù rǔ }
+- { phrase: 語汝, pinyin: yù rǔ }
+- { phrase: 飲之酒, pinyin: yìn zhī jiǔ }
+- { phrase: 妻之, pinyin: qì zhī, classics: [zuo] }
+- { phrase: 十有一, pinyin: shí yòu yī }
+- { phrase: 十有二, pinyin: shí yòu èr }
+- { phrase: 十有三, pinyin: shí yòu sān }
+- { phrase: 十有四, pinyin: shí yòu sì }
+- { phrase: 十有五, pinyin: shí yòu wǔ }
+- { phrase: 十有六, pinyin: shí yòu liù }
+- { phrase: 十有七, pinyin: shí yòu qī }
+- { phrase: 十有八, pinyin: shí yòu bā }
+- { phrase: 十有九, pinyin: shí yòu jiǔ }
+- { phrase: 三載, pinyin: sān zǎi }
+- { phrase: 九載, pinyin: jiǔ zǎi }
+- { phrase: 五載, pinyin: wǔ zǎi }
+- { phrase: 卷阿, pinyin: quán ē }
+- { phrase: 華如桃李, pinyin: huā rú táo lǐ }
+- { phrase: 其華, pinyin: qí huā }
+- { phrase: 之華, pinyin: zhī huā, classics: [shijing] }
+- { phrase: 被髮, pinyin: pī fà }
+- { phrase: 宮縣, pinyin: gōng xuán }
+- { phrase: 莫夜, pinyin: mù yè }
+- { phrase: 歲聿其莫, pinyin: suì yù qí mù }
+- { phrase: 出內, pinyin: chū nà }
+- { phrase: 鮮虞, pinyin: xiān yú }
+- { phrase: 鮮食, pinyin: xiān shí }
+- { phrase: 省囹圄, pinyin: shěng líng yǔ }
+- { phrase: 沈潛, pinyin: chén qián }
+- { phrase: 費人, pinyin: bì rén }
+- { phrase: 費誓, pinyin: bì shì }
+- { phrase: 費宰, pinyin: bì zǎi }
+- { phrase: 夫差, pinyin: fū chāi, reason: { zh: 人名, en: A personal name } }
+- { phrase: 穀於菟, pinyin: gǔ wū tú, reason: { zh: 人名, en: A personal name } }
+- { phrase: 於菟, pinyin: wū tú, reason: { zh: 人名, en: A personal name } }
+- { phrase: 狐射姑, pinyin: hú yè gū, reason: { zh: 人名, en: A personal name } }
+- { phrase: 射姑, pinyin: yè gū, reason: { zh: 人名, en: A personal name } }
+- { phrase: 苗賁皇, pinyin: miáo bēn huáng }
+- { phrase: 逢丑父, pinyin: páng chǒu fǔ, reason: { zh: 人名, en: A personal name } }
+- { phrase: 逢伯, pinyin: páng bó, reason: { zh: 人名, en: A personal name } }
+- { phrase: 逢滑, pinyin: páng huá, reason: { zh: 人名, en: A personal name } }
+- { phrase: 女叔, pinyin: rǔ shū }
+- { phrase: 女齊, pinyin: rǔ qí }
+- { phrase: 鍼虎, pinyin: qián hǔ, reason: { zh: 人名, en: A personal name } }
+- { phrase: 鍼季, pinyin: qián jì, reason: { zh: 人名, en: A personal name } }
+- { phrase: 鍼莊子, pinyin: qián zhuāng zǐ, reason: { zh: 人名, en: A personal name } }
+- { phrase: 申句須, pinyin: shēn qú xū, reason: { zh: 人名, en: A personal name } }
+- { phrase: 觀從, pinyin: guàn cóng }
+- { phrase: 觀起, pinyin: guàn qǐ }
+- { phrase: 華不注, pinyin: huà fū zhù, reason: { zh: 人名, en: A personal name } }
+- { phrase: 須句, pinyin: xū qú, reason: { zh: 地名, en: A place name } }
+- { phrase: 不羹, pinyin: bù láng, reason: { zh: 地名, en: A place name } }
+- { phrase: 朝歌, pinyin: zhāo gē }
+- { phrase: 句瀆, pinyin: gōu dòu, reason: { zh: 地名, en: A place name } }
+- { phrase: 廧咎如, pinyin: qiáng gāo rú, reason: { zh: 地名, en: A place name } }
+- { phrase: 濡上, pinyin: nuán shàng, reason: { zh: 地名, en: A place name } }
+- { phrase: 丁丁, pinyin: zhēng zhēng, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 彭彭, pinyin: bāng bāng, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 許許, pinyin: hǔ hǔ, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 發發, pinyin: bō bō, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 揭揭, pinyin: jiē jiē, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 提提, pinyin: shí shí, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 蛇蛇, pinyin: yí yí, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 薄薄, pinyin: pò pò, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 泄泄, pinyin: yì yì, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 濔濔, pinyin: nǐ nǐ, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 契契, pinyin: qì qì, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 囂囂, pinyin: áo áo, reason: { zh: 疊字形容詞, en: A descriptive doublet }, classics: [shijing] }
+- { phrase: 漸漸, pinyin: chán chán, reason: { zh: 疊字形容詞, en: A descriptive doublet }, classics: [shijing] }
+- { phrase: 番番, pinyin: bō bō, reason: { zh: 疊字形容詞, en: A descriptive doublet } }
+- { phrase: 猗儺, pinyin: ē nuó, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 契闊, pinyin: qiè kuò, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 蔽芾, pinyin: bì fèi, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 虺隤, pinyin: huī tuí, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 觱發, pinyin: bì bō, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 伴奐, pinyin: pàn huàn, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 脊令, pinyin: jí líng, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 挑兮達兮, pinyin: tāo xī tà xī, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 扶服, pinyin: pú fú, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 沮洳, pinyin: jù rù, reason: { zh: 聯綿詞, en: A two-syllable word } }
+- { phrase: 中呂, pinyin: zhòng lǚ }
+- { phrase: 於戲, pinyin: wū hū, reason: { zh: 嘆詞, en: An exclamation } }
+- { phrase: 于嗟, pinyin: xū jiē, reason: { zh: 嘆詞, en: An exclamation } }
+- { phrase: 猗與, pinyin: yī yú }
+- { phrase: 純衣, pinyin: zī yī, reason: { zh: 古代專用讀音, en: A traditional technical reading } }
+- { phrase: 毋追, pinyin: wú duī, reason: { zh: 古代專用讀音, en: A traditional technical reading } }
+- { phrase: 揄狄, pinyin: yáo dí, reason: { zh: 古代專用讀音, en: A traditional technical reading } }
+- { phrase: 袒免, pinyin: tǎn wèn, reason: { zh: 古代專用讀音, en: A traditional technical reading } }
+- { phrase: 追琢, pinyin: duī zhuó, reason: { zh: 古代專用讀音, en: A traditional technical reading } }
+- { phrase: 旁死魄, pinyin: bàng sǐ pò, reason: { zh: 古代專用讀音, en: A traditional technical reading } }
+- { phrase: 胥靡, pinyin: xū mí, reason: { zh: 古代專用讀音, en: A traditional technical reading } }
+- { phrase: 中行, pinyin: zhōng háng, classics: [zuo] }
+- { phrase: 公父, pinyin: gōng fǔ, classics: [zuo] }
+- { phrase: 家父, pinyin: jiā fǔ }
+- { phrase: 湛樂, pinyin: dān lè, reason: { zh: 通「耽」，沉湎歡樂, en: "For 耽: absorbed in pleasure" } }
+- { phrase: 召公子, pinyin: zhào gōng zǐ, classics: [zuo] }

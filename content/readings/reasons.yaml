@@ -1,0 +1,192 @@
+# The reason shown for a character with a special reading, unless its rule has its own.
+為 wèi: { zh: 替、給；因為, en: For; because of }
+與 yù: { zh: 參與, en: To take part }
+與 yú: { zh: 同「歟」，語氣詞, en: "For 歟: question particle" }
+夫 fú: { zh: 發語詞、語氣詞或指示詞, en: Particle or demonstrative }
+將 jiàng: { zh: 率領；將帥, en: To command; a commander }
+將 qiāng: { zh: 請、願；將將，象聲, en: "Please; doubled, a ringing sound" }
+樂 yuè: { zh: 音樂；又為姓氏, en: Music; also a surname }
+樂 lè: { zh: 快樂, en: Joy; to delight in }
+樂 yào: { zh: 喜好, en: To be fond of }
+長 cháng: { zh: 長久；與短相對, en: Long; lasting }
+少 shǎo: { zh: 數量小；稍微, en: Few; a little }
+知 zhì: { zh: 同「智」, en: "For 智: wise" }
+說 yuè: { zh: 同「悅」；又為人名, en: "For 悅: pleased; also a name" }
+說 shuō: { zh: 言說、解說, en: To speak; an explanation }
+說 shuì: { zh: 止息；勸說, en: To halt and rest; to persuade }
+說 tuō: { zh: 通「脫」, en: "For 脫: to take off, come loose" }
+見 xiàn: { zh: 顯現；引見、謁見, en: To appear; to present or be presented }
+食 sì: { zh: 給人吃；飯食, en: To feed; cooked grain }
+衣 yì: { zh: 穿；給人穿, en: To wear; to clothe }
+王 wàng: { zh: 稱王、統治天下, en: To rule as king }
+好 hào: { zh: 喜愛；友好, en: To love; friendship }
+惡 wù: { zh: 憎惡, en: To hate }
+惡 wū: { zh: 何、怎麼, en: How; where }
+朝 zhāo: { zh: 早晨, en: Morning }
+行 háng: { zh: 行列；道路, en: A row or rank; a road }
+乘 shèng: { zh: 車輛；四馬一車；四個一組, en: A chariot and team; a set of four }
+喪 sàng: { zh: 喪失、滅亡, en: To lose; to perish }
+齊 zhāi: { zh: 同「齋」，齋戒、莊敬, en: "For 齋: to fast; reverent" }
+齊 zī: { zh: 衣的下襬；通「粢」, en: "A hem; for 粢: offering grain" }
+齊 jì: { zh: 同「劑」，調和；酒的等第, en: "For 劑: to blend; a grade of wine" }
+齊 jī: { zh: 通「躋」，升；通「齏」, en: "For 躋: to rise; for 齏: a relish" }
+辟 pì: { zh: 開闢；邪僻；通「譬」, en: "To open; depraved; for 譬: to compare" }
+傳 zhuàn: { zh: 傳記；驛車, en: A record; a relay carriage }
+數 shǔ: { zh: 計算；列舉罪狀, en: To count; to list faults }
+數 shuò: { zh: 屢次, en: Repeatedly }
+度 duó: { zh: 揣度、謀劃, en: To estimate; to plan }
+難 nàn: { zh: 禍難；責難, en: Calamity; to challenge }
+難 nuó: { zh: 通「儺」，驅疫；盛貌, en: "For 儺: exorcism; luxuriant" }
+間 jiàn: { zh: 間隔；離間；乘隙, en: A gap; to come between }
+閒 jiàn: { zh: 同「間」，間隔、離間, en: "For 間: a gap; to come between" }
+閒 jiān: { zh: 同「間」，中間, en: "For 間: between" }
+相 xiàng: { zh: 輔助；贊禮者；察看, en: To assist; an assistant; to inspect }
+弟 tì: { zh: 同「悌」，敬順兄長, en: "For 悌: respectful to elders" }
+女 rǔ: { zh: 同「汝」，你, en: "For 汝: you" }
+女 nǜ: { zh: 把女兒嫁給人, en: To give a daughter in marriage }
+共 gōng: { zh: 通「恭」或「供」；又為專名, en: "For 恭, reverent, or 供, to supply; also a name" }
+共 gòng: { zh: 共同, en: Together; to share }
+共 gǒng: { zh: 通「拱」, en: "For 拱: to clasp the hands; to hold" }
+鄉 xiàng: { zh: 同「向」，面向；先前, en: "For 向: to face; formerly" }
+遺 wèi: { zh: 贈送, en: To give }
+降 xiáng: { zh: 降服；心情平靜, en: To surrender; to be calmed }
+重 chóng: { zh: 重疊、再次, en: Double; again }
+中 zhòng: { zh: 射中；符合, en: To hit; to accord with }
+大 tài: { zh: 同「太」, en: "For 太: grand, supreme" }
+父 fǔ: { zh: 男子的美稱，用於名字, en: Honorific in a man’s name }
+孫 xùn: { zh: 通「遜」，謙遜；出奔, en: "For 遜: to yield; to go into exile" }
+亡 wú: { zh: 通「無」, en: "For 無: to have none" }
+莫 mù: { zh: 同「暮」, en: "For 暮: evening, late" }
+內 nà: { zh: 同「納」, en: "For 納: to bring in" }
+還 xuán: { zh: 通「旋」，旋轉；迅速, en: "For 旋: to turn; quickly" }
+飲 yìn: { zh: 給人或牲畜喝, en: To give drink to }
+載 zǎi: { zh: 年；記載, en: A year; to record }
+召 shào: { zh: 地名、姓氏, en: The domain and house of Shao }
+風 fěng: { zh: 通「諷」, en: "For 諷: to admonish; to recite" }
+華 huà: { zh: 姓氏；山名, en: A surname; Mount Hua }
+華 huā: { zh: 同「花」, en: "For 花: flower" }
+觀 guàn: { zh: 宮門外的高臺；臺觀, en: A gate tower; a mound for display }
+射 yì: { zh: 厭倦；用於律名無射, en: To weary of; in the pitch name Wuyi }
+適 dí: { zh: 同「嫡」；主, en: "For 嫡: principal wife or heir; chief" }
+適 zhé: { zh: 通「謫」，責備, en: "For 謫: to blame" }
+濟 jǐ: { zh: 水名；濟濟，眾多莊敬貌, en: "The Ji River; doubled, stately in numbers" }
+舍 shě: { zh: 同「捨」，放棄, en: "For 捨: to give up" }
+舍 shì: { zh: 通「釋」, en: "For 釋: to set out; to release" }
+當 dàng: { zh: 恰當；當作, en: Fitting; to count as }
+稱 chèn: { zh: 相稱, en: To match }
+妻 qì: { zh: 以女嫁人, en: To give as wife }
+寧 nìng: { zh: 寧可；難道, en: Rather; how could }
+衰 cuī: { zh: 同「縗」，喪服；等差；又為人名, en: "For 縗: mourning sackcloth; a gradation; also a name" }
+衰 shuāi: { zh: 衰微, en: To decline }
+豈 kǎi: { zh: 同「愷」，和樂, en: "For 愷: happy and at ease" }
+處 chù: { zh: 處所, en: A place }
+冠 guàn: { zh: 戴冠；行冠禮, en: To cap; the capping ceremony }
+雨 yù: { zh: 降下雨雪, en: "To fall, of rain or snow" }
+采 cài: { zh: 采邑, en: An estate }
+曾 céng: { zh: 曾經, en: Once }
+燕 yān: { zh: 國名, en: The state of Yan }
+期 jī: { zh: 一周年、一整月, en: A full year or month }
+稽 qǐ: { zh: 叩頭至地, en: To bow the head to the ground }
+稽 jī: { zh: 考察；停留, en: To examine; to delay }
+率 lǜ: { zh: 標準、比率, en: A standard; a rate }
+乾 gān: { zh: 乾燥, en: Dry }
+屬 zhǔ: { zh: 連接；囑託；聚集, en: To join; to entrust; to gather }
+分 fèn: { zh: 名分、本分, en: One’s allotted part }
+亨 xiǎng: { zh: 通「享」，獻祭, en: "For 享: to offer" }
+亨 pēng: { zh: 同「烹」, en: "For 烹: to cook" }
+否 pǐ: { zh: 閉塞；不善, en: Blocked; bad }
+語 yù: { zh: 告訴, en: To tell }
+假 gé: { zh: 通「格」，至, en: "For 格: to arrive, reach" }
+幾 jǐ: { zh: 多少, en: How many }
+縣 xuán: { zh: 同「懸」, en: "For 懸: to hang" }
+鮮 xiān: { zh: 新鮮；鮮明, en: Fresh; bright }
+盛 chéng: { zh: 裝入器中；器中的祭穀, en: To fill a vessel; grain in a vessel }
+任 rén: { zh: 姓氏、國名, en: A surname and state }
+湯 shāng: { zh: 湯湯，水大流急貌, en: "Doubled: in full flood" }
+藏 zàng: { zh: 府庫、所藏之物, en: A storehouse; stores }
+強 qiǎng: { zh: 勉強、勉力, en: To force; to strive }
+徵 zhǐ: { zh: 五音之一, en: One of the five notes }
+賈 gǔ: { zh: 商人；買賣, en: A merchant; to trade }
+賈 jià: { zh: 同「價」, en: "For 價: price" }
+應 yīng: { zh: 應當；國名, en: Ought; the state of Ying }
+單 shàn: { zh: 姓氏、地名, en: A surname and place name }
+單 dān: { zh: 單一；通「殫」，盡, en: "Single; for 殫: to exhaust" }
+暴 pù: { zh: 同「曝」，曝露, en: "For 曝: to expose" }
+畜 chù: { zh: 牲畜, en: Livestock }
+宿 xiù: { zh: 星宿, en: A lunar lodge }
+著 zhuó: { zh: 附著；穿戴, en: To attach; to wear }
+要 yāo: { zh: 約結；攔截；同「腰」, en: "To bind or intercept; for 腰: waist" }
+葉 shè: { zh: 楚邑名, en: "She, a city of Chu" }
+解 xiè: { zh: 通「懈」；卦名、姓氏, en: "For 懈: slack; a hexagram and surname" }
+監 jiàn: { zh: 同「鑑」，借鑑, en: "For 鑑: to take as a mirror" }
+賁 bì: { zh: 文飾；卦名, en: Adornment; the hexagram Bi }
+賁 bēn: { zh: 通「奔」，虎賁指勇士, en: "For 奔, as in the Tiger Guards" }
+參 cēn: { zh: 參差，長短不齊, en: "In cenci: uneven" }
+差 cī: { zh: 參差；等次, en: Uneven; graded }
+參 shēn: { zh: 星名；人名, en: The stars of Orion; a name }
+參 sān: { zh: 同「三」, en: "For 三: three" }
+省 shěng: { zh: 減省, en: To reduce }
+闕 què: { zh: 門闕, en: A gate tower }
+闕 jué: { zh: 通「掘」, en: "For 掘: to dig" }
+識 zhì: { zh: 記住；標記, en: To remember; a mark }
+馮 píng: { zh: 同「憑」；徒步涉水, en: "For 憑: to rely on; to wade" }
+號 háo: { zh: 呼號、哭號, en: To cry out }
+罷 pí: { zh: 通「疲」, en: "For 疲: weary" }
+邪 yé: { zh: 同「耶」，語氣詞, en: "For 耶: question particle" }
+塞 sài: { zh: 邊塞, en: A frontier pass }
+屏 bǐng: { zh: 摒除、退避, en: To remove; to withdraw }
+敦 duì: { zh: 盛黍稷的器皿, en: A grain vessel }
+矜 guān: { zh: 通「鰥」, en: "For 鰥: a widower" }
+粥 yù: { zh: 同「鬻」，賣；養育, en: "For 鬻: to sell; to rear" }
+耆 shì: { zh: 通「嗜」, en: "For 嗜: to crave" }
+艾 yì: { zh: 通「刈」或「乂」, en: "For 刈, to reap, or 乂, to govern" }
+亟 qì: { zh: 屢次, en: Repeatedly }
+被 pī: { zh: 同「披」, en: "For 披: to drape or let hang" }
+卷 quán: { zh: 彎曲, en: Curved }
+隊 zhuì: { zh: 同「墜」, en: "For 墜: to fall" }
+隊 duì: { zh: 隊伍, en: A column of troops }
+種 zhòng: { zh: 種植, en: To plant }
+施 yì: { zh: 蔓延、延及, en: To spread; to reach to }
+和 hè: { zh: 應和；調和, en: To sing in answer; to blend }
+正 zhēng: { zh: 正月；箭靶中心；通「征」, en: The first month; a target’s center; for 征 }
+於 wū: { zh: 嘆詞, en: An exclamation }
+道 dǎo: { zh: 同「導」, en: "For 導: to lead" }
+伯 bà: { zh: 通「霸」, en: "For 霸: overlord" }
+不 pī: { zh: 通「丕」，大, en: "For 丕: great" }
+不 fǒu: { zh: 同「否」, en: "For 否: or not" }
+有 yòu: { zh: 通「又」, en: "For 又: and, in addition" }
+予 yǔ: { zh: 給予, en: To give }
+信 shēn: { zh: 通「伸」, en: "For 伸: to stretch" }
+卒 cù: { zh: 同「猝」, en: "For 猝: sudden" }
+祭 zhài: { zh: 國名、姓氏, en: The domain and house of Zhai }
+且 jū: { zh: 語助詞；又用於人名, en: A particle; also in names }
+會 kuài: { zh: 總計；縫合處；又用於地名, en: To total; a seam; also in place names }
+蓋 hé: { zh: 通「盍」, en: "For 盍: why not" }
+純 zhǔn: { zh: 鑲邊, en: A border or trim }
+景 yǐng: { zh: 同「影」, en: "For 影: shadow" }
+錯 cù: { zh: 通「措」, en: "For 措: to place" }
+厭 yā: { zh: 通「壓」, en: "For 壓: to press down" }
+陶 yáo: { zh: 用於人名皋陶；陶陶，和樂貌, en: "In the name Gao Yao; doubled, joyful" }
+屯 zhūn: { zh: 艱難；卦名, en: Difficulty; the hexagram Zhun }
+屯 tún: { zh: 聚集、駐守, en: To gather; to garrison }
+墮 huī: { zh: 通「隳」，毀壞, en: "For 隳: to demolish" }
+墮 duò: { zh: 落下；通「惰」, en: "To fall; for 惰: idle" }
+帑 nú: { zh: 通「孥」，妻子兒女, en: "For 孥: wife and children" }
+繆 mù: { zh: 通「穆」, en: "For 穆, a posthumous name" }
+繆 móu: { zh: 綢繆，纏繞, en: "In choumou: to bind round" }
+費 bì: { zh: 魯邑名, en: "Bi, a city of Lu" }
+員 yún: { zh: 通「云」；又為人名, en: For 云; also a name }
+蛇 yí: { zh: 委蛇，從容自得貌, en: "In weiyi: at ease" }
+委 wēi: { zh: 委蛇，從容自得貌, en: "In weiyi: at ease" }
+般 pán: { zh: 通「盤」，盤桓、遊樂, en: "For 盤: to linger; to enjoy" }
+更 gèng: { zh: 更加、再, en: Further; again }
+沈 chén: { zh: 同「沉」, en: "For 沉: to sink" }
+台 yí: { zh: 我, en: "I, me" }
+台 tái: { zh: 用於地名、人名；通「鮐」, en: "In names; for 鮐, as a sign of old age" }
+繇 zhòu: { zh: 占卜的文辭, en: An oracle’s text }
+繇 yóu: { zh: 通「由」, en: "For 由: from" }
+契 qì: { zh: 契約；刻, en: A tally; to notch }
+革 jí: { zh: 通「亟」，危急, en: "For 亟: critical" }
+趨 cù: { zh: 通「促」, en: "For 促: to urge; quick" }
+洗 xiǎn: { zh: 用於律名姑洗, en: In the pitch name Guxian }
+從 zòng: { zh: 同「縱」，放縱, en: "For 縱: to let loose" }
