@@ -87,7 +87,8 @@ function locateFamousLine(
 ): FamousLine {
   const range = locateLemma(text, entry);
   const { lineIndex } = findPosition(lines, range.start).line;
-  return { lineIndex, text: extractSentence(text, range), english: entry.english };
+  const readings = lines.flatMap((line) => line.readings).slice(range.start, range.start + range.length);
+  return { lineIndex, text: extractSentence(text, range), readings, english: entry.english };
 }
 
 /** Returns one element per verse line, or a single element for prose. */

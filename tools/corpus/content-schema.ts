@@ -144,6 +144,40 @@ export const glossaryFileSchema = z.array(
   }),
 );
 
+/** Maps from Traditional to Simplified. The keys of `readings` have the form `乾 gān`. */
+export const scriptOverridesSchema = z.strictObject({
+  characters: z.record(z.string(), text).default({}),
+  readings: z.record(z.string(), text).default({}),
+  phrases: z
+    .record(z.string(), text)
+    .refine((phrases) => Object.entries(phrases).every(([key, value]) => key.length === value.length), {
+      error: 'each phrase must be as long as its Simplified form',
+    })
+    .default({}),
+});
+
+/** `solarTerm` is the term's Simplified name. `dayOffset` shifts the date: -1 is the day before. */
+const occasionDate = z.union([
+  z.strictObject({ solarTerm: text, dayOffset: z.int().default(0) }),
+  z.strictObject({
+    lunarMonth: z.int().min(1).max(12),
+    lunarDay: z.int().min(1).max(29),
+    dayOffset: z.int().default(0),
+  }),
+]);
+
+export const calendarFileSchema = z.array(
+  z.strictObject({
+    id: z.string().regex(/^[a-z]+(-[a-z]+)*$/),
+    kind: z.enum(['solarTerm', 'festival', 'season']),
+    name: bilingualText,
+    date: occasionDate,
+    passages: z.array(text).min(1),
+  }),
+);
+
+export type ScriptOverrides = z.infer<typeof scriptOverridesSchema>;
+export type Occasion = z.infer<typeof calendarFileSchema>[number];
 export type ClassicId = (typeof CLASSIC_IDS)[number];
 export type BilingualText = z.infer<typeof bilingualText>;
 export type SourceEntry = z.infer<typeof sourceLockSchema>[number];

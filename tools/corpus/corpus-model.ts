@@ -20,6 +20,7 @@ export interface Variant extends Omit<ParagraphEntry['variants'][number], 'conte
 export interface FamousLine {
   lineIndex: number;
   text: string;
+  readings: CharacterReading[];
   english: string;
 }
 

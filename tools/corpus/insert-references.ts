@@ -1,0 +1,38 @@
+import type { InsertRow } from './database-writer';
+import type { Gloss } from './glossary';
+import { createBilingualColumns } from './insert-passages';
+import type { DatedOccasion, Witnesses } from './load-references';
+import type { Simplifier } from './simplify';
+
+export function insertWitnesses(insertRow: InsertRow, witnesses: Witnesses, simplifier: Simplifier): void {
+  for (const [id, name] of Object.entries(witnesses)) {
+    insertRow('witness', { id, ...createBilingualColumns(simplifier, 'name', name) });
+  }
+}
+
+export function insertGlossary(insertRow: InsertRow, glossary: Gloss[], simplifier: Simplifier): void {
+  for (const { head, reading, zh, en, usages } of glossary) {
+    insertRow('gloss', {
+      head,
+      head_simplified: simplifier.simplifyClassical(head, reading.split(' ')),
+      reading,
+      ...createBilingualColumns(simplifier, 'meaning', { zh, en }),
+    });
+    for (const { passageId, lineIndex } of usages) {
+      insertRow('gloss_usage', { head, reading, passage_id: passageId, line_index: lineIndex });
+    }
+  }
+}
+
+export function insertOccasions(
+  insertRow: InsertRow,
+  occasions: DatedOccasion[],
+  simplifier: Simplifier,
+): void {
+  for (const { id, kind, name, passages, dates } of occasions) {
+    insertRow('occasion', { id, kind, ...createBilingualColumns(simplifier, 'name', name) });
+    for (const passageId of passages)
+      insertRow('occasion_passage', { occasion_id: id, passage_id: passageId });
+    for (const date of dates) insertRow('calendar_hint', { date, kind, occasion_id: id });
+  }
+}

@@ -1,0 +1,69 @@
+import { Converter } from 'opencc-js/t2cn';
+
+import { isHanCharacter } from '../../src/text/han';
+import type { GlyphTest } from '../fonts/source-fonts';
+import type { ScriptOverrides } from './content-schema';
+
+/** Both conversions return one code point for each code point of `text`. */
+export interface Simplifier {
+  /** Converts character for character. `syllables` has the reading of each Han character. */
+  simplifyClassical(text: string, syllables?: string[]): string;
+  /** Converts by phrase, leaving `keptCharacters` as they are. */
+  simplifyModern(text: string, keptCharacters?: string): string;
+}
+
+export function createSimplifier(overrides: ScriptOverrides, hasGlyph: GlyphTest): Simplifier {
+  const convertStandardText = Converter({ from: 't', to: 'cn' });
+  // The Taiwan profile also resolves 著 to 着 by context, which modern prose needs.
+  const convertTaiwanText = Converter({ from: 'tw', to: 'cn' });
+  const phrases = Object.entries(overrides.phrases).sort(([left], [right]) => left.length - right.length);
+  const standardForms = new Map<string, string>();
+
+  function convertCharacter(character: string): string {
+    const form = standardForms.get(character) ?? convertStandardText(character);
+    standardForms.set(character, form);
+    return form;
+  }
+
+  /** Applies the phrase overrides to `forms`, then restores each character whose form cannot be shown. */
+  function finishConversion(text: string, forms: string[]): string {
+    for (const [phrase, simplified] of phrases) {
+      for (let offset = text.indexOf(phrase); offset >= 0; offset = text.indexOf(phrase, offset + 1)) {
+        forms.splice(Array.from(text.slice(0, offset)).length, phrase.length, ...simplified);
+      }
+    }
+    // Forms outside the BMP are avoided too: keyboards, system fonts and speech engines lack them.
+    return Array.from(text, (character, index) => {
+      const form = forms[index] ?? character;
+      return form.length === 1 && hasGlyph(form) ? form : character;
+    }).join('');
+  }
+
+  return {
+    simplifyClassical(text, syllables = []) {
+      const remainingSyllables = [...syllables];
+      const forms = Array.from(text, (character) => {
+        if (!isHanCharacter(character)) return character;
+        const readingKey = `${character} ${remainingSyllables.shift()}`;
+        return (
+          overrides.readings[readingKey] ?? overrides.characters[character] ?? convertCharacter(character)
+        );
+      });
+      return finishConversion(text, forms);
+    },
+
+    simplifyModern(text, keptCharacters = '') {
+      const characters = Array.from(text);
+      const convertedCharacters = Array.from(convertTaiwanText(text));
+      if (convertedCharacters.length !== characters.length) {
+        throw new Error(`OpenCC changed the length of "${text}"`);
+      }
+      const forms = characters.map((character, index) =>
+        keptCharacters.includes(character)
+          ? character
+          : (overrides.characters[character] ?? convertedCharacters[index] ?? character),
+      );
+      return finishConversion(text, forms);
+    },
+  };
+}
