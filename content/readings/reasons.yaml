@@ -190,3 +190,8 @@
 趨 cù: { zh: 通「促」, en: "For 促: to urge; quick" }
 洗 xiǎn: { zh: 用於律名姑洗, en: In the pitch name Guxian }
 從 zòng: { zh: 同「縱」，放縱, en: "For 縱: to let loose" }
+仇 qiú: { zh: 指配偶、夥伴或對手，同「逑」。, en: 'A mate, companion or match, like 逑.' }
+跛 bì: { zh: 單腳偏倚而立, en: to stand leaning on one foot }
+副 pì: { zh: 剖開, en: to split open }
+綏 ruí: { zh: 通「緌」，下垂的旒或纓飾, en: 'a loan for 緌, a hanging streamer or tassel' }
+勦 chāo: { zh: 襲取別人的言論, en: to appropriate another’s words }
