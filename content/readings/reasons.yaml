@@ -195,3 +195,4 @@
 副 pì: { zh: 剖開, en: to split open }
 綏 ruí: { zh: 通「緌」，下垂的旒或纓飾, en: 'a loan for 緌, a hanging streamer or tassel' }
 勦 chāo: { zh: 襲取別人的言論, en: to appropriate another’s words }
+頃 qīng: { zh: 同「傾」，傾斜。, en: 'The same as 傾, “tilted.”' }

@@ -14,6 +14,13 @@ paragraphs:
       - {last: 001-34a.2, translation: 7-8}
       - {last: 001-34a.4, translation: 9-10}
     vernacular: 桃樹年輕又茂盛，花兒開得鮮豔耀眼。這位姑娘要出嫁了，定能使她的家庭和順。
+    variants:
+      - lemma: 華
+        kind: graphic
+        text: 花
+        note:
+          zh: 「華」是「花」的古字，這裡讀huā，指桃花。
+          en: 華 is the older way of writing 花. Read huā, it means the blossom itself.
     famousLines:
       - {lemma: 桃之夭夭灼灼其華, english: 'The peach tree is young and fresh, ablaze with blossom.'}
       - {lemma: 之子于歸宜其室家, english: This girl goes to be married; she will be good for her home.}

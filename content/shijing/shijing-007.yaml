@@ -24,6 +24,13 @@ paragraphs:
     readings:
       - {lemma: 施, pinyin: shī}
       - {lemma: 仇, pinyin: qiú}
+    variants:
+      - lemma: 仇
+        kind: loan
+        text: 逑
+        note:
+          zh: 「仇」與《關雎》的「逑」相通，指匹配的夥伴，不是仇敵。
+          en: '仇 is the same word as 逑 in the first Song: a fitting companion, not an enemy.'
   - first: 001-42a.2
     last: 001-42a.5
     opening: 肅肅兔罝

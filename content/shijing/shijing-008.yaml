@@ -23,6 +23,15 @@ paragraphs:
       - {last: 001-47a.3, translation: 15-16}
       - {last: 001-47a.5, translation: 17-18}
     vernacular: 採呀採呀車前子，快來把它拾起。採呀採呀車前子，快來把它成把捋下。
+    variants:
+      - lemma: 苢
+        context: 苢薄言掇
+        kind: textual
+        text: 苡
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「苡」，讀音相同，並說這種草又名車前。
+          en: The Shiwen records 苡, with the same sound, and identifies the plant as plantain.
   - first: 001-48a.2
     last: 001-48a.5
     opening: 采采芣苢

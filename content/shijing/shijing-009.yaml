@@ -21,6 +21,14 @@ paragraphs:
       - {last: 001-52a.7, translation: 12-13}
       - {last: 001-52a.9, translation: 14-15}
     vernacular: 南方有高大的樹，卻不能在樹下歇息。漢水邊有出遊的女子，卻不能去追求。漢水多麼寬廣啊，不能游過去。長江多麼綿長啊，不能乘筏渡過去。
+    variants:
+      - lemma: 休息
+        kind: textual
+        text: 休思
+        witness: shi-kao
+        note:
+          zh: 《詩攷》所錄作「休思」，「思」是語助詞，正與下文句式一致；《釋文》則認為這是臆改。
+          en: The Shikao has 休思, with the particle that ends the following lines. The Shiwen dismisses this reading as a guess.
     famousLines:
       - {lemma: 漢有游女不可求思, english: 'By the Han a girl is walking, but she cannot be won.'}
   - first: 001-53a.2
