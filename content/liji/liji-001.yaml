@@ -457,6 +457,7 @@ paragraphs:
     vernacular: 凡是送弓給人，上了弦的弓要讓弓弦朝上，沒上弦的弓要讓弓背朝上。右手拿著弓的末梢，左手托著弓把。雙方不論尊卑，都彎腰到佩巾垂下。如果主人下拜，客人就轉身退讓，避開他的拜。主人親自接受，要從客人的左邊，在客人手的下方托住弓把；和客人朝同一方向並立，然後接過來。
     readings:
       - {lemma: 遺, pinyin: wèi}
+      - {lemma: 辟, context: 還辟, pinyin: pì}
       - {lemma: 鄉, pinyin: xiàng}
   - first: 001-30a.28
     last: 001-31a.1
@@ -584,6 +585,7 @@ paragraphs:
     readings:
       - {lemma: 御, context: 御之, pinyin: yà, reason: {zh: 通「迓」, en: 'For 迓: to meet'}}
       - {lemma: 為, pinyin: wèi}
+      - {lemma: 乘, context: 乘車, pinyin: shèng}
     variants:
       - lemma: 蓌
         kind: textual
