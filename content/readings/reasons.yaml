@@ -205,3 +205,4 @@
 勝 shēng: { zh: 能承受，禁得起（舊讀）, en: to be able to bear (traditional reading) }
 騎 jì: { zh: 名詞，騎兵、坐騎（舊讀）, en: a horseman or mount (traditional reading) }
 奇 jī: { zh: 單數；不正, en: odd in number; irregular }
+錫 cì: { zh: 通「賜」，賜予。, en: 'Stands for 賜, “to bestow.”' }

@@ -34,62 +34,45 @@ paragraphs:
     opening: 比吉原筮元永
     translation: '4'
     vernacular: 比卦：吉祥。再三審察占問，有尊長之德，能長久守正，就沒有過錯。不得安寧的邦國都來歸附，遲來的人有凶險。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-3a.2
     last: 008-3a.17
     opening: 彖曰比吉也比
     kind: commentary
     translation: '7'
     vernacular: 《彖傳》說：比，是吉祥的。比，是輔助的意思，在下的人都順從在上的人。「再三審察占問，有尊長之德，長久守正，沒有過錯」，是因為九五剛健居中。「不得安寧的邦國都來歸附」，是上下彼此應和。「遲來的人有凶險」，是因為他已經無路可走。
-    readings:
-      - {lemma: 比, context: 比吉, pinyin: bì}
-      - {lemma: 比, context: 比輔, pinyin: bì}
   - first: 008-4a.2
     last: 008-4a.6
     opening: 象曰地上有水
     kind: commentary
     translation: '10'
     vernacular: 《象傳》說：地面上有水，這就是比卦。先王因此分封萬國，親近諸侯。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-5a.2
     last: 008-5a.7
     opening: 初六有孚比之
     translation: '13'
     vernacular: 初六：懷著誠信去親近人，沒有過錯。誠信像裝滿的瓦罐一樣充實，最終會有意外的好處到來，吉祥。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-6a.2
     last: 008-6a.5
     opening: 象曰比之初六
     kind: commentary
     translation: '16'
     vernacular: 《象傳》說：比卦的初六，有意想不到的吉祥。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-7a.2
     last: 008-7a.4
     opening: 六二比之自內
     translation: '19'
     vernacular: 六二：發自內心地親近人，守正吉祥。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-8a.2
     last: 008-8a.4
     opening: 象曰比之自內
     kind: commentary
     translation: '22'
     vernacular: 《象傳》說：「發自內心地親近人」，是沒有喪失自己的操守。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-9a.2
     last: 008-9a.3
     opening: 六三比之匪人
     translation: '25'
     vernacular: 六三：所親近的不是合適的人。
-    readings:
-      - {lemma: 比, pinyin: bì}
     variants:
       - lemma: 匪人
         kind: textual
@@ -104,30 +87,22 @@ paragraphs:
     kind: commentary
     translation: '28'
     vernacular: 《象傳》說：「所親近的不是合適的人」，不也很可悲嗎？
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-11a.2
     last: 008-11a.4
     opening: 六四外比之貞
     translation: '31'
     vernacular: 六四：向外親近賢者，守正吉祥。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-12a.2
     last: 008-12a.5
     opening: 象曰外比於賢
     kind: commentary
     translation: '34'
     vernacular: 《象傳》說：向外親近賢者，是為了追隨在上的九五。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-13a.2
     last: 008-13a.7
     opening: 九五顯比王用
     translation: '37'
     vernacular: 九五：光明正大地與人親近。君王打獵只從三面驅趕，任憑前面的禽獸逃走，邑中的人也不加戒備，吉祥。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-14a.2
     last: 008-14a.11
     opening: 象曰顯比之吉
@@ -135,20 +110,15 @@ paragraphs:
     translation: '40'
     vernacular: 《象傳》說：光明正大地親近而得吉祥，是因為位置端正居中。捨棄背離的，收取順從的，所以任憑前面的禽獸逃走。「邑中的人不加戒備」，是因為在上者用中道役使百姓。
     readings:
-      - {lemma: 比, pinyin: bì}
       - {lemma: 舍, pinyin: shě}
   - first: 008-15a.2
     last: 008-15a.4
     opening: 上六比之无首
     translation: '43'
     vernacular: 上六：與人親近卻沒有好的開頭，凶險。
-    readings:
-      - {lemma: 比, pinyin: bì}
   - first: 008-16a.2
     last: 008-16a.4
     opening: 象曰比之无首
     kind: commentary
     translation: '46'
     vernacular: 《象傳》說：「親近而沒有好的開頭」，也就不會有什麼結果。
-    readings:
-      - {lemma: 比, pinyin: bì}

@@ -74,12 +74,16 @@ paragraphs:
     opening: 九四履虎尾愬
     translation: '31'
     vernacular: 九四：踩到老虎的尾巴，心中戒懼，最終吉祥。
+    readings:
+      - {lemma: 愬愬, pinyin: sè sè, reason: {zh: 「愬愬」是恐懼的樣子，《釋文》音山革反。, en: 愬愬 describes fear; the Shiwen gives the reading sè.}}
   - first: 010-12a.2
     last: 010-12a.4
     opening: 象曰愬愬終吉
     kind: commentary
     translation: '34'
     vernacular: 《象傳》說：「心中戒懼，最終吉祥」，是說志向得以實行。
+    readings:
+      - {lemma: 愬愬, pinyin: sè sè, reason: {zh: 「愬愬」是恐懼的樣子，《釋文》音山革反。, en: 愬愬 describes fear; the Shiwen gives the reading sè.}}
     variants:
       - lemma: 愬愬
         kind: textual
