@@ -206,3 +206,4 @@
 騎 jì: { zh: 名詞，騎兵、坐騎（舊讀）, en: a horseman or mount (traditional reading) }
 奇 jī: { zh: 單數；不正, en: odd in number; irregular }
 錫 cì: { zh: 通「賜」，賜予。, en: 'Stands for 賜, “to bestow.”' }
+居 jī: { zh: 句末語氣詞，表示疑問。, en: A sentence-final particle marking a question. }
