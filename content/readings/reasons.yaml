@@ -207,3 +207,4 @@
 奇 jī: { zh: 單數；不正, en: odd in number; irregular }
 錫 cì: { zh: 通「賜」，賜予。, en: 'Stands for 賜, “to bestow.”' }
 居 jī: { zh: 句末語氣詞，表示疑問。, en: A sentence-final particle marking a question. }
+緣 yuàn: { zh: 衣服的鑲邊（舊讀）, en: the border of a garment (traditional reading) }
