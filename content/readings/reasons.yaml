@@ -208,3 +208,4 @@
 錫 cì: { zh: 通「賜」，賜予。, en: 'Stands for 賜, “to bestow.”' }
 居 jī: { zh: 句末語氣詞，表示疑問。, en: A sentence-final particle marking a question. }
 緣 yuàn: { zh: 衣服的鑲邊（舊讀）, en: the border of a garment (traditional reading) }
+廣 guàng: { zh: 讀去聲，指兵車的編隊，也指東西的寬度。, en: 'Read guàng for a chariot unit, or for breadth from east to west.' }
