@@ -245,7 +245,15 @@ paragraphs:
     last: 002-16a.44
     opening: 公侯有夫
     translation: '97'
-    vernacular: 公、侯有夫人，有世婦，有妻，有妾。夫人對天子自稱「老婦」，對別國諸侯自稱「寡小君」，對自己的國君自稱「小童」。從世婦以下，都自稱「婢子」。子女對父母則自稱名。
+    vernacular: 公、侯的內宮有夫人，有世婦，有妻，有妾。夫人在天子面前自稱「老婦」，在別國諸侯面前自稱「寡小君」，在自己的國君面前自稱「小童」。從世婦以下，都自稱「婢子」。子女在父母面前，就稱自己的名。
+    variants:
+      - lemma: 童
+        kind: textual
+        text: 僮
+        witness: jingdian-shiwen
+        note:
+          zh: 別本作「僮」，也指年幼無知的人，是夫人的謙稱。
+          en: Another copy has 僮, likewise an ignorant child, as the consort’s modest name for herself.
   - first: 002-16a.45
     last: 002-17a.1
     opening: 列國之大

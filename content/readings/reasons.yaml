@@ -209,3 +209,4 @@
 居 jī: { zh: 句末語氣詞，表示疑問。, en: A sentence-final particle marking a question. }
 緣 yuàn: { zh: 衣服的鑲邊（舊讀）, en: the border of a garment (traditional reading) }
 廣 guàng: { zh: 讀去聲，指兵車的編隊，也指東西的寬度。, en: 'Read guàng for a chariot unit, or for breadth from east to west.' }
+勞 lào: { zh: 慰勞（舊讀）, en: to thank someone for their toil (traditional reading) }
