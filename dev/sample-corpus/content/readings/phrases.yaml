@@ -1,0 +1,12 @@
+- {phrase: 大叔, pinyin: tài shū}
+- {phrase: 參差, pinyin: cēn cī}
+- {phrase: 見龍, pinyin: xiàn lóng}
+- {phrase: 祭仲, pinyin: zhài zhòng}
+- {phrase: 儀父, pinyin: yí fǔ}
+- {phrase: 百乘, pinyin: bǎi shèng}
+- {phrase: 卒乘, pinyin: zú shèng}
+- {phrase: 為之請, pinyin: wèi zhī qǐng}
+- {phrase: 惡之, pinyin: wù zhī}
+- {phrase: 稽古, pinyin: jī gǔ}
+- {phrase: 正月, pinyin: zhēng yuè}
+- {phrase: 語之, pinyin: yù zhī, classics: [zuo]}

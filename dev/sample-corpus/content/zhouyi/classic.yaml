@@ -1,0 +1,4 @@
+name: {zh: 周易, en: Zhouyi}
+source: zhouyi.xml
+sections:
+- {id: zhouyi-shang-jing, name: {zh: 上經, en: Upper Canon}}
