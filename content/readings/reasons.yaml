@@ -210,3 +210,6 @@
 緣 yuàn: { zh: 衣服的鑲邊（舊讀）, en: the border of a garment (traditional reading) }
 廣 guàng: { zh: 讀去聲，指兵車的編隊，也指東西的寬度。, en: 'Read guàng for a chariot unit, or for breadth from east to west.' }
 勞 lào: { zh: 慰勞（舊讀）, en: to thank someone for their toil (traditional reading) }
+守 shòu: { zh: 通「狩」，指天子巡行；也指所守的職位或土地。, en: 'Read as 狩, a royal tour; also the post or land in one’s charge.' }
+北 bèi: { zh: 通「背」，分離、相背。, en: 'A loan for 背, “to separate, turn away.”' }
+敖 ào: { zh: 通「傲」，傲慢。, en: 'A loan for 傲, “arrogant.”' }
