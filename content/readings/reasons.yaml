@@ -213,3 +213,7 @@
 守 shòu: { zh: 通「狩」，指天子巡行；也指所守的職位或土地。, en: 'Read as 狩, a royal tour; also the post or land in one’s charge.' }
 北 bèi: { zh: 通「背」，分離、相背。, en: 'A loan for 背, “to separate, turn away.”' }
 敖 ào: { zh: 通「傲」，傲慢。, en: 'A loan for 傲, “arrogant.”' }
+殷 yǐn: { zh: 形容雷聲震動。, en: Describes the rumble of thunder. }
+塈 xì: { zh: 義為取，或為休息。, en: Means “to gather up” or “to rest.” }
+過 guō: { zh: 舊讀平聲，義為經過、探訪。, en: 'The old level-tone reading, “to pass by” or “call on.”' }
+純 tún: { zh: 義為包裹、捆束。, en: Means “to wrap” or “bundle.” }
