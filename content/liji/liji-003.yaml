@@ -2,511 +2,717 @@ section: liji-conduct
 title: {zh: 檀弓上}
 translationSource: corpus/liji/liji003.txt
 corrections:
-- {segment: 003-34a.9, old: 禮, new: '', reason: Intrusion; absent from siku-liji.}
-- {segment: 003-44a.8, old: ，, new: ！, reason: Punctuation.}
-- {segment: 003-44a.39, old: 也, new: '', reason: Intrusion; absent from siku-liji.}
-- {segment: 003-63a.4, old: 夫二, new: 二夫, reason: Transposition; order of siku-liji.}
-- {segment: 003-80a.5, old: 「, new: '', reason: Punctuation.}
-- {segment: 003-84a.8, old: 汏, new: 汰, reason: 'Received reading, as in siku-liji.'}
-- {segment: 003-92a.14, old: 吾, new: '', reason: Intrusion; absent from siku-liji.}
+  - {segment: 003-34a.9, old: 禮, new: '', reason: Intrusion; absent from siku-liji.}
+  - {segment: 003-44a.8, old: ，, new: ！, reason: Punctuation.}
+  - {segment: 003-44a.39, old: 也, new: '', reason: Intrusion; absent from siku-liji.}
+  - {segment: 003-63a.4, old: 夫二, new: 二夫, reason: Transposition; order of siku-liji.}
+  - {segment: 003-80a.5, old: 「, new: '', reason: Punctuation.}
+  - {segment: 003-84a.8, old: 汏, new: 汰, reason: 'Received reading, as in siku-liji.'}
+  - {segment: 003-92a.14, old: 吾, new: '', reason: Intrusion; absent from siku-liji.}
+  - {segment: 003-34a.34, old: 者。, new: 者，, reason: The sentence continues with 勿拜也.}
+  - {segment: 003-47a.16, old: 父、, new: 父, reason: 'One kinship term: paternal cousins.'}
 retained:
-- {segment: 003-71a.15, text: 且臣聞之, reason: The source agrees with siku-liji.}
+  - {segment: 003-71a.15, text: 且臣聞之, reason: The source agrees with siku-liji.}
 translationCorrections:
-- {line: 62, old: alarmed and. restless, new: alarmed and restless, reason: Transcription error.}
+  - {line: 62, old: alarmed and. restless, new: alarmed and restless, reason: Transcription error.}
+  - {line: 29, old: (longer) wall for, new: (longer) wail for, reason: Transcription error.}
+  - {line: 152, old: heaven s able, new: heaven is able, reason: Transcription error.}
+  - {line: 7, old: three' years, new: three years, reason: Transcription error.}
+  - {line: 56, old: Xiun Ben-fu, new: Xian Ben-fu, reason: Transcription error.}
+  - {line: 59, old: Zang Yuan, new: Zeng Yuan, reason: Transcription error.}
+  - {line: 71, old: 'stands,. but', new: 'stands, but', reason: Transcription error.}
+  - {line: 152, old: 'whom, shall', new: whom shall, reason: Transcription error.}
 paragraphs:
-- first: 003-1a.3
-  last: 003-2a.1
-  opening: 公儀仲子
-  translation: '4'
-- first: 003-2a.2
-  last: 003-3a.1
-  opening: 事親有隱
-  translation: '7'
-- first: 003-3a.2
-  last: 003-4a.1
-  opening: 季武子成
-  translation: '10'
-- first: 003-4a.2
-  last: 003-5a.1
-  opening: 子上之母
-  translation: '13'
-- first: 003-5a.2
-  last: 003-6a.1
-  opening: 孔子曰拜
-  translation: '17'
-- first: 003-6a.2
-  last: 003-6a.10
-  opening: 孔子既得
-  translation: '21'
-- first: 003-6a.11
-  last: 003-7a.1
-  opening: 孔子先反
-  translation: '23'
-- first: 003-7a.2
-  last: 003-8a.1
-  opening: 孔子哭子
-  translation: '26'
-- first: 003-8a.2
-  last: 003-9a.1
-  opening: 曾子曰朋
-  translation: '29'
-- first: 003-9a.2
-  last: 003-10a.1
-  opening: 子思曰喪
-  translation: '32'
-- first: 003-10a.2
-  last: 003-11a.1
-  opening: 孔子少孤
-  translation: '35'
-- first: 003-11a.2
-  last: 003-12a.1
-  opening: 鄰有喪舂
-  translation: '38'
-- first: 003-12a.2
-  last: 003-13a.1
-  opening: 有虞氏瓦
-  translation: '41'
-- first: 003-13a.2
-  last: 003-14a.1
-  opening: 夏后氏尚
-  translation: '44'
-- first: 003-14a.2
-  last: 003-15a.1
-  opening: 穆公之母
-  translation: '47'
-- first: 003-15a.2
-  last: 003-16a.1
-  opening: 晉獻公將
-  translation: '50'
-- first: 003-16a.2
-  last: 003-17a.1
-  opening: 魯人有朝
-  translation: '53'
-- first: 003-17a.2
-  last: 003-18a.1
-  opening: 魯莊公及
-  translation: '56'
-- first: 003-18a.2
-  last: 003-19a.1
-  opening: 曾子寢疾
-  translation: '59'
-- first: 003-19a.2
-  last: 003-20a.1
-  opening: 始死充充
-  translation: '62'
-- first: 003-20a.2
-  last: 003-21a.1
-  opening: 邾婁復之
-  translation: '65'
-- first: 003-21a.2
-  last: 003-22a.1
-  opening: 南宮縚之
-  translation: '68'
-- first: 003-22a.2
-  last: 003-23a.1
-  opening: 孟獻子禫
-  translation: '71'
-- first: 003-23a.2
-  last: 003-24a.1
-  opening: 孔子既祥
-  translation: '74'
-- first: 003-24a.2
-  last: 003-25a.1
-  opening: 有子蓋既
-  translation: '77'
-- first: 003-25a.2
-  last: 003-25a.4
-  opening: 死而不弔
-  translation: '80'
-- first: 003-25a.5
-  last: 003-26a.1
-  opening: 子路有姊
-  translation: '83'
-- first: 003-26a.2
-  last: 003-27a.1
-  opening: 大公封於
-  translation: '86'
-- first: 003-27a.2
-  last: 003-28a.1
-  opening: 伯魚之母
-  translation: '89'
-- first: 003-28a.2
-  last: 003-28a.5
-  opening: 舜葬於蒼
-  translation: '92'
-- first: 003-28a.6
-  last: 003-29a.1
-  opening: 曾子之喪
-  translation: '95'
-- first: 003-29a.2
-  last: 003-30a.1
-  opening: 大功廢業
-  translation: '98'
-- first: 003-30a.2
-  last: 003-31a.1
-  opening: 子張病召
-  translation: '101'
-- first: 003-31a.2
-  last: 003-31a.4
-  opening: 曾子曰始
-  translation: '104'
-- first: 003-31a.5
-  last: 003-32a.1
-  opening: 曾子曰小
-  translation: '107'
-- first: 003-32a.2
-  last: 003-32a.7
-  opening: 古者冠縮
-  translation: '110'
-- first: 003-32a.8
-  last: 003-33a.1
-  opening: 曾子謂子
-  translation: '113'
-- first: 003-33a.2
-  last: 003-34a.1
-  opening: 曾子曰小
-  translation: '116'
-- first: 003-34a.2
-  last: 003-34a.9
-  opening: 伯高之喪
-  translation: '119'
-- first: 003-34a.10
-  last: 003-35a.1
-  opening: 伯高死於
-  translation: '122'
-- first: 003-35a.2
-  last: 003-36a.1
-  opening: 曾子曰喪
-  translation: '125'
-- first: 003-36a.2
-  last: 003-37a.1
-  opening: 子夏喪其
-  translation: '128'
-- first: 003-37a.2
-  last: 003-38a.1
-  opening: 夫晝居於
-  translation: '131'
-- first: 003-38a.2
-  last: 003-39a.1
-  opening: 高子皋之
-  translation: '134'
-- first: 003-39a.2
-  last: 003-40a.1
-  opening: 衰與其不
-  translation: '137'
-- first: 003-40a.2
-  last: 003-41a.1
-  opening: 孔子之衛
-  translation: '140'
-- first: 003-41a.2
-  last: 003-42a.1
-  opening: 孔子在衛
-  translation: '143'
-- first: 003-42a.2
-  last: 003-43a.1
-  opening: 顏淵之喪
-  translation: '146'
-- first: 003-43a.2
-  last: 003-44a.1
-  opening: 孔子與門
-  translation: '149'
-- first: 003-44a.2
-  last: 003-44a.34
-  opening: 孔子蚤作
-  translation: '152'
-- first: 003-44a.35
-  last: 003-45a.1
-  opening: 孔子之喪
-  translation: '155'
-- first: 003-45a.2
-  last: 003-46a.1
-  opening: 孔子之喪
-  translation: '158'
-- first: 003-46a.2
-  last: 003-47a.1
-  opening: 子張之喪
-  translation: '161'
-- first: 003-47a.2
-  last: 003-48a.1
-  opening: 子夏問於
-  translation: '164'
-- first: 003-48a.2
-  last: 003-49a.1
-  opening: 孔子之喪
-  translation: '167'
-- first: 003-49a.2
-  last: 003-50a.1
-  opening: 易墓非古
-  translation: '170'
-- first: 003-50a.2
-  last: 003-51a.1
-  opening: 子路曰吾
-  translation: '173'
-- first: 003-51a.2
-  last: 003-52a.1
-  opening: 曾子弔於
-  translation: '176'
-- first: 003-52a.2
-  last: 003-53a.1
-  opening: 曾子襲裘
-  translation: '179'
-- first: 003-53a.2
-  last: 003-54a.1
-  opening: 子夏既除
-  translation: '182'
-- first: 003-54a.2
-  last: 003-55a.1
-  opening: 司寇惠子
-  translation: '185'
-- first: 003-55a.2
-  last: 003-56a.1
-  opening: 將軍文子
-  translation: '188'
-- first: 003-56a.2
-  last: 003-56a.6
-  opening: 幼名冠字
-  translation: '191'
-- first: 003-56a.7
-  last: 003-57a.1
-  opening: 絰也者實
-  translation: '194'
-- first: 003-57a.2
-  last: 003-58a.1
-  opening: 子柳之母
-  translation: '197'
-- first: 003-58a.2
-  last: 003-59a.1
-  opening: 君子曰謀
-  translation: '200'
-- first: 003-59a.2
-  last: 003-60a.1
-  opening: 公叔文子
-  translation: '203'
-- first: 003-60a.2
-  last: 003-61a.1
-  opening: 弁人有其
-  translation: '206'
-- first: 003-61a.2
-  last: 003-62a.1
-  opening: 叔孫武叔
-  translation: '209'
-- first: 003-62a.2
-  last: 003-63a.1
-  opening: 扶君卜人
-  translation: '212'
-- first: 003-63a.2
-  last: 003-64a.1
-  opening: 從母之夫
-  translation: '215'
-- first: 003-64a.2
-  last: 003-65a.1
-  opening: 喪事欲其
-  translation: '218'
-- first: 003-65a.2
-  last: 003-68a.1
-  opening: 喪具君子
-  translation: '221'
-- first: 003-68a.2
-  last: 003-69a.1
-  opening: 曾子與客
-  translation: '224'
-- first: 003-69a.2
-  last: 003-70a.1
-  opening: 孔子曰之
-  translation: '227'
-- first: 003-70a.2
-  last: 003-70a.18
-  opening: 有子問於
-  translation: '230'
-- first: 003-70a.19
-  last: 003-70a.37
-  opening: 曾子以斯
-  translation: '233'
-- first: 003-70a.38
-  last: 003-71a.1
-  opening: 曾子以子
-  translation: '236'
-- first: 003-71a.2
-  last: 003-72a.1
-  opening: 陳莊子死
-  translation: '239'
-- first: 003-72a.2
-  last: 003-73a.1
-  opening: 仲憲言於
-  translation: '242'
-- first: 003-73a.2
-  last: 003-74a.1
-  opening: 公叔木有
-  translation: '245'
-- first: 003-74a.2
-  last: 003-75a.1
-  opening: 子思之母
-  translation: '248'
-- first: 003-75a.2
-  last: 003-76a.1
-  opening: 縣子瑣曰
-  translation: '251'
-- first: 003-76a.2
-  last: 003-77a.1
-  opening: 后木曰喪
-  translation: '254'
-- first: 003-77a.2
-  last: 003-78a.1
-  opening: 曾子曰尸
-  translation: '257'
-- first: 003-78a.2
-  last: 003-79a.1
-  opening: 小斂之奠
-  translation: '260'
-- first: 003-79a.2
-  last: 003-80a.1
-  opening: 縣子曰綌
-  translation: '263'
-- first: 003-80a.2
-  last: 003-81a.1
-  opening: 子蒲卒哭
-  translation: '266'
-- first: 003-81a.2
-  last: 003-82a.1
-  opening: 杜橋之母
-  translation: '269'
-- first: 003-82a.2
-  last: 003-83a.1
-  opening: 夫子曰始
-  translation: '272'
-- first: 003-83a.2
-  last: 003-84a.1
-  opening: 子游問喪
-  translation: '275'
-- first: 003-84a.2
-  last: 003-85a.1
-  opening: 司士賁告
-  translation: '278'
-- first: 003-85a.2
-  last: 003-86a.1
-  opening: 宋襄公葬
-  translation: '281'
-- first: 003-86a.2
-  last: 003-87a.1
-  opening: 孟獻子之
-  translation: '284'
-- first: 003-87a.2
-  last: 003-88a.1
-  opening: 讀賵曾子
-  translation: '287'
-- first: 003-88a.2
-  last: 003-89a.1
-  opening: 成子高寢
-  translation: '290'
-- first: 003-89a.2
-  last: 003-90a.1
-  opening: 子夏問諸
-  translation: '293'
-- first: 003-90a.2
-  last: 003-91a.1
-  opening: 賓客至無
-  translation: '296'
-- first: 003-91a.2
-  last: 003-92a.1
-  opening: 國子高曰
-  translation: '299'
-- first: 003-92a.2
-  last: 003-93a.1
-  opening: 孔子之喪
-  translation: '302'
-- first: 003-94a.1
-  last: 003-94a.1
-  opening: 婦人不葛
-  translation: '305'
-- first: 003-94a.2
-  last: 003-95a.1
-  opening: 有薦新如
-  translation: '308'
-- first: 003-95a.2
-  last: 003-96a.1
-  opening: 既葬各以
-  translation: '311'
-- first: 003-97a.1
-  last: 003-97a.1
-  opening: 池視重霤
-  translation: '314'
-- first: 003-97a.2
-  last: 003-98a.1
-  opening: 君即位而
-  translation: '317'
-- first: 003-98a.2
-  last: 003-98a.7
-  opening: 復楔齒綴
-  translation: '320'
-- first: 003-99a.1
-  last: 003-100a.1
-  opening: 父兄命赴
-  translation: '323'
-- first: 003-100a.2
-  last: 003-100a.4
-  opening: 喪不剝奠
-  translation: '326'
-- first: 003-100a.5
-  last: 003-100a.6
-  opening: 既殯旬而
-  translation: '329'
-- first: 003-100a.7
-  last: 003-100a.8
-  opening: 朝奠日出
-  translation: '332'
-- first: 003-100a.9
-  last: 003-101a.1
-  opening: 父母之喪
-  translation: '335'
-- first: 003-101a.2
-  last: 003-102a.1
-  opening: 練練衣黃
-  translation: '338'
-- first: 003-102a.2
-  last: 003-103a.1
-  opening: 有殯聞遠
-  translation: '341'
-- first: 003-103a.2
-  last: 003-104a.1
-  opening: 天子之棺
-  translation: '344'
-- first: 003-104a.2
-  last: 003-105a.1
-  opening: 天子之哭
-  translation: '347'
-- first: 003-105a.2
-  last: 003-106a.1
-  opening: 天子之殯
-  translation: '350'
-- first: 003-106a.2
-  last: 003-107a.1
-  opening: 唯天子之
-  translation: '353'
-- first: 003-107a.2
-  last: 003-108a.1
-  opening: 魯哀公誄
-  translation: '356'
-- first: 003-108a.2
-  last: 003-109a.1
-  opening: 國亡大縣
-  translation: '359'
-- first: 003-110a.1
-  last: 003-110a.1
-  opening: 孔子惡野
-  translation: '362'
-- first: 003-110a.2
-  last: 003-111a.1
-  opening: 未仕者不
-  translation: '365'
-- first: 003-112a.1
-  last: 003-112a.1
-  opening: 士備入而
-  translation: '368'
-- first: 003-112a.2
-  last: 003-113a.1
-  opening: 祥而縞是
-  translation: '371'
-- first: 003-113a.2
-  last: 003-113a.2
-  opening: 君於士有
-  translation: '374'
+  - first: 003-1a.3
+    last: 003-2a.1
+    opening: 公儀仲子
+    translation: '4'
+    vernacular: 公儀仲子家辦喪事，檀弓故意以麻布束髮的「免」的裝束去弔唁。原來仲子捨棄嫡孫而立庶子為繼承人，檀弓說：「這是為什麼呢？我從前沒聽說過這樣的事。」他快步走到門的右邊，問子服伯子：「仲子捨棄嫡孫而立庶子，是什麼道理？」伯子說：「仲子也還是在照古人的辦法做。從前文王捨棄伯邑考而立武王，微子捨棄嫡孫腯而立弟弟衍；仲子也還是在照古人的辦法做。」子游拿這件事問孔子，孔子說：「不對！應當立嫡孫。」
+    readings:
+      - {lemma: 免, pinyin: wèn}
+      - {lemma: 舍, context: 焉仲子舍, pinyin: shě}
+      - {lemma: 居, pinyin: jī}
+      - {lemma: 舍, context: 曰仲子舍, pinyin: shě}
+      - {lemma: 舍, context: 舍伯, pinyin: shě}
+      - {lemma: 舍, context: 微子舍, pinyin: shě}
+      - {lemma: 夫, pinyin: fú}
+  - first: 003-2a.2
+    last: 003-3a.1
+    opening: 事親有隱
+    translation: '7'
+    vernacular: 侍奉父母，要替他們隱諱過失而不冒犯直諫，在身邊奉養，不限於一定的職分，盡力服事直到他們去世，極盡哀戚地守喪三年。侍奉國君，要犯顏直諫而不替他隱諱，在身邊奉事有一定的職分，盡力服事直到他去世，比照父喪守喪三年。侍奉老師，既不冒犯也不隱諱，在身邊奉養，不限於一定的職分，盡力服事直到他去世，不穿喪服而在心裡哀悼三年。
+  - first: 003-3a.2
+    last: 003-4a.1
+    opening: 季武子成
+    translation: '10'
+    vernacular: 季武子建成了住宅，杜家的墓正在西階下面，杜家請求遷出去合葬，他答應了。杜家的人進了宅子卻不敢哭。武子說：「合葬不是古制，但從周公以來就沒有改變過。我答應了他們的大事，卻不答應小事，那算什麼呢？」於是讓他們哭。
+    readings:
+      - {lemma: 居, pinyin: jī}
+  - first: 003-4a.2
+    last: 003-5a.1
+    opening: 子上之母
+    translation: '13'
+    vernacular: 子上那已被休棄的母親死了，子上不為她服喪。門人問子思：「從前您的先父為被休的母親服喪嗎？」子思說：「是的。」門人問：「您卻不讓孔白為她服喪，這是為什麼？」子思說：「從前我的先父做事沒有不合道的；按道該隆重就隨著隆重，按道該減省就隨著減省。我孔伋哪裡做得到？是我的妻子，就是孔白的母親；不是我的妻子，就不是孔白的母親。」所以孔家不為被休的母親服喪，是從子思開始的。
+  - first: 003-5a.2
+    last: 003-6a.1
+    opening: 孔子曰拜
+    translation: '17'
+    vernacular: 孔子說：「先拜賓客，然後以額觸地，是恭敬而合乎次序的；先以額觸地，然後拜賓客，是哀痛懇切到了極點。父母的三年之喪，我贊同那哀痛至極的做法。」
+    readings:
+      - {lemma: 頎, pinyin: kěn, reason: {zh: 通「懇」, en: 'For 懇: earnest'}}
+  - first: 003-6a.2
+    last: 003-6a.10
+    opening: 孔子既得
+    translation: '21'
+    vernacular: 孔子把父母合葬在防地以後，說：「我聽說，古時只有墓穴而不堆墳；如今我孔丘是東西南北到處奔走的人，不能不做個標記。」於是堆土成墳，高四尺。
+    readings:
+      - {lemma: 識, pinyin: zhì}
+  - first: 003-6a.11
+    last: 003-7a.1
+    opening: 孔子先反
+    translation: '23'
+    vernacular: 孔子先回去，弟子們留在後面。雨下得很大，弟子們回來後，孔子問他們：「你們怎麼來得這麼遲？」回答說：「防地的墓塌了。」孔子不作聲。弟子連說了三遍。孔子才流著淚說：「我聽說，古時候是不修墓的。」
+  - first: 003-7a.2
+    last: 003-8a.1
+    opening: 孔子哭子
+    translation: '26'
+    vernacular: 孔子在庭院中哭子路。有人來弔唁，夫子以主人的身分拜謝。哭過以後，叫報喪的使者進來，問子路死的情形。使者說：「被剁成肉醬了。」孔子就叫人把家裡的肉醬倒掉。
+  - first: 003-8a.2
+    last: 003-9a.1
+    opening: 曾子曰朋
+    translation: '29'
+    vernacular: 曾子說：「朋友的墓上有了隔年的草，就不再為他哭了。」
+  - first: 003-9a.2
+    last: 003-10a.1
+    opening: 子思曰喪
+    translation: '32'
+    vernacular: 子思說：「人死後三天入棺停殯，凡是隨身入殮的東西，一定要盡心、一定要實在，不要留下悔恨就是了。三個月後下葬，凡是隨棺入墓的東西，一定要盡心、一定要實在，不要留下悔恨就是了。服喪以三年為極限，親人雖已亡故，卻不能忘記他們。所以君子有終身的哀思，卻不會有一時哀毀傷生的禍患。所以每逢忌日不奏樂。」
+    readings:
+      - {lemma: 朝, pinyin: zhāo}
+    variants:
+      - lemma: 亡
+        kind: textual
+        text: 忘
+        witness: jingdian-shiwen
+        note:
+          zh: 王肅作「忘」，並在「極」字斷句，把此字連下讀；鄭玄本作「亡」，指親人已經亡故。
+          en: Wang Su reads 忘, “forget,” and joins it to the next clause. Zheng Xuan’s 亡 says that the parents are gone.
+  - first: 003-10a.2
+    last: 003-11a.1
+    opening: 孔子少孤
+    translation: '35'
+    vernacular: 孔子幼年喪父，不知道父親的墓在哪裡。母親死後，他把靈柩停在五父之衢。看見的人，都以為是下葬。看那拉柩車的繩索，其實是停殯所用的。他向郰地曼父的母親打聽，然後才得以把父母合葬在防地。
+    readings:
+      - {lemma: 父, context: 五父, pinyin: fǔ}
+      - {lemma: 慎, pinyin: yǐn, reason: {zh: 通「引」, en: 'For 引: hearse rope'}}
+      - {lemma: 曼, pinyin: wàn, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 父, context: 曼父, pinyin: fǔ}
+  - first: 003-11a.2
+    last: 003-12a.1
+    opening: 鄰有喪舂
+    translation: '38'
+    vernacular: 鄰家有喪事，舂米時不唱號子；同里有人停柩未葬，不在巷中唱歌。喪冠的帶子打結後不留下垂的穗。
+    readings:
+      - {lemma: 相, pinyin: xiàng}
+  - first: 003-12a.2
+    last: 003-13a.1
+    opening: 有虞氏瓦
+    translation: '41'
+    vernacular: 有虞氏用陶棺，夏后氏燒土成磚圍在棺的四周，殷人用內棺和外椁，周人又加上遮柩的帷帳和扇形的翣。周人用殷人的棺椁葬十六到十九歲夭折的人，用夏后氏的磚圍葬十二到十五歲、八到十一歲夭折的人，用有虞氏的陶棺葬不滿八歲、無須為他服喪的孩子。
+  - first: 003-13a.2
+    last: 003-14a.1
+    opening: 夏后氏尚
+    translation: '44'
+    vernacular: 夏后氏崇尚黑色：喪事在黃昏入殮，作戰用黑馬駕車，祭牲用黑色的。殷人崇尚白色：喪事在正午入殮，作戰用白馬駕車，祭牲用白色的。周人崇尚紅色：喪事在日出時入殮，作戰用赤身白腹的馬駕車，祭牲用紅色的。
+  - first: 003-14a.2
+    last: 003-15a.1
+    opening: 穆公之母
+    translation: '47'
+    vernacular: 魯穆公的母親去世，他派人問曾申：「喪事該怎麼辦？」曾申回答說：「我聽我父親說過：用哭泣表達悲哀，穿齊衰、斬衰表達親情，只吃稠粥稀粥，從天子到庶人都是一樣的。至於用麻布做蓋棺的幕，是衛國的習俗；用綢子做幕，是魯國的習俗。」
+    readings:
+      - {lemma: 齊, pinyin: zī}
+      - {lemma: 縿, pinyin: xiāo, reason: {zh: 通「綃」, en: 'For 綃: silk'}}
+  - first: 003-15a.2
+    last: 003-16a.1
+    opening: 晉獻公將
+    translation: '50'
+    vernacular: 晉獻公要殺他的太子申生，公子重耳對申生說：「您何不把自己的心意向父親說明呢？」太子說：「不行，父親有驪姬才過得安適，我去說，就傷了他的心。」重耳說：「那麼何不逃走呢？」太子說：「不行，父親說我要弒君，天下難道有不認父親的國家嗎！我能逃到哪裡去？」他派人向狐突訣別說：「申生有罪，沒有聽您的話，以致落到死的地步。申生不敢貪生怕死，雖然如此，我們的國君老了，他的愛子還小，國家多難，您又不肯出來為國君謀劃。您如果肯出來為國君謀劃，申生就是蒙受您的恩惠而死了。」他再拜叩頭，就自盡了。因此他被謚為「恭世子」。
+    readings:
+      - {lemma: 蓋, context: 蓋言, pinyin: hé}
+      - {lemma: 蓋, context: 蓋行, pinyin: hé}
+  - first: 003-16a.2
+    last: 003-17a.1
+    opening: 魯人有朝
+    translation: '53'
+    vernacular: 魯國有個人，早上行過大祥祭，晚上就唱起歌來，子路譏笑他。夫子說：「仲由，你責備別人，就沒完沒了嗎？三年的喪期，也已經夠久了。」子路出去後，夫子說：「其實又還要多久呢，再過一個月唱，那就好了。」
+    readings:
+      - {lemma: 朝, pinyin: zhāo}
+      - {lemma: 莫, pinyin: mù}
+      - {lemma: 夫, context: 之夫, pinyin: fú}
+      - {lemma: 夫, context: 夫三, pinyin: fú}
+  - first: 003-17a.2
+    last: 003-18a.1
+    opening: 魯莊公及
+    translation: '56'
+    vernacular: 魯莊公同宋國人在乘丘交戰。縣賁父駕車，卜國做車右。馬受了驚，車子翻倒，莊公摔了下來。副車上的人遞過繩子拉他上車。莊公說：「卜國太沒用了。」縣賁父說：「往日駕車從不出事，今天卻出了事，這是我們沒有勇氣。」於是赴敵戰死。後來馬夫洗馬，發現有一支流箭射在馬腿內側的肉裡。莊公說：「這不是他們的罪過。」於是為他們作了表彰功德的誄文。士死後有誄，是從這時開始的。
+    readings:
+      - {lemma: 縣, context: 丘縣, pinyin: xuán, reason: {zh: 姓氏, en: A surname}}
+      - {lemma: 賁, context: 賁父御, pinyin: bēn, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 父, context: 父御, pinyin: fǔ}
+      - {lemma: 縣, context: 也縣, pinyin: xuán, reason: {zh: 姓氏, en: A surname}}
+      - {lemma: 賁, context: 賁父曰, pinyin: bēn, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 父, context: 父曰, pinyin: fǔ}
+    variants:
+      - lemma: 馬驚敗
+        kind: textual
+        text: 馬敗
+        witness: jingdian-shiwen
+        note:
+          zh: 一本沒有「驚」字，只說馬出了事，未點明是受驚。
+          en: One copy lacks 驚 and says only that the horses came to grief, without saying that they took fright.
+  - first: 003-18a.2
+    last: 003-19a.1
+    opening: 曾子寢疾
+    translation: '59'
+    vernacular: 曾子臥病在床，病勢沉重。樂正子春坐在床下，曾元、曾申坐在腳邊，一個童子坐在角落裡拿著火燭。童子說：「又華美又光亮，是大夫用的竹席吧？」子春說：「別說了！」曾子聽見了，吃驚地說：「啊！」童子又說：「又華美又光亮，是大夫用的竹席吧？」曾子說：「是的，這是季孫送的，我還沒能換下來。元，扶我起來換席子。」曾元說：「您的病很危急了，不能挪動，希望能等到天亮，再讓我恭敬地換掉。」曾子說：「你愛我還不如那孩子。君子愛人，是成全他的德行；小人愛人，是姑息遷就。我還求什麼呢？我能合乎正道地死去，這就夠了。」大家扶起他換了席子。他回到席上還沒躺穩，就去世了。
+    readings:
+      - {lemma: 與, context: 與子, pinyin: yú}
+      - {lemma: 呼, pinyin: xū, reason: {zh: 通「吁」, en: 'For 吁: a gasp'}}
+      - {lemma: 與, context: 與曾, pinyin: yú}
+      - {lemma: 革, pinyin: jí}
+    famousLines:
+      - {lemma: 君子之愛人也以德細人之愛人也以姑息, english: The gentleman loves others by upholding their virtue; the petty man loves them by indulging them.}
+  - first: 003-19a.2
+    last: 003-20a.1
+    opening: 始死充充
+    translation: '62'
+    vernacular: 父母剛死，孝子滿心悲痛，像走到了絕路；停殯以後，目光不定，像在尋找什麼而找不到；下葬以後，彷徨不安，像在盼望誰而總不見來。滿一年行練祭，感慨時光過得太快；滿兩年行大祥祭，心裡空空蕩蕩。
+  - first: 003-20a.2
+    last: 003-21a.1
+    opening: 邾婁復之
+    translation: '65'
+    vernacular: 邾婁人用箭來招魂，大概是從升陘之戰開始的。魯國婦人露著用麻束起的喪髻去弔喪，是從臺鮐戰敗開始的。
+    readings:
+      - {lemma: 婁, pinyin: lǘ, reason: {zh: 國名、族名, en: The name of a state or people}}
+      - {lemma: 臺, pinyin: hú, reason: {zh: 地名, en: A place name}}
+  - first: 003-21a.2
+    last: 003-22a.1
+    opening: 南宮縚之
+    translation: '68'
+    vernacular: 南宮縚的妻子死了婆婆，夫子教她梳喪髻，說：「你不要梳得高高的，你不要梳得大大的。用榛木做簪子，長一尺，束髮的布條垂下八寸。」
+    readings:
+      - {lemma: 從, context: 毋從, pinyin: zǒng, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+      - {lemma: 從, context: 從爾, pinyin: zǒng, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+      - {lemma: 長, pinyin: cháng}
+  - first: 003-22a.2
+    last: 003-23a.1
+    opening: 孟獻子禫
+    translation: '71'
+    vernacular: 孟獻子行過除服的禫祭，樂器掛起來了卻不演奏，到了可以讓婦人侍寢的時候卻不進內室。夫子說：「獻子比別人高出一等啊！」
+    readings:
+      - {lemma: 縣, pinyin: xuán}
+  - first: 003-23a.2
+    last: 003-24a.1
+    opening: 孔子既祥
+    translation: '74'
+    vernacular: 孔子行過祥祭，五天後彈琴還不成聲調，十天後才能把笙吹成曲子。
+    readings:
+      - {lemma: 彈, pinyin: tán}
+  - first: 003-24a.2
+    last: 003-25a.1
+    opening: 有子蓋既
+    translation: '77'
+    vernacular: 有子似乎剛行過祥祭，就穿起有絲飾的鞋，繫上絲編的帽帶了。
+  - first: 003-25a.2
+    last: 003-25a.4
+    opening: 死而不弔
+    translation: '80'
+    vernacular: 死了而不去弔唁的有三種：受脅迫而輕生的，立在危險處被壓死的，涉險淹死的。
+    readings:
+      - {lemma: 厭, pinyin: yā}
+  - first: 003-25a.5
+    last: 003-26a.1
+    opening: 子路有姊
+    translation: '83'
+    vernacular: 子路為姐姐服喪，到了可以除服的時候，卻不除。孔子問：「為什麼不除服呢？」子路說：「我兄弟姐妹少，不忍心除。」孔子說：「這是先王制定的禮，要說不忍心，凡是實行仁道的人都不忍心。」子路聽了，就除了喪服。
+  - first: 003-26a.2
+    last: 003-27a.1
+    opening: 大公封於
+    translation: '86'
+    vernacular: 太公受封在營丘，一直到第五代，死後都送回周地安葬。君子說：「音樂，是歡慶自己所由興起的功業；禮，是不忘自己的根本。古人有句話說：狐狸死的時候，頭總是正對著自己洞穴所在的山丘，這就是仁。」
+    readings:
+      - {lemma: 大, pinyin: tài}
+      - {lemma: 樂, context: 樂其, pinyin: lè}
+  - first: 003-27a.2
+    last: 003-28a.1
+    opening: 伯魚之母
+    translation: '89'
+    vernacular: 伯魚的母親死了，滿了一年他還在哭。夫子聽見了，問：「哭的是誰呀？」弟子說：「是孔鯉。」夫子說：「唉！太過分了。」伯魚聽說以後，就除服不再哭了。
+    readings:
+      - {lemma: 期, pinyin: jī}
+      - {lemma: 與, pinyin: yú}
+  - first: 003-28a.2
+    last: 003-28a.5
+    opening: 舜葬於蒼
+    translation: '92'
+    vernacular: 舜葬在蒼梧的郊野，他的三位妃子大概都沒有同他合葬。季武子說：「夫婦合葬大概是從周公開始的。」
+  - first: 003-28a.6
+    last: 003-29a.1
+    opening: 曾子之喪
+    translation: '95'
+    vernacular: 曾子的喪事，是在廚房裡為遺體沐浴的。
+  - first: 003-29a.2
+    last: 003-30a.1
+    opening: 大功廢業
+    translation: '98'
+    vernacular: 服大功之喪，要停止學業。也有人說：「服大功時，誦讀還是可以的。」
+  - first: 003-30a.2
+    last: 003-31a.1
+    opening: 子張病召
+    translation: '101'
+    vernacular: 子張病重，把申祥叫來對他說：「君子去世叫做『終』，小人去世叫做『死』；我今天大概可以稱得上『終』了吧？」
+    readings:
+      - {lemma: 語, pinyin: yù}
+  - first: 003-31a.2
+    last: 003-31a.4
+    opening: 曾子曰始
+    translation: '104'
+    vernacular: 曾子說：「人剛死時擺的祭品，大概就用他食櫥裡剩下的食物吧？」
+    readings:
+      - {lemma: 與, pinyin: yú}
+  - first: 003-31a.5
+    last: 003-32a.1
+    opening: 曾子曰小
+    translation: '107'
+    vernacular: 曾子說：「服小功之喪而不按親疏排定哭位，那是陋巷裡的禮。子思哭他的嫂子，就排定了哭位，由婦人帶頭頓足；申祥哭妻子的兄弟言思，也是這樣。」
+  - first: 003-32a.2
+    last: 003-32a.7
+    opening: 古者冠縮
+    translation: '110'
+    vernacular: 古時候，冠都是直著縫的，如今卻橫著縫；所以直縫的喪冠同橫縫的吉冠相反，並不是古制。
+  - first: 003-32a.8
+    last: 003-33a.1
+    opening: 曾子謂子
+    translation: '113'
+    vernacular: 曾子對子思說：「伋，我為父母守喪的時候，七天沒有喝一口水漿。」子思說：「先王制定禮，是要做得過頭的人俯身遷就它，做不到的人踮起腳來夠上它。所以君子為父母守喪，三天不喝水漿，拄著杖還能站起來。」
+  - first: 003-33a.2
+    last: 003-34a.1
+    opening: 曾子曰小
+    translation: '116'
+    vernacular: 曾子說：「服小功的，如果過了喪期才得到消息就不追補服喪，那麼住在遠方的堂兄弟就始終沒有人為他服喪了，這行嗎？」
+    readings:
+      - {lemma: 稅, pinyin: tuì}
+  - first: 003-34a.2
+    last: 003-34a.9
+    opening: 伯高之喪
+    translation: '119'
+    vernacular: 伯高死了，孔家派去致送財物的使者還沒到，冉子就代備了一束帛、四匹馬，以孔子的名義送去。孔子說：「奇怪啊，白白地讓我對伯高顯得不誠心。」
+    readings:
+      - {lemma: 乘, pinyin: shèng}
+  - first: 003-34a.10
+    last: 003-35a.1
+    opening: 伯高死於
+    translation: '122'
+    vernacular: 伯高死在衛國，向孔子報喪。孔子說：「我在哪裡哭他呢？兄弟，我在祖廟裡哭；父親的朋友，我在廟門外哭；老師，我在正寢裡哭；朋友，我在寢門外哭；相識的人，我在野外哭。對伯高，在野外哭就太疏遠，在正寢哭又太隆重。他是通過端木賜認識我的，我就到端木賜家去哭他吧。」於是叫子貢做喪主，說：「因為你在哭而來弔唁的，你就拜謝；因為認識伯高而來的，你不要拜。」
+    readings:
+      - {lemma: 惡, pinyin: wū}
+      - {lemma: 夫, pinyin: fú}
+      - {lemma: 為, context: 為爾, pinyin: wèi}
+  - first: 003-35a.2
+    last: 003-36a.1
+    opening: 曾子曰喪
+    translation: '125'
+    vernacular: 曾子說：「居喪期間有病，可以吃肉飲酒，一定要加上草木的滋味。」這說的是生薑和肉桂。
+  - first: 003-36a.2
+    last: 003-37a.1
+    opening: 子夏喪其
+    translation: '128'
+    vernacular: 子夏死了兒子，哭瞎了眼睛。曾子去慰問他，說：「我聽說，朋友失明，就要為他哭。」曾子哭了，子夏也哭，說：「天啊！我是沒有罪的呀。」曾子生氣地說：「卜商，你怎麼沒有罪？我和你在洙水、泗水之間侍奉夫子，你退居西河邊養老，讓西河的人把你比作夫子，這是你的第一條罪；你為父母守喪，沒有什麼可讓百姓稱道的，這是你的第二條罪；你死了兒子，就哭瞎了眼睛，這是你的第三條罪。還說你有什麼罪嗎！」子夏扔下手杖下拜說：「我錯了！我錯了！我離開朋友獨自居住，也已經太久了。」
+    readings:
+      - {lemma: 喪, context: 而喪, pinyin: sàng}
+      - {lemma: 喪, context: 喪明, pinyin: sàng}
+      - {lemma: 女, context: 商女, pinyin: rǔ}
+      - {lemma: 女, context: 女事, pinyin: rǔ}
+      - {lemma: 女, context: 女於, pinyin: rǔ}
+      - {lemma: 喪, context: 子喪, pinyin: sàng}
+      - {lemma: 女, context: 曰女, pinyin: rǔ}
+      - {lemma: 與, context: 與子, pinyin: yú}
+  - first: 003-37a.2
+    last: 003-38a.1
+    opening: 夫晝居於
+    translation: '131'
+    vernacular: 白天待在內寢，別人就可以來探病；夜裡住在門外，別人就可以來弔喪。所以君子沒有大的變故，不在外面過夜；不是專心齋戒，不是生病，不日夜都待在內寢。
+    readings:
+      - {lemma: 夫, pinyin: fú}
+  - first: 003-38a.2
+    last: 003-39a.1
+    opening: 高子皋之
+    translation: '134'
+    vernacular: 高子皋為父母守喪，無聲地流了三年淚，從沒有露齒笑過，君子認為這很難做到。
+    readings:
+      - {lemma: 見, pinyin: xiàn}
+  - first: 003-39a.2
+    last: 003-40a.1
+    opening: 衰與其不
+    translation: '137'
+    vernacular: 喪服，與其不合規格，寧可不穿。穿著齊衰，不可偏倚著坐；穿著大功，不可去做勞役。
+    readings:
+      - {lemma: 當, pinyin: dàng}
+  - first: 003-40a.2
+    last: 003-41a.1
+    opening: 孔子之衛
+    translation: '140'
+    vernacular: 孔子到衛國去，遇上從前館舍的主人的喪事，進去哭得很傷心。出來以後，叫子貢解下一匹駕在旁邊的馬送去助喪。子貢說：「對弟子的喪事，您還沒有解過馬相贈，為從前的館舍主人解馬，豈不是太重了嗎？」夫子說：「我剛才進去哭他，正趕上一陣悲哀，流下了眼淚。我不願意光流了淚而沒有相應的表示。你就去辦吧。」
+    readings:
+      - {lemma: 說, context: 貢說, pinyin: tuō}
+      - {lemma: 說, context: 所說, pinyin: tuō}
+      - {lemma: 說, context: 驂說, pinyin: tuō}
+      - {lemma: 鄉, pinyin: xiàng}
+      - {lemma: 惡, pinyin: wù}
+      - {lemma: 夫, context: 夫涕, pinyin: fú}
+  - first: 003-41a.2
+    last: 003-42a.1
+    opening: 孔子在衛
+    translation: '143'
+    vernacular: 孔子在衛國，有人送葬，夫子在旁觀看，說：「這喪事辦得真好啊！足以作為榜樣了，你們記住。」子貢說：「夫子為什麼稱讚他呢？」夫子說：「他送葬去的時候，像孩子哭著追隨父母；回來的時候，又像不知親人的神靈是否跟來而遲疑不前。」子貢說：「哪裡比得上趕快回去舉行安魂的虞祭呢！」夫子說：「你們記住吧，連我也還做不到呢。」
+    readings:
+      - {lemma: 識, context: 識之子, pinyin: zhì}
+      - {lemma: 識, context: 識之我, pinyin: zhì}
+  - first: 003-42a.2
+    last: 003-43a.1
+    opening: 顏淵之喪
+    translation: '146'
+    vernacular: 顏淵的喪事期滿，他家送來大祥祭的祭肉，孔子出門接受；進屋以後，先彈琴排遣哀思，然後才吃。
+    readings:
+      - {lemma: 彈, pinyin: tán}
+  - first: 003-43a.2
+    last: 003-44a.1
+    opening: 孔子與門
+    translation: '149'
+    vernacular: 孔子同弟子們站在一起，拱手時右手在外，弟子們也都把右手放在外面。孔子說：「你們真是好學啊，我是因為有姐姐的喪事才這樣的。」弟子們就都改成左手在外。
+  - first: 003-44a.2
+    last: 003-44a.34
+    opening: 孔子蚤作
+    translation: '152'
+    vernacular: 孔子一早起來，背著手，拖著手杖，在門口悠然漫步，唱道：「泰山要崩塌了吧，梁木要折壞了吧，哲人要凋零了吧！」唱完走進屋，對著門坐下。子貢聽見了，說：「泰山崩塌了，我將仰望什麼？梁木折壞了，哲人凋零了，我將效法誰？夫子恐怕要病重了。」就快步走進去。夫子說：「賜！你怎麼來得這麼遲？夏后氏把靈柩停在東階上，那還是在主人的位置；殷人停在兩根楹柱之間，那是夾在賓主之間；周人停在西階上，那就像把死者當作賓客了。而我孔丘是殷人的後代。我昨天夜裡，夢見自己坐在兩楹之間受人祭奠。聖明的君王不出現，天下有誰會尊我坐在那個位置呢？我大概快要死了。」他臥病大約七天就去世了。
+    readings:
+      - {lemma: 蚤, pinyin: zǎo, reason: {zh: 通「早」, en: 'For 早: early'}}
+      - {lemma: 放, pinyin: fǎng}
+      - {lemma: 夫, context: 夫明, pinyin: fú}
+    famousLines:
+      - {lemma: 泰山其頹乎梁木其壞乎哲人其萎乎, english: 'Mount Tai is crumbling, the roof beam is breaking, the wise man is withering away.'}
+  - first: 003-44a.35
+    last: 003-45a.1
+    opening: 孔子之喪
+    translation: '155'
+    vernacular: 孔子去世，弟子們拿不定該穿什麼喪服。子貢說：「從前夫子哀悼顏淵，就像死了兒子一樣，卻不穿喪服；哀悼子路也是這樣。讓我們哀悼夫子，就像死了父親一樣，也不穿喪服。」
+  - first: 003-45a.2
+    last: 003-46a.1
+    opening: 孔子之喪
+    translation: '158'
+    vernacular: 孔子的喪事，由公西赤設計表彰的儀飾：裝飾棺柩，圍上帷帳，安置翣扇，繫上扶柩的長帶，這是周制；設置有齒狀邊飾的旌旗，這是殷制；用白絹纏旗竿，掛上長幡，這是夏制。
+    readings:
+      - {lemma: 披, pinyin: bì}
+      - {lemma: 綢, pinyin: tāo, reason: {zh: 通「韜」, en: 'For 韜: to wrap'}}
+  - first: 003-46a.2
+    last: 003-47a.1
+    opening: 子張之喪
+    translation: '161'
+    vernacular: 子張的喪事，由公明儀設計表彰的儀飾。蓋棺的幕用紅色作底，四角畫著螞蟻往來交錯似的花紋，這是殷代士的禮制。
+    readings:
+      - {lemma: 褚, pinyin: zhǔ}
+    variants:
+      - lemma: 蟻
+        kind: textual
+        text: 蛾
+        witness: jingdian-shiwen
+        note:
+          zh: 別本作「蛾」，是「蟻」的古字，並非飛蛾。
+          en: Another copy has 蛾, here the old way of writing “ant” and not the word for a moth.
+  - first: 003-47a.2
+    last: 003-48a.1
+    opening: 子夏問於
+    translation: '164'
+    vernacular: 子夏問孔子：「對殺父母的仇人該怎麼辦？」夫子說：「睡草墊，枕盾牌，不做官，不和仇人共存於天下；在集市或朝廷上遇見他，不用回去取兵器就同他決鬥。」子夏說：「請問對殺兄弟的仇人該怎麼辦？」夫子說：「不和他在同一國做官；奉國君的命令出使，即使遇見他也不同他決鬥。」子夏說：「請問對殺堂兄弟的仇人該怎麼辦？」夫子說：「自己不帶頭，死者的家人能報仇，就拿著兵器跟在後面協助。」
+    readings:
+      - {lemma: 從, pinyin: zòng}
+  - first: 003-48a.2
+    last: 003-49a.1
+    opening: 孔子之喪
+    translation: '167'
+  - first: 003-49a.2
+    last: 003-50a.1
+    opening: 易墓非古
+    translation: '170'
+  - first: 003-50a.2
+    last: 003-51a.1
+    opening: 子路曰吾
+    translation: '173'
+  - first: 003-51a.2
+    last: 003-52a.1
+    opening: 曾子弔於
+    translation: '176'
+  - first: 003-52a.2
+    last: 003-53a.1
+    opening: 曾子襲裘
+    translation: '179'
+  - first: 003-53a.2
+    last: 003-54a.1
+    opening: 子夏既除
+    translation: '182'
+  - first: 003-54a.2
+    last: 003-55a.1
+    opening: 司寇惠子
+    translation: '185'
+  - first: 003-55a.2
+    last: 003-56a.1
+    opening: 將軍文子
+    translation: '188'
+  - first: 003-56a.2
+    last: 003-56a.6
+    opening: 幼名冠字
+    translation: '191'
+  - first: 003-56a.7
+    last: 003-57a.1
+    opening: 絰也者實
+    translation: '194'
+  - first: 003-57a.2
+    last: 003-58a.1
+    opening: 子柳之母
+    translation: '197'
+  - first: 003-58a.2
+    last: 003-59a.1
+    opening: 君子曰謀
+    translation: '200'
+  - first: 003-59a.2
+    last: 003-60a.1
+    opening: 公叔文子
+    translation: '203'
+  - first: 003-60a.2
+    last: 003-61a.1
+    opening: 弁人有其
+    translation: '206'
+  - first: 003-61a.2
+    last: 003-62a.1
+    opening: 叔孫武叔
+    translation: '209'
+  - first: 003-62a.2
+    last: 003-63a.1
+    opening: 扶君卜人
+    translation: '212'
+  - first: 003-63a.2
+    last: 003-64a.1
+    opening: 從母之夫
+    translation: '215'
+  - first: 003-64a.2
+    last: 003-65a.1
+    opening: 喪事欲其
+    translation: '218'
+  - first: 003-65a.2
+    last: 003-68a.1
+    opening: 喪具君子
+    translation: '221'
+  - first: 003-68a.2
+    last: 003-69a.1
+    opening: 曾子與客
+    translation: '224'
+  - first: 003-69a.2
+    last: 003-70a.1
+    opening: 孔子曰之
+    translation: '227'
+  - first: 003-70a.2
+    last: 003-70a.18
+    opening: 有子問於
+    translation: '230'
+  - first: 003-70a.19
+    last: 003-70a.37
+    opening: 曾子以斯
+    translation: '233'
+  - first: 003-70a.38
+    last: 003-71a.1
+    opening: 曾子以子
+    translation: '236'
+  - first: 003-71a.2
+    last: 003-72a.1
+    opening: 陳莊子死
+    translation: '239'
+  - first: 003-72a.2
+    last: 003-73a.1
+    opening: 仲憲言於
+    translation: '242'
+  - first: 003-73a.2
+    last: 003-74a.1
+    opening: 公叔木有
+    translation: '245'
+  - first: 003-74a.2
+    last: 003-75a.1
+    opening: 子思之母
+    translation: '248'
+  - first: 003-75a.2
+    last: 003-76a.1
+    opening: 縣子瑣曰
+    translation: '251'
+  - first: 003-76a.2
+    last: 003-77a.1
+    opening: 后木曰喪
+    translation: '254'
+  - first: 003-77a.2
+    last: 003-78a.1
+    opening: 曾子曰尸
+    translation: '257'
+  - first: 003-78a.2
+    last: 003-79a.1
+    opening: 小斂之奠
+    translation: '260'
+  - first: 003-79a.2
+    last: 003-80a.1
+    opening: 縣子曰綌
+    translation: '263'
+  - first: 003-80a.2
+    last: 003-81a.1
+    opening: 子蒲卒哭
+    translation: '266'
+  - first: 003-81a.2
+    last: 003-82a.1
+    opening: 杜橋之母
+    translation: '269'
+  - first: 003-82a.2
+    last: 003-83a.1
+    opening: 夫子曰始
+    translation: '272'
+  - first: 003-83a.2
+    last: 003-84a.1
+    opening: 子游問喪
+    translation: '275'
+  - first: 003-84a.2
+    last: 003-85a.1
+    opening: 司士賁告
+    translation: '278'
+  - first: 003-85a.2
+    last: 003-86a.1
+    opening: 宋襄公葬
+    translation: '281'
+  - first: 003-86a.2
+    last: 003-87a.1
+    opening: 孟獻子之
+    translation: '284'
+  - first: 003-87a.2
+    last: 003-88a.1
+    opening: 讀賵曾子
+    translation: '287'
+  - first: 003-88a.2
+    last: 003-89a.1
+    opening: 成子高寢
+    translation: '290'
+  - first: 003-89a.2
+    last: 003-90a.1
+    opening: 子夏問諸
+    translation: '293'
+  - first: 003-90a.2
+    last: 003-91a.1
+    opening: 賓客至無
+    translation: '296'
+  - first: 003-91a.2
+    last: 003-92a.1
+    opening: 國子高曰
+    translation: '299'
+  - first: 003-92a.2
+    last: 003-93a.1
+    opening: 孔子之喪
+    translation: '302'
+  - first: 003-94a.1
+    last: 003-94a.1
+    opening: 婦人不葛
+    translation: '305'
+  - first: 003-94a.2
+    last: 003-95a.1
+    opening: 有薦新如
+    translation: '308'
+  - first: 003-95a.2
+    last: 003-96a.1
+    opening: 既葬各以
+    translation: '311'
+  - first: 003-97a.1
+    last: 003-97a.1
+    opening: 池視重霤
+    translation: '314'
+  - first: 003-97a.2
+    last: 003-98a.1
+    opening: 君即位而
+    translation: '317'
+  - first: 003-98a.2
+    last: 003-98a.7
+    opening: 復楔齒綴
+    translation: '320'
+  - first: 003-99a.1
+    last: 003-100a.1
+    opening: 父兄命赴
+    translation: '323'
+  - first: 003-100a.2
+    last: 003-100a.4
+    opening: 喪不剝奠
+    translation: '326'
+  - first: 003-100a.5
+    last: 003-100a.6
+    opening: 既殯旬而
+    translation: '329'
+  - first: 003-100a.7
+    last: 003-100a.8
+    opening: 朝奠日出
+    translation: '332'
+  - first: 003-100a.9
+    last: 003-101a.1
+    opening: 父母之喪
+    translation: '335'
+  - first: 003-101a.2
+    last: 003-102a.1
+    opening: 練練衣黃
+    translation: '338'
+  - first: 003-102a.2
+    last: 003-103a.1
+    opening: 有殯聞遠
+    translation: '341'
+  - first: 003-103a.2
+    last: 003-104a.1
+    opening: 天子之棺
+    translation: '344'
+  - first: 003-104a.2
+    last: 003-105a.1
+    opening: 天子之哭
+    translation: '347'
+  - first: 003-105a.2
+    last: 003-106a.1
+    opening: 天子之殯
+    translation: '350'
+  - first: 003-106a.2
+    last: 003-107a.1
+    opening: 唯天子之
+    translation: '353'
+  - first: 003-107a.2
+    last: 003-108a.1
+    opening: 魯哀公誄
+    translation: '356'
+  - first: 003-108a.2
+    last: 003-109a.1
+    opening: 國亡大縣
+    translation: '359'
+  - first: 003-110a.1
+    last: 003-110a.1
+    opening: 孔子惡野
+    translation: '362'
+  - first: 003-110a.2
+    last: 003-111a.1
+    opening: 未仕者不
+    translation: '365'
+  - first: 003-112a.1
+    last: 003-112a.1
+    opening: 士備入而
+    translation: '368'
+  - first: 003-112a.2
+    last: 003-113a.1
+    opening: 祥而縞是
+    translation: '371'
+  - first: 003-113a.2
+    last: 003-113a.2
+    opening: 君於士有
+    translation: '374'

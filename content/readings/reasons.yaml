@@ -165,7 +165,6 @@
 純 zhǔn: { zh: 鑲邊, en: A border or trim }
 景 yǐng: { zh: 同「影」, en: "For 影: shadow" }
 錯 cù: { zh: 通「措」, en: "For 措: to place" }
-厭 yā: { zh: 通「壓」, en: "For 壓: to press down" }
 陶 yáo: { zh: 用於人名皋陶；陶陶，和樂貌, en: "In the name Gao Yao; doubled, joyful" }
 屯 zhūn: { zh: 艱難；卦名, en: Difficulty; the hexagram Zhun }
 屯 tún: { zh: 聚集、駐守, en: To gather; to garrison }
@@ -217,3 +216,8 @@
 塈 xì: { zh: 義為取，或為休息。, en: Means “to gather up” or “to rest.” }
 過 guō: { zh: 舊讀平聲，義為經過、探訪。, en: 'The old level-tone reading, “to pass by” or “call on.”' }
 純 tún: { zh: 義為包裹、捆束。, en: Means “to wrap” or “bundle.” }
+免 wèn: { zh: 喪禮中去冠，以麻布束髮, en: a mourning headband worn in place of the cap }
+厭 yā: { zh: 通「壓」，壓住、壓伏, en: 'a loan for 壓, to crush or press flat' }
+稅 tuì: { zh: 過了喪期才聞喪而追補服喪, en: 'to wear mourning belatedly, on late news of a death' }
+披 bì: { zh: 繫在柩車兩旁以防傾側的長帶, en: a side rope that steadies the coffin }
+褚 zhǔ: { zh: 覆蓋棺柩的布罩, en: a pall over the coffin }
