@@ -221,3 +221,5 @@
 稅 tuì: { zh: 過了喪期才聞喪而追補服喪, en: 'to wear mourning belatedly, on late news of a death' }
 披 bì: { zh: 繫在柩車兩旁以防傾側的長帶, en: a side rope that steadies the coffin }
 褚 zhǔ: { zh: 覆蓋棺柩的布罩, en: a pall over the coffin }
+彈 tán: { zh: 動詞，彈奏, en: to pluck an instrument }
+放 fǎng: { zh: 通「仿」，效法、依照, en: 'a loan for 仿, to imitate or follow' }
