@@ -223,3 +223,5 @@
 褚 zhǔ: { zh: 覆蓋棺柩的布罩, en: a pall over the coffin }
 彈 tán: { zh: 動詞，彈奏, en: to pluck an instrument }
 放 fǎng: { zh: 通「仿」，效法、依照, en: 'a loan for 仿, to imitate or follow' }
+陂 bì: { zh: 傾斜，不平。, en: 'Means “to slope, to be uneven.”' }
+彭 bāng: { zh: 盛多、壯盛的樣子。, en: Describes abundance or imposing strength. }
