@@ -13,7 +13,7 @@ paragraphs:
 - first: 043-1
   last: 043-1
   opening: 大學之道
-  translation: 1
+  translation: 13
   vernacular: 大學的宗旨，在於彰明光明的德性，在於親愛民眾，在於達到至善的境界。知道目標所在才有定向，有定向才能心靜，心靜才能安穩，安穩才能思慮周詳，思慮周詳才能有所得。
   variants:
   - lemma: 后
@@ -28,7 +28,7 @@ paragraphs:
 - first: 043-2
   last: 043-2
   opening: 詩云瞻彼
-  translation: 2
+  translation: 14
   vernacular: 《詩》說：「看那淇水的彎曲處，綠竹多麼茂美。有文采的君子，像切磋過的骨角，像琢磨過的玉石。」「如切如磋」是說求學。「如琢如磨」是說自我修養。
   readings:
   - {lemma: 澳, pinyin: yù, reason: {zh: 水岸彎曲處, en: A bend in a riverbank}}

@@ -1,12 +1,27 @@
 - {phrase: 大叔, pinyin: tài shū}
+- {phrase: 皋陶, pinyin: gāo yáo}
 - {phrase: 參差, pinyin: cēn cī}
+- {phrase: 湯湯, pinyin: shāng shāng}
+- {phrase: 將仲子, pinyin: qiāng zhòng zǐ}
 - {phrase: 見龍, pinyin: xiàn lóng}
+- {phrase: 樂記, pinyin: yuè jì}
+- {phrase: 說命, pinyin: yuè mìng}
+- {phrase: 乾肉, pinyin: gān ròu}
+- {phrase: 其音徵, pinyin: qí yīn zhǐ}
 - {phrase: 祭仲, pinyin: zhài zhòng}
 - {phrase: 儀父, pinyin: yí fǔ}
+- {phrase: 尚父, pinyin: shàng fǔ}
 - {phrase: 百乘, pinyin: bǎi shèng}
 - {phrase: 卒乘, pinyin: zú shèng}
 - {phrase: 為之請, pinyin: wèi zhī qǐng}
+- {phrase: 好學, pinyin: hào xué}
 - {phrase: 惡之, pinyin: wù zhī}
 - {phrase: 稽古, pinyin: jī gǔ}
+- {phrase: 長勺, pinyin: cháng sháo}
 - {phrase: 正月, pinyin: zhēng yuè}
+- {phrase: 矜寡, pinyin: guān guǎ}
 - {phrase: 語之, pinyin: yù zhī, classics: [zuo]}
+- {phrase: 其華, pinyin: qí huā}
+- {phrase: 彭彭, pinyin: bāng bāng, reason: {zh: 疊字形容詞, en: A descriptive doublet}}
+- {phrase: 挑兮達兮, pinyin: tāo xī tà xī, reason: {zh: 聯綿詞, en: A two-syllable word}}
+- {phrase: 中呂, pinyin: zhòng lǚ}

@@ -7,15 +7,25 @@
 樂 yuè: {zh: 音樂；又為姓氏, en: Music; also a surname}
 樂 lè: {zh: 快樂, en: Joy; to delight in}
 樂 yào: {zh: 喜好, en: To be fond of}
+長 cháng: {zh: 長久；與短相對, en: Long; lasting}
 知 zhì: {zh: 同「智」, en: 'For 智: wise'}
+說 yuè: {zh: 同「悅」；又為人名, en: 'For 悅: pleased; also a name'}
+說 shuō: {zh: 言說、解說, en: To speak; an explanation}
+說 shuì: {zh: 止息；勸說, en: To halt and rest; to persuade}
+說 tuō: {zh: 通「脫」, en: 'For 脫: to take off, come loose'}
 見 xiàn: {zh: 顯現；引見、謁見, en: To appear; to present or be presented}
 食 sì: {zh: 給人吃；飯食, en: To feed; cooked grain}
 王 wàng: {zh: 稱王、統治天下, en: To rule as king}
 好 hào: {zh: 喜愛；友好, en: To love; friendship}
 惡 wù: {zh: 憎惡, en: To hate}
 惡 wū: {zh: 何、怎麼, en: How; where}
+朝 zhāo: {zh: 早晨, en: Morning}
 行 háng: {zh: 行列；道路, en: A row or rank; a road}
 乘 shèng: {zh: 車輛；四馬一車；四個一組, en: A chariot and team; a set of four}
+齊 zhāi: {zh: 同「齋」，齋戒、莊敬, en: 'For 齋: to fast; reverent'}
+齊 zī: {zh: 衣的下襬；通「粢」, en: 'A hem; for 粢: offering grain'}
+齊 jì: {zh: 同「劑」，調和；酒的等第, en: 'For 劑: to blend; a grade of wine'}
+齊 jī: {zh: 通「躋」，升；通「齏」, en: 'For 躋: to rise; for 齏: a relish'}
 辟 pì: {zh: 開闢；邪僻；通「譬」, en: 'To open; depraved; for 譬: to compare'}
 度 duó: {zh: 揣度、謀劃, en: To estimate; to plan}
 難 nàn: {zh: 禍難；責難, en: Calamity; to challenge}
@@ -28,12 +38,23 @@
 共 gòng: {zh: 共同, en: Together; to share}
 共 gǒng: {zh: 通「拱」, en: 'For 拱: to clasp the hands; to hold'}
 遺 wèi: {zh: 贈送, en: To give}
+降 xiáng: {zh: 降服；心情平靜, en: To surrender; to be calmed}
 中 zhòng: {zh: 射中；符合, en: To hit; to accord with}
 大 tài: {zh: 同「太」, en: 'For 太: grand, supreme'}
 父 fǔ: {zh: 男子的美稱，用於名字, en: Honorific in a man’s name}
+還 xuán: {zh: 通「旋」，旋轉；迅速, en: 'For 旋: to turn; quickly'}
+載 zǎi: {zh: 年；記載, en: A year; to record}
+風 fěng: {zh: 通「諷」, en: 'For 諷: to admonish; to recite'}
+華 huà: {zh: 姓氏；山名, en: A surname; Mount Hua}
+華 huā: {zh: 同「花」, en: 'For 花: flower'}
 舍 shě: {zh: 同「捨」，放棄, en: 'For 捨: to give up'}
 舍 shì: {zh: 通「釋」, en: 'For 釋: to set out; to release'}
 稱 chèn: {zh: 相稱, en: To match}
+寧 nìng: {zh: 寧可；難道, en: Rather; how could}
+衰 cuī: {zh: 同「縗」，喪服；等差；又為人名, en: 'For 縗: mourning sackcloth; a gradation; also a name'}
+衰 shuāi: {zh: 衰微, en: To decline}
+豈 kǎi: {zh: 同「愷」，和樂, en: 'For 愷: happy and at ease'}
+雨 yù: {zh: 降下雨雪, en: 'To fall, of rain or snow'}
 采 cài: {zh: 采邑, en: An estate}
 期 jī: {zh: 一周年、一整月, en: A full year or month}
 稽 qǐ: {zh: 叩頭至地, en: To bow the head to the ground}
@@ -42,13 +63,18 @@
 亨 xiǎng: {zh: 通「享」，獻祭, en: 'For 享: to offer'}
 亨 pēng: {zh: 同「烹」, en: 'For 烹: to cook'}
 語 yù: {zh: 告訴, en: To tell}
+鮮 xiān: {zh: 新鮮；鮮明, en: Fresh; bright}
+湯 shāng: {zh: 湯湯，水大流急貌, en: 'Doubled: in full flood'}
 強 qiǎng: {zh: 勉強、勉力, en: To force; to strive}
+徵 zhǐ: {zh: 五音之一, en: One of the five notes}
+解 xiè: {zh: 通「懈」；卦名、姓氏, en: 'For 懈: slack; a hexagram and surname'}
 參 cēn: {zh: 參差，長短不齊, en: 'In cenci: uneven'}
 差 cī: {zh: 參差；等次, en: Uneven; graded}
 參 shēn: {zh: 星名；人名, en: The stars of Orion; a name}
 參 sān: {zh: 同「三」, en: 'For 三: three'}
 闕 què: {zh: 門闕, en: A gate tower}
 闕 jué: {zh: 通「掘」, en: 'For 掘: to dig'}
+矜 guān: {zh: 通「鰥」, en: 'For 鰥: a widower'}
 亟 qì: {zh: 屢次, en: Repeatedly}
 被 pī: {zh: 同「披」, en: 'For 披: to drape or let hang'}
 施 yì: {zh: 蔓延、延及, en: To spread; to reach to}
@@ -60,13 +86,24 @@
 不 pī: {zh: 通「丕」，大, en: 'For 丕: great'}
 不 fǒu: {zh: 同「否」, en: 'For 否: or not'}
 有 yòu: {zh: 通「又」, en: 'For 又: and, in addition'}
+予 yǔ: {zh: 給予, en: To give}
+信 shēn: {zh: 通「伸」, en: 'For 伸: to stretch'}
 卒 cù: {zh: 同「猝」, en: 'For 猝: sudden'}
 祭 zhài: {zh: 國名、姓氏, en: The domain and house of Zhai}
 且 jū: {zh: 語助詞；又用於人名, en: A particle; also in names}
+會 kuài: {zh: 總計；縫合處；又用於地名, en: To total; a seam; also in place names}
 純 zhǔn: {zh: 鑲邊, en: A border or trim}
-厭 yā: {zh: 通「壓」, en: 'For 壓: to press down'}
+陶 yáo: {zh: 用於人名皋陶；陶陶，和樂貌, en: 'In the name Gao Yao; doubled, joyful'}
 從 zòng: {zh: 同「縱」，放縱, en: 'For 縱: to let loose'}
 行 xìng: {zh: 名詞，品行（舊讀）, en: 'conduct, as a noun (traditional reading)'}
 唯 wěi: {zh: 恭敬的應答聲, en: 'a prompt, respectful “yes”'}
 錫 cì: {zh: 通「賜」，賜予。, en: 'Stands for 賜, “to bestow.”'}
 居 jī: {zh: 句末語氣詞，表示疑問。, en: A sentence-final particle marking a question.}
+廣 guàng: {zh: 讀去聲，指兵車的編隊，也指東西的寬度。, en: 'Read guàng for a chariot unit, or for breadth from east to west.'}
+北 bèi: {zh: 通「背」，分離、相背。, en: 'A loan for 背, “to separate, turn away.”'}
+敖 ào: {zh: 通「傲」，傲慢。, en: 'A loan for 傲, “arrogant.”'}
+過 guō: {zh: 舊讀平聲，義為經過、探訪。, en: 'The old level-tone reading, “to pass by” or “call on.”'}
+純 tún: {zh: 義為包裹、捆束。, en: Means “to wrap” or “bundle.”}
+厭 yā: {zh: 通「壓」，壓住、壓伏, en: 'a loan for 壓, to crush or press flat'}
+放 fǎng: {zh: 通「仿」，效法、依照, en: 'a loan for 仿, to imitate or follow'}
+彭 bāng: {zh: 盛多、壯盛的樣子。, en: Describes abundance or imposing strength.}

@@ -10,4 +10,19 @@
     <seg xml:id="zhouyi_tls_001-7">上九：亢龍有悔。</seg>
     <seg xml:id="zhouyi_tls_001-8">《象》曰：天行健，君子以自強不息。</seg>
   </div>
+  <div>
+    <head>坤</head>
+    <seg xml:id="zhouyi_tls_002-1">《象》曰：地勢坤，君子以厚德載物。</seg>
+    <seg xml:id="zhouyi_tls_002-2">初六：履霜，堅冰至。</seg>
+  </div>
+  <div>
+    <head>噬嗑</head>
+    <seg xml:id="zhouyi_tls_021-1">噬嗑：亨。利用獄。</seg>
+    <seg xml:id="zhouyi_tls_021-2">六五：噬乾肉，得黃金。貞厲，无咎。</seg>
+  </div>
+  <div>
+    <head>繫辭上</head>
+    <seg xml:id="zhouyi_tls_065-1">一陰一陽之謂道。仁者見之謂之仁，知者見之謂之知，百姓日用而不知。</seg>
+    <seg xml:id="zhouyi_tls_065-2">二人同心，其利斷金。同心之言，其臭如蘭。</seg>
+  </div>
 </body>
