@@ -225,3 +225,4 @@
 放 fǎng: { zh: 通「仿」，效法、依照, en: 'a loan for 仿, to imitate or follow' }
 陂 bì: { zh: 傾斜，不平。, en: 'Means “to slope, to be uneven.”' }
 彭 bāng: { zh: 盛多、壯盛的樣子。, en: Describes abundance or imposing strength. }
+枕 zhèn: { zh: 作動詞，把頭擱在某物上。, en: 'As a verb: to rest the head on something.' }
