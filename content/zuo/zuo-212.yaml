@@ -67,7 +67,7 @@ paragraphs:
       - {lemma: 廣, pinyin: guàng}
       - {lemma: 乘, context: 乘車, pinyin: shèng}
       - {lemma: 乘, context: 乘皆, pinyin: shèng}
-      - {lemma: 轉, pinyin: zhuàn}
+      - {lemma: 轉, pinyin: zhuàn, reason: {zh: 讀去聲，杜預解作車上的衣裝。, en: Read zhuàn; Du Yu explains it as the baggage on a chariot.}}
     variants:
       - lemma: 婁
         kind: textual
@@ -83,7 +83,7 @@ paragraphs:
     english: When they were close, he charged without telling them. Both pulled their helmets from their bags and put them on. Inside the ramparts both jumped down, seized men and hurled them, and gathered up captives under their arms. He drove out without waiting. Both leaped aboard, drew their bows, and shot. Once safe, they perched on the baggage again, played their zithers, and said, “Gongsun! Men who share a chariot are brothers. Why did you twice fail to consult us?” He replied, “The first time I thought only of getting in. This time I was scared.” Both laughed and said, “What a hasty man Gongsun is!” The Viscount of Chu returned from Jize and sent Wei Qiqiang with an army to escort Chen Wuyu home.
     readings:
       - {lemma: 乘, context: 乘抽, pinyin: shèng}
-      - {lemma: 轉, pinyin: zhuàn}
+      - {lemma: 轉, pinyin: zhuàn, reason: {zh: 讀去聲，杜預解作車上的衣裝。, en: Read zhuàn; Du Yu explains it as the baggage on a chariot.}}
       - {lemma: 乘, context: 乘兄, pinyin: shèng}
   - first: 009-582a.2
     last: 009-583a.1
