@@ -4,9 +4,10 @@ import { computeSha256, writeFileAtomically } from './files';
 import { createFindingList, throwOnFindings } from './findings';
 import { loadGlossary } from './glossary';
 import { insertPassages } from './insert-passages';
-import { insertGlossary, insertOccasions, insertWitnesses } from './insert-references';
+import { insertGlossary, insertOccasions, insertQuotations, insertWitnesses } from './insert-references';
 import { loadCorpus, type LoadOptions } from './load-corpus';
 import { loadOccasions, loadSimplifier, loadWitnesses } from './load-references';
+import { findQuotations } from './quotations';
 
 const HASH_LENGTH = 16;
 
@@ -37,6 +38,7 @@ export async function buildCorpusDatabase(options: DatabaseOptions): Promise<{ h
     insertWitnesses(insertRow, witnesses, simplifier);
     insertGlossary(insertRow, glossary, simplifier);
     insertOccasions(insertRow, occasions, simplifier);
+    insertQuotations(insertRow, findQuotations(corpus.passages, simplifier));
   });
   writeFileAtomically(options.outputPath, databaseFile);
   return { hash: computeSha256(databaseFile).slice(0, HASH_LENGTH) };

@@ -2,6 +2,7 @@ import type { InsertRow } from './database-writer';
 import type { Gloss } from './glossary';
 import { createBilingualColumns } from './insert-passages';
 import type { DatedOccasion, Witnesses } from './load-references';
+import type { Quotation } from './quotations';
 import type { Simplifier } from './simplify';
 
 export function insertWitnesses(insertRow: InsertRow, witnesses: Witnesses, simplifier: Simplifier): void {
@@ -34,5 +35,16 @@ export function insertOccasions(
     for (const passageId of passages)
       insertRow('occasion_passage', { occasion_id: id, passage_id: passageId });
     for (const date of dates) insertRow('calendar_hint', { date, kind, occasion_id: id });
+  }
+}
+
+export function insertQuotations(insertRow: InsertRow, quotations: Quotation[]): void {
+  for (const quotation of quotations) {
+    insertRow('quotation', {
+      source_passage_id: quotation.sourcePassageId,
+      source_line_index: quotation.sourceLineIndex,
+      quoting_passage_id: quotation.quotingPassageId,
+      quoting_line_index: quotation.quotingLineIndex,
+    });
   }
 }

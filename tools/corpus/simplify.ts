@@ -4,8 +4,10 @@ import { isHanCharacter } from '../../src/text/han';
 import type { GlyphTest } from '../fonts/source-fonts';
 import type { ScriptOverrides } from './content-schema';
 
-/** Both conversions return one code point for each code point of `text`. */
+/** Each conversion returns one code point for each code point of `text`. */
 export interface Simplifier {
+  /** Returns OpenCC's form of one character, without overrides. For comparison, not for display. */
+  simplifyCharacter(character: string): string;
   /** Converts character for character. `syllables` has the reading of each Han character. */
   simplifyClassical(text: string, syllables?: string[]): string;
   /** Converts by phrase, leaving `keptCharacters` as they are. */
@@ -19,7 +21,7 @@ export function createSimplifier(overrides: ScriptOverrides, hasGlyph: GlyphTest
   const phrases = Object.entries(overrides.phrases).sort(([left], [right]) => left.length - right.length);
   const standardForms = new Map<string, string>();
 
-  function convertCharacter(character: string): string {
+  function simplifyCharacter(character: string): string {
     const form = standardForms.get(character) ?? convertStandardText(character);
     standardForms.set(character, form);
     return form;
@@ -40,13 +42,15 @@ export function createSimplifier(overrides: ScriptOverrides, hasGlyph: GlyphTest
   }
 
   return {
+    simplifyCharacter,
+
     simplifyClassical(text, syllables = []) {
       const remainingSyllables = [...syllables];
       const forms = Array.from(text, (character) => {
         if (!isHanCharacter(character)) return character;
         const readingKey = `${character} ${remainingSyllables.shift()}`;
         return (
-          overrides.readings[readingKey] ?? overrides.characters[character] ?? convertCharacter(character)
+          overrides.readings[readingKey] ?? overrides.characters[character] ?? simplifyCharacter(character)
         );
       });
       return finishConversion(text, forms);

@@ -27,7 +27,7 @@
   kind: festival
   name: { zh: 春節, en: Spring Festival }
   date: { lunarMonth: 1, lunarDay: 1 }
-  passages: []
+  passages: [shijing-006, liji-006]
 - id: dragon-head
   kind: festival
   name: { zh: 龍抬頭, en: Dragon Head Festival }
