@@ -226,3 +226,4 @@
 陂 bì: { zh: 傾斜，不平。, en: 'Means “to slope, to be uneven.”' }
 彭 bāng: { zh: 盛多、壯盛的樣子。, en: Describes abundance or imposing strength. }
 枕 zhèn: { zh: 作動詞，把頭擱在某物上。, en: 'As a verb: to rest the head on something.' }
+褎 yòu: { zh: 形容服飾華美或禾苗漸長。, en: Describes splendid dress or growing grain. }

@@ -45,5 +45,3 @@ paragraphs:
       - {last: 002-41a.3, translation: 20-21}
       - {last: 002-41a.5, translation: 22-23}
     vernacular: 羔羊皮縫成的袍子，用白絲線結成五個絲結。多麼從容，多麼自得，他退下去吃飯，走出公門。
-    readings:
-      - {lemma: 總, pinyin: zōng, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}

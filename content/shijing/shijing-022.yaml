@@ -32,9 +32,6 @@ paragraphs:
       - {last: 002-64a.4, translation: 23-25}
       - {last: 002-65a.1, translation: 26-27}
     vernacular: 長江有分出的沱水，這個人出嫁了，不肯到我這裡來。不肯到我這裡來，以後只能長嘯悲歌。
-    readings:
-      - {lemma: 過, context: 過不, pinyin: guō}
-      - {lemma: 過, context: 過其, pinyin: guō}
     variants:
       - lemma: 嘯
         kind: graphic
