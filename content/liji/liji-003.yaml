@@ -1,6 +1,11 @@
 section: liji-conduct
-title: {zh: 檀弓上}
+title: {zh: 檀弓上, en: 'Tan Gong, Part One: Stories of Mourning'}
+aliases: [曾子易簀, 泰山其頹, 離群索居, 有子之言似夫子, 狐死首丘, Tan Gong Shang]
 translationSource: corpus/liji/liji003.txt
+introduction:
+  zh: 本篇因首章的人物檀弓得名，彙集孔門師弟和春秋人物處理喪事的一百多則故事與議論。禮文沒有寫到的情形該怎麼辦，哀情與節度怎樣兩全，是反覆出現的問題。曾子易簀、申生之死、孔子夢奠諸章，用字極省而神情畢現，歷來被奉為敘事的典範。
+  en: Named for the man in its first story, this chapter gathers anecdotes about deaths and funerals, many from Confucius’s circle. They ask what to do where the rules are silent and how grief can keep its measure. The last hours of Zengzi, Prince Shensheng and Confucius himself are classic examples of spare Chinese narrative.
+anthology: 曾子病危的那一夜，拿著火燭的孩子忽然說：「這席子真漂亮，是大夫用的吧？」旁人連忙叫他住口，曾子卻聽見了。席子是季孫送的，而他並不是大夫。他要兒子馬上換掉，兒子求他等到天亮。他說：「你愛我還不如這孩子。真愛一個人，要成全他的德行。」眾人只得扶他起來。新席鋪好，他還沒躺穩，便去世了。
 corrections:
   - {segment: 003-34a.9, old: 禮, new: '', reason: Intrusion; absent from siku-liji.}
   - {segment: 003-44a.8, old: ，, new: ！, reason: Punctuation.}
@@ -11,6 +16,9 @@ corrections:
   - {segment: 003-92a.14, old: 吾, new: '', reason: Intrusion; absent from siku-liji.}
   - {segment: 003-34a.34, old: 者。, new: 者，, reason: The sentence continues with 勿拜也.}
   - {segment: 003-47a.16, old: 父、, new: 父, reason: 'One kinship term: paternal cousins.'}
+  - {segment: 003-49a.2, old: 墓、, new: 墓，, reason: 'Clause break, not an enumeration.'}
+  - {segment: 003-51a.11, old: 且、, new: 且，, reason: 'Clause break, not an enumeration.'}
+  - {segment: 003-100a.2, old: 剝，, new: 剝, reason: 剝奠 is one phrase in Zheng Xuan's commentary.}
 retained:
   - {segment: 003-71a.15, text: 且臣聞之, reason: The source agrees with siku-liji.}
 translationCorrections:
@@ -22,6 +30,11 @@ translationCorrections:
   - {line: 59, old: Zang Yuan, new: Zeng Yuan, reason: Transcription error.}
   - {line: 71, old: 'stands,. but', new: 'stands, but', reason: Transcription error.}
   - {line: 152, old: 'whom, shall', new: whom shall, reason: Transcription error.}
+  - {line: 179, old: went an a, new: went on a, reason: Transcription error.}
+  - {line: 185, old: 'is in, rule', new: is in rule, reason: Transcription error.}
+  - {line: 203, old: 'with, Qu', new: with Qu, reason: Transcription error.}
+  - {line: 233, old: should work to become, new: should wish to become, reason: Transcription error.}
+  - {line: 233, old: to Hwan, new: to Huan, reason: Transcription error.}
 paragraphs:
   - first: 003-1a.3
     last: 003-2a.1
@@ -440,279 +453,509 @@ paragraphs:
     last: 003-49a.1
     opening: 孔子之喪
     translation: '167'
+    vernacular: 孔子去世，弟子們出門也都繫著麻絰。弟子之間互相服喪，只在家居時繫絰，出門就不繫。
   - first: 003-49a.2
     last: 003-50a.1
     opening: 易墓非古
     translation: '170'
+    vernacular: 修整墓地、剷除草木，不是古來的做法。
   - first: 003-50a.2
     last: 003-51a.1
     opening: 子路曰吾
     translation: '173'
+    vernacular: 子路說：「我聽夫子說過：『辦喪禮，與其哀痛不足而禮數有餘，不如禮數不足而哀痛有餘。行祭禮，與其恭敬不足而禮數有餘，不如禮數不足而恭敬有餘。』」
+    famousLines:
+      - {lemma: 喪禮與其哀不足而禮有餘也不若禮不足而哀有餘也, english: 'In mourning, too little ceremony with grief to spare is better than too little grief with ceremony to spare.'}
   - first: 003-51a.2
     last: 003-52a.1
     opening: 曾子弔於
     translation: '176'
+    vernacular: 曾子到負夏去弔喪，主人已經行了柩車啟行前的祖奠，這時又撤去奠品，把柩車推回原處，讓婦人下堂，然後行受弔的禮。隨從的人問：「這合禮嗎？」曾子說：「『祖』是暫且的意思；既是暫且，為什麼不可以推回來再停一夜呢？」隨從的人又去問子游：「這合禮嗎？」子游說：「在窗下給死者口中含米，在室門內小斂，在東階上大斂，在西階的客位停殯，在庭中行祖奠，在墓地下葬，是表示一步步遠去。所以喪事只有向前而沒有後退。」曾子聽到後說：「這比我對出葬祖奠的解釋高明多了。」
+    readings:
+      - {lemma: 填, pinyin: diàn, reason: {zh: 通「奠」, en: 'For 奠: offering'}}
+      - {lemma: 池, pinyin: chè, reason: {zh: 通「徹」, en: 'For 徹: to remove'}}
+      - {lemma: 從, context: 禮從, pinyin: zòng}
+      - {lemma: 與, context: 與曾, pinyin: yú}
+      - {lemma: 夫, pinyin: fú}
+      - {lemma: 為, pinyin: wéi}
+      - {lemma: 從, context: 也從, pinyin: zòng}
+      - {lemma: 與, context: 與子, pinyin: yú}
   - first: 003-52a.2
     last: 003-53a.1
     opening: 曾子襲裘
     translation: '179'
+    vernacular: 曾子掩著外衣去弔喪，子游敞開外衣、露出裼衣去弔喪。曾子指著子游對人說：「那個人是熟習禮的，怎麼露著裼衣來弔喪呢？」等到主人行過小斂，袒露左臂，用麻束髮，子游快步出去，掩好外衣，繫上葛帶和麻絰再進來。曾子說：「我錯了，我錯了，那個人是對的。」
+    readings:
+      - {lemma: 夫, context: 曰夫, pinyin: fú}
+      - {lemma: 夫, context: 矣夫, pinyin: fú}
   - first: 003-53a.2
     last: 003-54a.1
     opening: 子夏既除
     translation: '182'
+    vernacular: 子夏除喪以後去見孔子，孔子給他一張琴，他調弦調不準，彈也彈不成曲調。他站起來說：「悲哀還沒有忘掉。只是先王制定了禮，我不敢超過期限。」子張除喪以後去見孔子，孔子給他一張琴，他一調就準，一彈就成曲調，站起來說：「先王制定了禮，我不敢不努力做到。」
+    readings:
+      - {lemma: 見, occurrence: 1, pinyin: xiàn}
+      - {lemma: 予, occurrence: 1, pinyin: yǔ}
+      - {lemma: 彈, context: 不和彈, pinyin: tán}
+      - {lemma: 見, occurrence: 2, pinyin: xiàn}
+      - {lemma: 予, occurrence: 2, pinyin: yǔ}
+      - {lemma: 彈, context: 而和彈, pinyin: tán}
   - first: 003-54a.2
     last: 003-55a.1
     opening: 司寇惠子
     translation: '185'
+    vernacular: 司寇惠子死了，家裡沒有立嫡子做喪主。子游故意為他穿上麻衰，繫上牡麻絰。惠子的哥哥文子辭謝說：「承蒙您同我彌牟的弟弟交往，又屈尊為他服喪，實在不敢當。」子游說：「這是合禮的。」文子退下，回到原位哭泣。子游快步走到家臣的位置上，文子又辭謝說：「承蒙您同我彌牟的弟弟交往，又屈尊為他服喪，還屈尊來參加他的喪禮，實在不敢當。」子游說：「請一定讓我這樣做。」文子明白過來，退下去，扶著嫡子虎面朝南站好，說：「承蒙您同我彌牟的弟弟交往，又屈尊為他服喪，還屈尊來參加他的喪禮，虎怎敢不回到喪主的位置上。」子游這才快步走到賓客的位置。
+    readings:
+      - {lemma: 為, context: 游為, pinyin: wèi}
+      - {lemma: 為, context: 為之服敢, pinyin: wèi}
+      - {lemma: 為, occurrence: 3, pinyin: wèi}
+      - {lemma: 為, occurrence: 4, pinyin: wèi}
   - first: 003-55a.2
     last: 003-56a.1
     opening: 將軍文子
     translation: '188'
+    vernacular: 將軍文子的喪事，已經除喪以後，才有越國人來弔唁。主人穿著深衣，戴著練冠，在祖廟裡等候，默默地流著眼淚鼻涕。子游看了說：「將軍文子的兒子做得差不多了吧！這是禮文裡所沒有的禮，他的舉動恰到好處。」
+    readings:
+      - {lemma: 亡, pinyin: wú}
+      - {lemma: 中, pinyin: zhòng}
   - first: 003-56a.2
     last: 003-56a.6
     opening: 幼名冠字
     translation: '191'
+    vernacular: 幼年稱名，行冠禮後稱字，五十歲以後按排行稱伯、仲，死後稱謚號，這是周代的制度。
+    readings:
+      - {lemma: 冠, pinyin: guàn}
   - first: 003-56a.7
     last: 003-57a.1
     opening: 絰也者實
     translation: '194'
+    vernacular: 「絰」的意思是「實」，表示哀痛出於真心。在室中央挖坑，架床在上面為死者沐浴；拆了灶，用灶磚固定死者的腳；到出葬時，拆掉宗廟的一段牆，越過路神的位置，從大門出去，這是殷代的制度。跟孔子學習的人都這樣做。
   - first: 003-57a.2
     last: 003-58a.1
     opening: 子柳之母
     translation: '197'
+    vernacular: 子柳的母親死了，弟弟子碩請求置辦葬具。子柳說：「拿什麼來辦呢？」子碩說：「把庶弟的母親賣了吧。」子柳說：「怎麼能賣掉別人的母親來葬自己的母親呢？不行。」下葬以後，子碩想用別人助喪剩下的錢置辦祭器。子柳說：「不行，我聽說，君子不靠喪事來使家裡得利。把錢分給兄弟中貧窮的人吧。」
+    readings:
+      - {lemma: 粥, context: 粥庶, pinyin: yù}
+      - {lemma: 粥, context: 粥人, pinyin: yù}
   - first: 003-58a.2
     last: 003-59a.1
     opening: 君子曰謀
     translation: '200'
+    vernacular: 君子說：「替人謀劃軍事，打了敗仗就應當為此而死；替人謀劃國事，使國家陷入危險，就應當引咎出亡。」
   - first: 003-59a.2
     last: 003-60a.1
     opening: 公叔文子
     translation: '203'
+    vernacular: 公叔文子登上瑕丘，蘧伯玉跟隨著。文子說：「這座山丘真叫人喜歡啊，我死後想葬在這裡。」蘧伯玉說：「您既然喜歡它，那就請讓我蘧瑗先死，先葬在這裡吧。」
+    readings:
+      - {lemma: 從, pinyin: zòng}
+      - {lemma: 樂, context: 樂哉, pinyin: lè}
+      - {lemma: 樂, context: 樂之, pinyin: lè}
   - first: 003-60a.2
     last: 003-61a.1
     opening: 弁人有其
     translation: '206'
+    vernacular: 弁地有個人死了母親，像小孩子一樣盡情號哭。孔子說：「悲哀是夠悲哀了，可是別人難以跟著做。禮，是要能夠傳布，能夠讓人接著做的。所以哭泣頓足都有節度。」
+    readings:
+      - {lemma: 夫, pinyin: fú}
   - first: 003-61a.2
     last: 003-62a.1
     opening: 叔孫武叔
     translation: '209'
+    vernacular: 叔孫武叔的母親死了，小斂完畢，抬遺體的人出了室門，他跟出室門才袒露左臂，並且扔掉帽子，用麻束髮。子游譏諷說：「真懂得禮啊。」
   - first: 003-62a.2
     last: 003-63a.1
     opening: 扶君卜人
     translation: '212'
+    vernacular: 攙扶生病的國君，由僕人之長扶右邊，射人之長扶左邊；國君去世，也由他們抬遺體。
+    readings:
+      - {lemma: 卜, pinyin: pú, reason: {zh: 通「僕」, en: 'For 僕: attendant'}}
   - first: 003-63a.2
     last: 003-64a.1
     opening: 從母之夫
     translation: '215'
+    vernacular: 姨母的丈夫，舅舅的妻子，這兩種人和外甥互相服喪，君子沒有這樣說過。有人說：如果同灶吃飯，可以服緦麻。
+    readings:
+      - {lemma: 從, pinyin: zòng}
+      - {lemma: 夫, context: 夫舅, pinyin: fú}
+      - {lemma: 夫, context: 夫人, pinyin: fú}
+      - {lemma: 為, pinyin: wèi}
   - first: 003-64a.2
     last: 003-65a.1
     opening: 喪事欲其
     translation: '218'
+    vernacular: 辦喪事，要顯得急切；辦吉事，要顯得從容。所以喪事雖然急迫，也不超越節次；吉事雖有停頓，也不懈怠。過於匆忙就顯得粗野，過於拖沓就像小人。君子總是快慢適中。
+    readings:
+      - {lemma: 縱, context: 其縱, pinyin: zǒng, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+      - {lemma: 縱, context: 縱爾, pinyin: zǒng, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+      - {lemma: 折, context: 其折, pinyin: tí, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+      - {lemma: 折, context: 折爾, pinyin: tí, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
   - first: 003-65a.2
     last: 003-68a.1
     opening: 喪具君子
     translation: '221'
+    vernacular: 送終的器物，君子以早早備齊為恥，一兩天就能做好的東西，君子不預先去做。按照喪服的規定，對兄弟的兒子如同對自己的兒子，這是為了把關係拉近；嫂子和小叔之間不服喪，這是為了把關係推遠；對出嫁的姑母、姐妹減輕喪服，是因為已有人從我家娶去她們，會為她們服重喪。孔子在有喪事的人旁邊吃飯，從來沒有吃飽過。
+    readings:
+      - {lemma: 遠, pinyin: yuàn}
   - first: 003-68a.2
     last: 003-69a.1
     opening: 曾子與客
     translation: '224'
+    vernacular: 曾子和客人站在門旁，他的一個門徒快步往外走。曾子問：「你要到哪裡去？」那人說：「我父親死了，我要到巷子裡去哭。」曾子說：「回來，就在你的住處哭吧。」曾子面朝北，以賓客的身分向他弔唁。
   - first: 003-69a.2
     last: 003-70a.1
     opening: 孔子曰之
     translation: '227'
+    vernacular: 孔子說：「送別死者，就把他完全當作無知的死物，這是不仁，不可以這樣做；送別死者，卻把他完全當作活人，這是不智，也不可以這樣做。所以隨葬的竹器不能使用，陶器沒有光澤，木器不加雕琢，琴瑟張了弦卻不調準，竽笙齊備卻不成音調，有鐘磬卻沒有懸掛的架子。這些叫做『明器』，是把死者當作神明來對待。」
+    readings:
+      - {lemma: 知, pinyin: zhì}
+      - {lemma: 味, pinyin: mò, reason: {zh: 通「沫」, en: 'For 沫: luster'}}
   - first: 003-70a.2
     last: 003-70a.18
     opening: 有子問於
     translation: '230'
+    vernacular: 有子問曾子：「你向夫子請教過丟了官位該怎麼辦嗎？」曾子說：「聽夫子說過：丟了官位，要快些變窮；死了，要快些腐爛。」有子說：「這不是君子說的話。」曾子說：「我是從夫子那裡聽來的。」有子又說：「這不是君子說的話。」曾子說：「我是和子游一起聽到的。」有子說：「是嗎，那麼夫子一定是有所指才這樣說的。」
+    readings:
+      - {lemma: 喪, context: 喪於, pinyin: sàng}
+      - {lemma: 喪, context: 喪欲, pinyin: sàng}
+      - {lemma: 參, context: 參也聞, pinyin: shēn, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 參, context: 參也與, pinyin: shēn, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 為, pinyin: wèi}
+    variants:
+      - lemma: 曰問
+        kind: textual
+        text: 曰聞
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》說「問」或作「聞」，則是問曾子可曾聽說過，與答語「聞之矣」正相應。
+          en: The Shiwen notes 聞, “heard,” for 問, “asked,” which matches Zengzi’s reply, “I have heard.”
   - first: 003-70a.19
     last: 003-70a.37
     opening: 曾子以斯
     translation: '233'
+    vernacular: 曾子把這番話告訴子游。子游說：「有子說話真像夫子啊！從前夫子住在宋國，看見桓司馬為自己造石椁，三年還沒造成。夫子說：『像這樣奢侈，死了還不如快些腐爛的好。』死了要快些腐爛，是針對桓司馬說的。南宮敬叔丟官後回國，總是載著珍寶去上朝。夫子說：『像這樣行賄，丟了官還不如快些變窮的好。』丟了官要快些變窮，是針對敬叔說的。」
+    readings:
+      - {lemma: 為, context: 為桓, pinyin: wèi}
+      - {lemma: 喪, context: 喪不, pinyin: sàng}
+      - {lemma: 喪, context: 喪之, pinyin: sàng}
+      - {lemma: 為, context: 為敬, pinyin: wèi}
   - first: 003-70a.38
     last: 003-71a.1
     opening: 曾子以子
     translation: '236'
+    vernacular: 曾子把子游的話告訴有子，有子說：「是啊，我本來就說那不是夫子的本意。」曾子問：「你是怎麼知道的？」有子說：「夫子在中都定下制度，內棺厚四寸，外椁厚五寸，由此知道他並不主張快些腐爛。從前夫子失去魯國司寇的職位，準備到楚國去，先派子夏去接洽，又派冉有去重申，由此知道他並不主張快些變窮。」
   - first: 003-71a.2
     last: 003-72a.1
     opening: 陳莊子死
     translation: '239'
+    vernacular: 齊國的陳莊子死了，向魯國報喪，魯國人不想為他哭，魯穆公召見縣子詢問。縣子說：「古時的大夫，連送一束乾肉這樣的往來也不出國境，即使想哭他，又怎麼哭得著？如今的大夫，把持政權，同中原各國交往，即使不想哭他，又怎麼能不哭？而且我聽說，哭有兩種：有因為愛他而哭的，有因為怕他而哭的。」穆公說：「對，那麼怎麼辦才好呢？」縣子說：「請到異姓的宗廟裡去哭他。」於是穆公就到縣氏的宗廟去參加哭禮。
+    readings:
+      - {lemma: 縣, context: 召縣, pinyin: xuán}
+      - {lemma: 縣, context: 焉縣, pinyin: xuán}
+      - {lemma: 縣, context: 可縣, pinyin: xuán}
+      - {lemma: 與, pinyin: yù}
+      - {lemma: 縣, context: 縣氏, pinyin: xuán}
   - first: 003-72a.2
     last: 003-73a.1
     opening: 仲憲言於
     translation: '242'
+    vernacular: 仲憲對曾子說：「夏后氏用明器隨葬，是向人民表示死者沒有知覺；殷人用祭器，是向人民表示死者有知覺；周人兩樣都用，是向人民表示難以確定。」曾子說：「恐怕不是這樣吧！恐怕不是這樣吧！明器，是給鬼用的器物；祭器，是人用的器物。古人怎麼會認定自己的親人死了就毫無知覺呢？」
+    readings:
+      - {lemma: 夫, context: 夫明, pinyin: fú}
+      - {lemma: 夫, context: 夫古, pinyin: fú}
+      - {lemma: 為, pinyin: wéi}
   - first: 003-73a.2
     last: 003-74a.1
     opening: 公叔木有
     translation: '245'
+    vernacular: 公叔木有個同母異父的兄弟死了，他問子游該服什麼喪。子游說：「大概是大功吧？」狄儀有個同母異父的兄弟死了，去問子夏，子夏說：「我從前沒聽說過；魯國人是為他服齊衰的。」狄儀就服了齊衰。如今這種情形服齊衰，是從狄儀這一問來的。
+    readings:
+      - {lemma: 木, pinyin: shù, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 為, pinyin: wèi}
   - first: 003-74a.2
     last: 003-75a.1
     opening: 子思之母
     translation: '248'
+    vernacular: 子思那改嫁的母親死在衛國，柳若對子思說：「您是聖人的後代，四方的人都要看您怎樣行禮，您何不謹慎些呢？」子思說：「我有什麼要格外謹慎的？我聽說：有那樣的禮，沒有那樣的財力，君子不去行；有那樣的禮，有那樣的財力，卻沒有合適的時機，君子也不去行。我有什麼要格外謹慎的？」
+    readings:
+      - {lemma: 蓋, pinyin: hé}
   - first: 003-75a.2
     last: 003-76a.1
     opening: 縣子瑣曰
     translation: '251'
+    vernacular: 縣子瑣說：「我聽說，古時不因自己地位尊貴而降低喪服，對長輩晚輩各按親屬關係服喪。滕伯文為孟虎服齊衰，因為孟虎是他的叔父；為孟皮服齊衰，因為他是孟皮的叔父。」
+    readings:
+      - {lemma: 縣, pinyin: xuán}
+      - {lemma: 為, context: 文為, pinyin: wèi}
+      - {lemma: 為, context: 也為, pinyin: wèi}
   - first: 003-76a.2
     last: 003-77a.1
     opening: 后木曰喪
     translation: '254'
+    vernacular: 后木說：「關於喪事，我聽縣子說過：辦喪事不能不作深遠的考慮，買棺材要內外都平整光滑。我死了，也要照這樣辦。」
+    readings:
+      - {lemma: 縣, pinyin: xuán}
+      - {lemma: 夫, pinyin: fú}
+      - {lemma: 長, pinyin: cháng}
   - first: 003-77a.2
     last: 003-78a.1
     opening: 曾子曰尸
     translation: '257'
+    vernacular: 曾子說：「遺體還沒有穿戴整飾，所以在堂上張起帷幕，小斂以後才撤去。」仲梁子說：「喪家夫婦正在忙亂之中，所以在堂上張起帷幕，小斂以後才撤去。」
   - first: 003-78a.2
     last: 003-79a.1
     opening: 小斂之奠
     translation: '260'
+    vernacular: 小斂時的奠品，子游說：「放在東邊。」曾子說：「放在西邊，而且小斂時就鋪席。」小斂的奠品放在西邊，是魯國後期行禮的失誤。
   - first: 003-79a.2
     last: 003-80a.1
     opening: 縣子曰綌
     translation: '263'
+    vernacular: 縣子說：「用粗葛布做喪服的上衣，用細而稀的麻布做下裳，不是古制。」
+    readings:
+      - {lemma: 縣, pinyin: xuán}
   - first: 003-80a.2
     last: 003-81a.1
     opening: 子蒲卒哭
     translation: '266'
+    vernacular: 子蒲去世，哭的人喊著他的名字「滅」。子皋說：「這樣太粗野了。」哭的人就改了口。
   - first: 003-81a.2
     last: 003-82a.1
     opening: 杜橋之母
     translation: '269'
+    vernacular: 杜橋的母親去世，家中沒有請贊禮的人，人們認為太粗略了。
+    readings:
+      - {lemma: 相, pinyin: xiàng}
+      - {lemma: 沽, pinyin: gǔ}
   - first: 003-82a.2
     last: 003-83a.1
     opening: 夫子曰始
     translation: '272'
+    vernacular: 夫子說：「親人剛死，穿羔皮袍、戴黑帽的人，把這身吉服換掉就是了。」羔皮袍和黑帽，夫子是不穿戴著去弔喪的。
+    readings:
+      - {lemma: 冠, context: 冠者, pinyin: guān}
   - first: 003-83a.2
     last: 003-84a.1
     opening: 子游問喪
     translation: '275'
+    vernacular: 子游問送終的器物該怎樣備辦，夫子說：「同家境的貧富相稱。」子游問：「貧富不同，怎樣掌握分寸呢？」夫子說：「有錢，也不要超過禮的規定；如果沒有錢，只要衣被能遮住頭腳身體，斂後就下葬，用繩子把棺木懸放進墓穴，難道會有人責備他嗎？」
+    readings:
+      - {lemma: 稱, pinyin: chèn}
+      - {lemma: 亡, context: 亡子, pinyin: wú}
+      - {lemma: 亡, context: 亡惡, pinyin: wú}
+      - {lemma: 惡, pinyin: wū}
+      - {lemma: 齊, pinyin: jì}
+      - {lemma: 亡, context: 亡矣, pinyin: wú}
+      - {lemma: 還, pinyin: xuán}
+      - {lemma: 縣, pinyin: xuán}
+      - {lemma: 封, pinyin: biǎn, reason: {zh: 通「窆」, en: 'For 窆: to lower a coffin'}}
+    variants:
+      - lemma: 首
+        kind: textual
+        text: 手
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「手」，便成了遮住手腳；今本的「首足」是說從頭到腳。
+          en: The Kaowen’s old copy has 手, covering “hands and feet”; the received text covers the body from head to foot.
   - first: 003-84a.2
     last: 003-85a.1
     opening: 司士賁告
     translation: '278'
+    vernacular: 司士賁告訴子游說：「我想在床上給死者穿衣。」子游說：「可以。」縣子聽到後說：「叔氏太自大了，竟把禮當作由他來批准別人的東西。」
+    readings:
+      - {lemma: 賁, pinyin: bēn, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 縣, pinyin: xuán}
   - first: 003-85a.2
     last: 003-86a.1
     opening: 宋襄公葬
     translation: '281'
+    vernacular: 宋襄公安葬他的夫人，隨葬了一百甕醋和肉醬。曾子說：「既然叫做明器，卻又把它們裝滿了。」
   - first: 003-86a.2
     last: 003-87a.1
     opening: 孟獻子之
     translation: '284'
+    vernacular: 孟獻子的喪事辦完，家臣司徒派下士把四方助喪剩下的錢退還回去。夫子說：「做得可以。」
   - first: 003-87a.2
     last: 003-88a.1
     opening: 讀賵曾子
     translation: '287'
+    vernacular: 出葬前宣讀助葬財物的清單，曾子說：「這不是古制，這是向死者報告第二遍了。」
   - first: 003-88a.2
     last: 003-89a.1
     opening: 成子高寢
     translation: '290'
+    vernacular: 成子高臥病，慶遺進去請示說：「您的病很危急了，如果有個不測，該怎麼辦？」子高說：「我聽說，活著要對人有益，死了不要對人有害。我縱然活著對人沒有益處，難道可以死了還去害人嗎？我死以後，就選一塊不能耕種的地把我葬了。」
+    readings:
+      - {lemma: 遺, pinyin: wèi, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 革, pinyin: jí}
   - first: 003-89a.2
     last: 003-90a.1
     opening: 子夏問諸
     translation: '293'
+    vernacular: 子夏問夫子：「為國君的母親和妻子服喪，應當怎樣？」夫子說：「起居、言談、飲食，像平常一樣安和就可以了。」
   - first: 003-90a.2
     last: 003-91a.1
     opening: 賓客至無
     translation: '296'
+    vernacular: 賓客來了，沒有地方住。夫子說：「活著就住在我這裡，死了就由我來殯殮。」
   - first: 003-91a.2
     last: 003-92a.1
     opening: 國子高曰
     translation: '299'
+    vernacular: 國子高說：「葬，就是藏；藏，是想讓人看不見。所以衣服足以裹住身體，內棺包住衣服，外椁包住內棺，泥土包住外椁，就夠了；何必反而堆土成墳、種樹作標記呢？」
   - first: 003-92a.2
     last: 003-93a.1
     opening: 孔子之喪
     translation: '302'
+    vernacular: 孔子的喪事，有人從燕國趕來觀禮，住在子夏家裡。子夏說：「這是聖人在葬人嗎？這是常人在葬聖人啊。您有什麼可看的呢？從前夫子說過：『我見過把墳築得像堂基的，見過像堤防的，見過像寬大屋頂的，見過像斧刃朝上的。我贊成像斧刃的那種。』那就是俗話說的馬鬣封。如今我們一天之內換了三次夾板，就把墳築成了，這也許算是實現了夫子的心願吧。」
+    readings:
+      - {lemma: 燕, pinyin: yān}
+      - {lemma: 與, pinyin: yú}
   - first: 003-94a.1
     last: 003-94a.1
     opening: 婦人不葛
     translation: '305'
+    vernacular: 婦人服喪，腰間的麻帶始終不換成葛帶。
   - first: 003-94a.2
     last: 003-95a.1
     opening: 有薦新如
     translation: '308'
+    vernacular: 向未葬的死者獻上時鮮食物，禮節同每月初一的奠祭一樣。
   - first: 003-95a.2
     last: 003-96a.1
     opening: 既葬各以
     translation: '311'
+    vernacular: 下葬以後，親屬各按自己喪服的等級，到期就除服。
   - first: 003-97a.1
     last: 003-97a.1
     opening: 池視重霤
     translation: '314'
+    vernacular: 柩車上竹編的「池」，數目比照死者生前房屋承接雨水的檐槽。
+    readings:
+      - {lemma: 重, pinyin: chóng}
   - first: 003-97a.2
     last: 003-98a.1
     opening: 君即位而
     translation: '317'
+    vernacular: 國君一即位就做好貼身的內棺，每年漆一次，收藏起來。
   - first: 003-98a.2
     last: 003-98a.7
     opening: 復楔齒綴
     translation: '320'
+    vernacular: 招魂、撐開牙齒、固定雙腳、往口中放米、穿戴整飾、在堂上張帷幕，這些事同時進行。
   - first: 003-99a.1
     last: 003-100a.1
     opening: 父兄命赴
     translation: '323'
+    vernacular: 報喪的人由死者的父兄派遣。為國君招魂，要在小寢、正寢，在各親廟、太祖廟，在庫門和四郊。
+    readings:
+      - {lemma: 大, context: 大寢, pinyin: tài}
   - first: 003-100a.2
     last: 003-100a.4
     opening: 喪不剝奠
     translation: '326'
+    vernacular: 喪事中的奠品都不能敞露著嗎？還是只有祭肉才要蓋上呢？
+    readings:
+      - {lemma: 與, context: 與祭, pinyin: yú}
+      - {lemma: 與, context: 肉也與, pinyin: yú}
   - first: 003-100a.5
     last: 003-100a.6
     opening: 既殯旬而
     translation: '329'
+    vernacular: 停殯以後，過十天就陳列晾曬做椁和明器的材料。
   - first: 003-100a.7
     last: 003-100a.8
     opening: 朝奠日出
     translation: '332'
+    vernacular: 早上的奠祭在日出時舉行，傍晚的奠祭趕在日落之前。
+    readings:
+      - {lemma: 朝, pinyin: zhāo}
   - first: 003-100a.9
     last: 003-101a.1
     opening: 父母之喪
     translation: '335'
+    vernacular: 為父母服喪，哀痛一來就哭，沒有定時；奉命出使，回來一定要祭告，讓父母知道自己已經返回。
   - first: 003-101a.2
     last: 003-102a.1
     opening: 練練衣黃
     translation: '338'
+    vernacular: 週年練祭以後，穿練過的布做的中衣，黃色襯裡，淺紅色鑲邊，腰繫葛絰，穿沒有鞋頭裝飾的麻繩鞋，戴角製的耳飾；鹿皮裘可以加寬加長，接上袖口，袖口也可以加上裝飾。
+    readings:
+      - {lemma: 緣, pinyin: yuàn}
+      - {lemma: 要, pinyin: yāo}
+      - {lemma: 長, pinyin: cháng}
   - first: 003-102a.2
     last: 003-103a.1
     opening: 有殯聞遠
     translation: '341'
+    vernacular: 家中有靈柩未葬，聽到遠房兄弟的喪事，即使只是緦麻之親，也一定要去；不是兄弟，即使是近鄰也不去。對相識的人，他那些不同住的兄弟死了，也都要去慰問。
   - first: 003-103a.2
     last: 003-104a.1
     opening: 天子之棺
     translation: '344'
+    vernacular: 天子的棺有四層：最裡層用水牛皮和兕皮蒙成，厚三寸，外面是一層椴木棺，再外是兩層梓木棺，四層都上下四周合圍。捆棺的皮帶縱的兩道，橫的三道，每道皮帶的地方有一個接合棺蓋的木榫。柏木的椁用近根部的木段做成，每段長六尺。
+    readings:
+      - {lemma: 重, pinyin: chóng}
+      - {lemma: 被, pinyin: pī}
+      - {lemma: 長, pinyin: cháng}
   - first: 003-104a.2
     last: 003-105a.1
     opening: 天子之哭
     translation: '347'
+    vernacular: 天子哭諸侯，戴爵弁，加麻絰，穿黑衣。有人說：是派官員代哭，天子只是為此在進食時不奏樂。
+    readings:
+      - {lemma: 為, pinyin: wèi}
   - first: 003-105a.2
     last: 003-106a.1
     opening: 天子之殯
     translation: '350'
+    vernacular: 天子停殯，把棺放在畫著龍的柩車上，四周堆起木料，塗上泥，做成椁的樣子，在椁上蓋上繡有斧紋的棺罩，再搭起屋頂，全部塗泥。這是天子的禮。
+    readings:
+      - {lemma: 菆, pinyin: cuán}
   - first: 003-106a.2
     last: 003-107a.1
     opening: 唯天子之
     translation: '353'
+    vernacular: 只有天子的喪禮，諸侯才按同姓、異姓分別排列哭位。
   - first: 003-107a.2
     last: 003-108a.1
     opening: 魯哀公誄
     translation: '356'
+    vernacular: 魯哀公為孔丘作誄文說：「上天不肯留下這位老人，沒有人輔助我居於君位了。唉，悲哀啊！尼父！」
+    readings:
+      - {lemma: 相, pinyin: xiàng}
   - first: 003-108a.2
     last: 003-109a.1
     opening: 國亡大縣
     translation: '359'
+    vernacular: 國家丟失了大的縣邑，公、卿、大夫、士都戴上喪冠，到太廟裡哭三天，國君用膳不殺牲奏樂。也有人說：國君照常殺牲用膳，但要到土神的社壇去哭。
+    readings:
+      - {lemma: 厭, pinyin: yā}
   - first: 003-110a.1
     last: 003-110a.1
     opening: 孔子惡野
     translation: '362'
+    vernacular: 孔子厭惡不依禮而在野外號哭的人。
+    readings:
+      - {lemma: 惡, pinyin: wù}
   - first: 003-110a.2
     last: 003-111a.1
     opening: 未仕者不
     translation: '365'
+    vernacular: 還沒有做官的人，不敢拿財物送人；如果要送人，就要用父兄的名義。
   - first: 003-112a.1
     last: 003-112a.1
     opening: 士備入而
     translation: '368'
+    vernacular: 國君的喪禮，要等士全都進來以後，才一同行早晚的頓足之禮。
   - first: 003-112a.2
     last: 003-113a.1
     opening: 祥而縞是
     translation: '371'
+    vernacular: 大祥祭後戴白絹的冠，這個月裡舉行禫祭，再過一個月就可以奏樂。
   - first: 003-113a.2
     last: 003-113a.2
     opening: 君於士有
     translation: '374'
+    vernacular: 國君對於士，有時會賜給遮在靈柩上方的小帳幕。

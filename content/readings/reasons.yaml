@@ -227,3 +227,6 @@
 彭 bāng: { zh: 盛多、壯盛的樣子。, en: Describes abundance or imposing strength. }
 枕 zhèn: { zh: 作動詞，把頭擱在某物上。, en: 'As a verb: to rest the head on something.' }
 褎 yòu: { zh: 形容服飾華美或禾苗漸長。, en: Describes splendid dress or growing grain. }
+沽 gǔ: { zh: 粗略, en: 'rough, careless' }
+菆 cuán: { zh: 把木料叢聚在棺的四周, en: to stack timber around a coffin }
+木 shù: { zh: 人名用字, en: in a personal name }
