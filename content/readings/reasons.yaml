@@ -230,3 +230,4 @@
 沽 gǔ: { zh: 粗略, en: 'rough, careless' }
 菆 cuán: { zh: 把木料叢聚在棺的四周, en: to stack timber around a coffin }
 木 shù: { zh: 人名用字, en: in a personal name }
+遠 yuàn: { zh: 動詞，疏遠、避開（舊讀）, en: to keep at a distance (traditional reading) }
