@@ -231,3 +231,6 @@
 菆 cuán: { zh: 把木料叢聚在棺的四周, en: to stack timber around a coffin }
 木 shù: { zh: 人名用字, en: in a personal name }
 遠 yuàn: { zh: 動詞，疏遠、避開（舊讀）, en: to keep at a distance (traditional reading) }
+越 huó: { zh: 指蒲草，「越席」是蒲草編的席。, en: 'Rush, in the name of a plaited mat.' }
+鑿 zuò: { zh: 指舂過的精米。, en: Polished grain. }
+幅 bī: { zh: 指綁腿布。, en: Leg wrappings. }
