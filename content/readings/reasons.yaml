@@ -234,3 +234,4 @@
 越 huó: { zh: 指蒲草，「越席」是蒲草編的席。, en: 'Rush, in the name of a plaited mat.' }
 鑿 zuò: { zh: 指舂過的精米。, en: Polished grain. }
 幅 bī: { zh: 指綁腿布。, en: Leg wrappings. }
+祗 qí: { zh: 依韓康伯注解作「大」，讀同「祁」。, en: 'Read like 祁, “great,” following Han Kangbo.' }
