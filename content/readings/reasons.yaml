@@ -235,3 +235,4 @@
 鑿 zuò: { zh: 指舂過的精米。, en: Polished grain. }
 幅 bī: { zh: 指綁腿布。, en: Leg wrappings. }
 祗 qí: { zh: 依韓康伯注解作「大」，讀同「祁」。, en: 'Read like 祁, “great,” following Han Kangbo.' }
+何 hè: { zh: 同「荷」，肩負、承受。, en: 'The same word as 荷, “to carry, to bear.”' }
