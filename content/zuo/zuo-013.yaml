@@ -77,7 +77,7 @@ paragraphs:
     english: Yufu asked leave to kill the future Duke Huan, hoping to be made grand steward. The duke said, “I have ruled because he was young, and I am about to hand over to him. I am having Tuqiu built and shall grow old there.” Frightened, Yufu turned and slandered the duke to Duke Huan and asked leave to assassinate him. While still a prince, the duke had fought the men of Zheng at Hurang and been captured. They confined him with the Yin family. He bribed them and prayed to their patron spirit, Zhongwu. He then returned home with the head of the family and set up the spirit’s tablet. In the eleventh month, to sacrifice to Zhongwu, the duke purified himself in the altar garden and lodged with the Wei family. On the day renchen, Yufu sent assassins to kill him there. He established Duke Huan and punished the Wei family, some of whom were put to death. No burial is recorded, because the full funeral rites were not performed.
     readings:
       - {lemma: 為, context: 為其, pinyin: wèi}
-      - {lemma: 菟, pinyin: tú}
+      - {lemma: 菟, pinyin: tú, reason: {zh: 地名, en: A place name}}
       - {lemma: 齊, pinyin: zhāi}
     variants:
       - lemma: 齊
