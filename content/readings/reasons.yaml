@@ -236,3 +236,5 @@
 幅 bī: { zh: 指綁腿布。, en: Leg wrappings. }
 祗 qí: { zh: 依韓康伯注解作「大」，讀同「祁」。, en: 'Read like 祁, “great,” following Han Kangbo.' }
 何 hè: { zh: 同「荷」，肩負、承受。, en: 'The same word as 荷, “to carry, to bear.”' }
+絞 xiáo: { zh: 入殮時束裹遺體的布帶, en: the bands that bind a shroud }
+訾 cī: { zh: 通「疵」，毛病, en: 'a loan for 疵, a fault' }
