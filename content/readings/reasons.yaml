@@ -238,3 +238,5 @@
 何 hè: { zh: 同「荷」，肩負、承受。, en: 'The same word as 荷, “to carry, to bear.”' }
 絞 xiáo: { zh: 入殮時束裹遺體的布帶, en: the bands that bind a shroud }
 訾 cī: { zh: 通「疵」，毛病, en: 'a loan for 疵, a fault' }
+漸 jiān: { zh: 浸漬，流入。, en: 'To soak, or flow into.' }
+比 bì: { zh: 舊讀去聲，親近、結黨或並列。, en: 'Traditional reading for “to be close to, side with, stand together.”' }
