@@ -240,3 +240,6 @@
 訾 cī: { zh: 通「疵」，毛病, en: 'a loan for 疵, a fault' }
 漸 jiān: { zh: 浸漬，流入。, en: 'To soak, or flow into.' }
 比 bì: { zh: 舊讀去聲，親近、結黨或並列。, en: 'Traditional reading for “to be close to, side with, stand together.”' }
+袢 fán: { zh: 指夏天貼身穿的白色內衣。, en: A plain summer undergarment. }
+較 jué: { zh: 指車廂兩旁供扶靠的橫木。, en: The side rail of a chariot box. }
+咥 xì: { zh: 形容大笑的樣子。, en: Describes loud laughter. }
