@@ -243,3 +243,6 @@
 袢 fán: { zh: 指夏天貼身穿的白色內衣。, en: A plain summer undergarment. }
 較 jué: { zh: 指車廂兩旁供扶靠的橫木。, en: The side rail of a chariot box. }
 咥 xì: { zh: 形容大笑的樣子。, en: Describes loud laughter. }
+切 qiē: { zh: 義為切割、加工。, en: Means “to cut.” }
+蛾 é: { zh: 指蠶蛾，不通「蟻」。, en: 'The moth, not a loan for 蟻, “ant.”' }
+檜 guì: { zh: 樹名，即圓柏。, en: The juniper tree. }
