@@ -246,3 +246,6 @@
 切 qiē: { zh: 義為切割、加工。, en: Means “to cut.” }
 蛾 é: { zh: 指蠶蛾，不通「蟻」。, en: 'The moth, not a loan for 蟻, “ant.”' }
 檜 guì: { zh: 樹名，即圓柏。, en: The juniper tree. }
+陳 zhèn: { zh: 同「陣」，軍陣或列陣。, en: 'The same as 陣: a battle line, or to form one.' }
+殺 shài: { zh: 減省、遞減。, en: To reduce or diminish by degrees. }
+蓼 lù: { zh: 形容植物長得高大。, en: Describes a plant growing tall. }
