@@ -1,6 +1,11 @@
 section: liji-conduct
-title: {zh: 檀弓下}
+title: {zh: 檀弓下, en: 'Tan Gong, Part Two: Stories of Mourning'}
+aliases: [苛政猛於虎, 嗟來之食, 杜蕢揚觶, 美輪美奐, 晉獻文子成室, 公子重耳對秦客, Tan Gong Xia]
 translationSource: corpus/liji/liji004.txt
+introduction:
+  zh: 下篇繼續記喪葬的故事，又有一組文字逐項解釋招魂、頓足、明器背後的心意。視野也從家門擴展到國事：反對殉葬，譏刺暴政，稱許為國戰死的少年。「苛政猛於虎」「嗟來之食」都出在這裡，往往幾句對話便收束，判斷留給讀者。
+  en: 'More anecdotes surround a sequence explaining the feeling behind each funeral rite. The view widens to public life: people talk their way out of human sacrifice, a cook rebukes his duke, and a starving man refuses an insulting meal. The famous saying that harsh government is fiercer than a tiger comes from here.'
+anthology: 孔子路過泰山腳下，聽見一位婦人在墳前痛哭，便停車叫子路去問。婦人說，她的公公被老虎咬死了，丈夫也是，如今又輪到了兒子。孔子問她，既然這樣，為什麼還不搬走？她只答了一句：「這裡沒有苛刻的政令。」孔子回頭對學生們說：「你們記住，苛刻的政令，比老虎還要兇猛啊。」
 corrections:
   - {segment: 004-6a.3, old: 「, new: '', reason: Punctuation.}
   - {segment: 004-15a.25, old: 識識, new: 識, reason: Intrusion; absent from siku-liji.}
@@ -31,6 +36,13 @@ translationCorrections:
   - {line: 58, old: forehead in the ground, new: forehead on the ground, reason: Transcription error.}
   - {line: 121, old: propriety;-he, new: propriety; he, reason: Transcription error.}
   - {line: 162, old: Shi Tai-gong, new: Shi Tai-zhong, reason: Transcription error.}
+  - {line: 171, old: will -it not, new: will it not, reason: Transcription error.}
+  - {line: 177, old: Chan Gan-xi, new: Chen Gan-xi, reason: Transcription error.}
+  - {line: 180, old: Gong Sui died, new: Zhong Sui died, reason: Transcription error.}
+  - {line: 192, old: king's' business, new: king's business, reason: Transcription error.}
+  - {line: 210, old: 'she, was my', new: she was my, reason: Transcription error.}
+  - {line: 201, old: 'death, of Yi-bo', new: death of Yi-bo, reason: Transcription error.}
+  - {line: 273, old: It is(smooth), new: It is (smooth), reason: Transcription error.}
 paragraphs:
   - first: 004-1a.3
     last: 004-2a.1
@@ -448,163 +460,332 @@ paragraphs:
     last: 004-37a.1
     opening: 衛獻公出
     translation: '171'
+    vernacular: 衛獻公逃亡在外，後來返回衛國，到了城郊，打算先把封邑分賞給隨他出亡的人，然後進城。柳莊說：「如果大家都留守社稷，那麼誰牽著馬跟隨您？如果都跟隨您，那麼誰來守護社稷？您剛回國就有偏私，恐怕不可以吧？」結果沒有分賞。
+    readings:
+      - {lemma: 從, context: 從者, pinyin: zòng}
+      - {lemma: 從, context: 從如, pinyin: zòng}
+      - {lemma: 從, context: 從則, pinyin: zòng}
   - first: 004-37a.2
     last: 004-38a.1
     opening: 衛有大史
     translation: '174'
+    vernacular: 衛國有位太史叫柳莊，臥病在床。衛君說：「如果他病危，即使我正在祭祀，也一定要報告。」柳莊果然在祭祀時死了，衛君再拜叩頭，向尸請求說：「有個臣子叫柳莊，他不只是我的臣子，而是社稷的臣子。聽說他死了，請允許我前去。」他不脫祭服就去了，隨即把祭服贈給死者。又封給他裘氏和縣潘氏兩個邑，寫成文書放進棺中，說：「世世代代，直到萬代子孫，都不改變。」
+    readings:
+      - {lemma: 革, pinyin: jí}
+      - {lemma: 縣, pinyin: xuán}
   - first: 004-38a.2
     last: 004-39a.1
     opening: 陳乾昔寢
     translation: '177'
+    vernacular: 陳乾昔臥病，囑託他的兄弟，又命令兒子尊己說：「如果我死了，一定要把我的棺材做大些，讓我的兩個婢妾躺在我的兩邊。」陳乾昔死後，他的兒子說：「用人殉葬，已經不合禮，何況還要同在一口棺材裡呢？」結果沒有殺她們。
+    readings:
+      - {lemma: 乾, context: 乾昔寢, pinyin: gān, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 屬, pinyin: zhǔ}
+      - {lemma: 乾, context: 乾昔死, pinyin: gān, reason: {zh: 人名, en: A personal name}}
   - first: 004-39a.2
     last: 004-40a.1
     opening: 仲遂卒于
     translation: '180'
+    vernacular: 魯國的卿仲遂死在垂地；壬午那天，魯國仍然舉行正祭次日的繹祭，只是在表演《萬》舞時撤去了吹籥的部分。仲尼說：「這不合禮，卿去世了就不應舉行繹祭。」
   - first: 004-40a.2
     last: 004-41a.1
     opening: 季康子之
     translation: '183'
+    vernacular: 季康子的母親死了，負責下葬的匠師公輸若年紀還小。將要下棺時，公輸般請求用機械來放下棺木，主人正要同意，公肩假說：「不行！魯國有舊例：公室比照天子，用豐碑下棺；三家比照諸侯，用四根大柱下棺。般，你拿別人的母親來試驗你的巧技，難道是不得已嗎？你肯拿自己的母親來試驗巧技嗎？那樣你不難受嗎？唉！」結果沒有聽從公輸般。
+    readings:
+      - {lemma: 封, pinyin: biǎn, reason: {zh: 通「窆」, en: 'For 窆: to lower a coffin'}}
+      - {lemma: 夫, pinyin: fú}
   - first: 004-41a.2
     last: 004-42a.1
     opening: 戰于郎公
     translation: '186'
+    vernacular: 魯國同齊國在郎地交戰，公叔禺人遇見一個扛著兵杖躲進城堡休息的人，說：「徭役雖然使百姓困苦，賦稅雖然使百姓負擔沉重，但在上位的不能為國謀劃，做士的不能為國效死，這是不行的！我既然這樣說了，就該做到。」他和鄰家的少年汪踦一同衝向敵陣，都戰死了。魯國人想不按未成年人的喪禮來葬少年汪踦，去問仲尼。仲尼說：「他能拿起武器保衛社稷，你們想不用未成年人的喪禮葬他，不也是可以的嗎！」
+    readings:
+      - {lemma: 禺, pinyin: yù, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 為, pinyin: wèi}
+      - {lemma: 重, context: 鄰重, pinyin: tóng, reason: {zh: 通「童」, en: 'For 童: boy'}}
+      - {lemma: 踦, context: 踦往, pinyin: yǐ, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 重, context: 殤重, pinyin: tóng, reason: {zh: 通「童」, en: 'For 童: boy'}}
+      - {lemma: 踦, context: 踦問, pinyin: yǐ, reason: {zh: 人名, en: A personal name}}
   - first: 004-42a.2
     last: 004-43a.1
     opening: 子路去魯
     translation: '189'
+    vernacular: 子路要離開魯國，對顏淵說：「你有什麼話送給我？」顏淵說：「我聽說，離開故國，要先到祖墳哭過再動身；回到故國不必哭，察看了墳墓再進城。」他又對子路說：「你有什麼話留給我，讓我安處呢？」子路說：「我聽說，經過墳墓要扶軾致敬，經過神祠要下車。」
   - first: 004-43a.2
     last: 004-44a.1
     opening: 工尹商陽
     translation: '192'
+    vernacular: 楚國的工尹商陽和陳棄疾追擊吳軍，追上了。陳棄疾對工尹商陽說：「這是君王的差事，您可以把弓拿起來了。」商陽拿起了弓。棄疾說：「您射呀。」他射了一箭，射死一人，就把弓收進弓袋。又追上了，棄疾又催他，他又射死兩人。每射死一人，他都遮住自己的眼睛。他叫駕車的停下，說：「我上朝沒有座位，宴會輪不到參加，殺了三個人，也足夠回去覆命了。」孔子說：「在殺人這種事裡，也還有禮在。」
+    readings:
+      - {lemma: 與, context: 與殺, pinyin: yù}
   - first: 004-44a.2
     last: 004-45a.1
     opening: 諸侯伐秦
     translation: '195'
+    vernacular: 諸侯攻打秦國，曹桓公死在會師的地方。諸侯請求為他行飯含的禮，曹國人卻讓他們為死者穿衣。
+    readings:
+      - {lemma: 桓, pinyin: xuān, reason: {zh: 人名, en: A personal name}}
   - first: 004-45a.2
     last: 004-46a.1
     opening: 襄公朝于
     translation: '198'
+    vernacular: 魯襄公到楚國朝見，正遇上楚康王去世。楚國人說：「一定要請您為康王穿衣。」魯國人說：「這不合禮。」楚國人硬要他做。襄公就讓巫先拂掃靈柩，用的是國君親臨臣喪的禮。楚國人後悔了。
   - first: 004-46a.2
     last: 004-47a.1
     opening: 滕成公之
     translation: '201'
+    vernacular: 滕成公去世，魯國派子叔敬叔去弔唁，並呈遞國書，子服惠伯做副使。到了滕國郊外，因為正逢懿伯的忌日，敬叔不想進城。惠伯說：「這是國家的政事，不可以因為我叔父的私忌就不辦公事。」於是進了城。
+    readings:
+      - {lemma: 為, context: 為懿, pinyin: wèi}
   - first: 004-47a.2
     last: 004-48a.1
     opening: 哀公使人
     translation: '204'
+    vernacular: 魯哀公派人去弔唁蕢尚，在路上遇到他正在送葬。蕢尚讓開道路，在地上畫出殯宮的位置，就在那裡接受弔唁。曾子說：「蕢尚還不如杞梁的妻子懂得禮。齊莊公從狹道襲擊莒國，杞梁戰死在那裡。他的妻子在路上迎接靈柩，哭得很悲哀。莊公派人向她弔唁。她回答說：『國君的臣子如果有罪，就該陳屍於市朝，妻妾也該被拘捕；國君的臣子如果沒有罪，那麼還有先人留下的破屋在。不敢勞國君在這裡屈尊賜命。』」
+    readings:
+      - {lemma: 蕢, context: 弔蕢, pinyin: kuài, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 辟, pinyin: pì}
+      - {lemma: 蕢, context: 曰蕢, pinyin: kuài, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 奪, pinyin: duì, reason: {zh: 通「隧」, en: 'For 隧: narrow pass'}}
   - first: 004-48a.2
     last: 004-49a.1
     opening: 孺子䵍之
     translation: '207'
+    vernacular: 魯哀公的幼子䵍死了，哀公想在殯車上裝設名叫「撥」的拉繩，問有若。有若說：「大概可以吧，您的三位大臣家尚且裝設呢。」顏柳說：「天子用畫龍的殯車，加上椁和覆蓋的帷幕；諸侯用殯車，加帷幕。因為車重，要灑榆皮汁使地面滑潤來拖動，所以才設撥。三位大臣不用殯車卻設撥，是竊用禮而又用得不對，您何必學他們呢？」
+    readings:
+      - {lemma: 中, pinyin: zhòng}
   - first: 004-49a.2
     last: 004-50a.1
     opening: 悼公之母
     translation: '210'
+    vernacular: 悼公的母親死了，哀公為她服齊衰。有若說：「為妾服齊衰，合禮嗎？」哀公說：「我能不這樣嗎？魯國人都把她當作我的妻子。」
+    readings:
+      - {lemma: 為, context: 為之, pinyin: wèi}
+      - {lemma: 為, context: 為妾, pinyin: wèi}
+      - {lemma: 與, pinyin: yú}
   - first: 004-50a.2
     last: 004-51a.1
     opening: 季子皋葬
     translation: '213'
+    vernacular: 季子皋安葬他的妻子，踩壞了人家的莊稼。申祥把這事告訴他，說：「請賠償人家吧。」子皋說：「孟氏不會因此怪罪我，朋友不會因此拋棄我。因為我是這裡的邑長，如果我花錢買路來送葬，以後的人就難以照辦了。」
   - first: 004-51a.2
     last: 004-52a.1
     opening: 仕而未有
     translation: '216'
+    vernacular: 做了官而還沒有領俸祿的人，國君送東西給他，稱為「獻」；派使者到他那裡，使者稱國君為「寡君」。他離開以後國君去世，就不必為國君服喪。
+    readings:
+      - {lemma: 為, pinyin: wèi}
   - first: 004-52a.2
     last: 004-53a.1
     opening: 虞而立尸
     translation: '219'
+    vernacular: 到虞祭時才設立尸，擺設几和席。卒哭以後才避諱死者的名，因為以生人之禮侍奉他已經結束，以鬼神之禮侍奉他從此開始。卒哭以後，宰夫搖著木舌的鈴在宮中宣布：「停止舊的避諱，開始新的避諱。」從寢門一直宣布到庫門。
+    readings:
+      - {lemma: 舍, pinyin: shě}
   - first: 004-53a.2
     last: 004-54a.1
     opening: 二名不偏
     translation: '222'
+    vernacular: 兩個字的名，不必每個字都避諱。夫子的母親名叫徵在，夫子說「在」時就不說「徵」，說「徵」時就不說「在」。
   - first: 004-54a.2
     last: 004-55a.1
     opening: 軍有憂則
     translation: '225'
+    vernacular: 軍隊打了敗仗，國君就穿著白衣在庫門外哭泣；回來報告的車上，鎧甲和弓都不裝進套子。
   - first: 004-55a.2
     last: 004-56a.1
     opening: 有焚其先
     translation: '228'
+    vernacular: 祖先的宗廟被燒毀，要哭三天。所以《春秋》說：「新宮失火，國君也哭了三天。」
   - first: 004-56a.2
     last: 004-56a.20
     opening: 孔子過泰
     translation: '231'
+    vernacular: 孔子從泰山旁邊經過，有個婦人在墳前哭得很悲傷，夫子扶著車軾聽她哭。他讓子路去問她：「您這樣哭，真像是接連遭到了不幸。」婦人就說：「是啊，從前我的公公死於虎口，我的丈夫又死於虎口，如今我的兒子又死於虎口。」夫子問：「為什麼不離開這裡呢？」婦人說：「這裡沒有苛刻的政令。」夫子說：「你們記住，苛刻的政令比老虎還要兇猛。」
+    readings:
+      - {lemma: 重, pinyin: chóng}
+      - {lemma: 識, pinyin: zhì}
+    famousLines:
+      - {lemma: 苛政猛於虎也, english: Harsh government is fiercer than a tiger.}
   - first: 004-57a.2
     last: 004-58a.1
     opening: 魯人有周
     translation: '234'
+    vernacular: 魯國有個叫周豐的人，哀公帶著見面禮請求見他。他卻說：「不行。」哀公說：「那我就不勉強了吧。」於是派人去請教，說：「有虞氏沒有向人民宣示誠信，人民卻信任他；夏后氏沒有向人民宣示恭敬，人民卻敬重他。他們做了什麼，才從人民那裡得到這些呢？」周豐回答說：「在廢墟墳墓之間，沒有人教人民悲哀，人民自然悲哀；在社稷宗廟之中，沒有人教人民恭敬，人民自然恭敬。殷人興起誓約，人民才開始背叛；周人興起會盟，人民才開始猜疑。如果不用禮義、忠信、誠實的心來對待人民，即使牢牢地把他們捆在一起，人民難道就不會離散嗎？」
+    readings:
+      - {lemma: 夫, pinyin: fú}
   - first: 004-58a.2
     last: 004-59a.1
     opening: 喪不慮居
     translation: '237'
+    vernacular: 辦喪事不可變賣住宅，哀傷消瘦不可危及生命。辦喪事不變賣住宅，是怕祖先沒有了宗廟；哀傷不危及生命，是怕祖先沒有了後代。
+    readings:
+      - {lemma: 為, context: 居為, pinyin: wèi}
+      - {lemma: 為, context: 身為, pinyin: wèi}
   - first: 004-59a.2
     last: 004-60a.1
     opening: 延陵季子
     translation: '240'
+    vernacular: 延陵季子到齊國去，在回來的路上，他的長子死了，就葬在嬴、博兩地之間。孔子說：「延陵季子是吳國熟習禮的人。」便前去看他辦葬事。墓穴的深度不到泉水，入殮用的是當季平常的衣服。下葬後堆土成墳，長寬剛好蓋住墓穴，高度可以讓人用手按著。墳堆好後，季子袒露左臂，向右繞著墳邊走邊哭喊了三遍，說：「骨肉重新回到泥土裡，這是命。至於魂氣，卻沒有不能去的地方，沒有不能去的地方。」然後就上路了。孔子說：「延陵季子的做法，該是合於禮的吧。」
+    readings:
+      - {lemma: 隱, pinyin: yìn}
+      - {lemma: 還, pinyin: xuán}
+      - {lemma: 號, pinyin: háo}
   - first: 004-60a.2
     last: 004-60a.20
     opening: 邾婁考公
     translation: '243'
+    vernacular: 邾婁考公去世，徐國國君派容居來弔唁並致送飯含的玉，容居說：「敝國國君派我來跪著行含禮，進獻給諸侯用的玉，請讓我來行含禮。」邾婁的官員說：「諸侯屈尊來到敝國，派臣子來就用簡略的禮，國君親自來就用隆重的禮，把簡略和隆重混在一起，是從來沒有的。」容居回答說：「我聽說，事奉國君就不敢忘記國君，也不敢遺忘祖先。從前我們的先君駒王向西征討，渡過黃河，無論到哪裡都是用這種口氣說話的。我是個魯鈍的人，不敢忘記祖先。」
   - first: 004-60a.21
     last: 004-61a.1
     opening: 子思之母
     translation: '246'
+    vernacular: 子思那改嫁的母親死在衛國，有人向子思報喪，子思就在家廟裡哭。門人來了，說：「庶家的母親死了，為什麼在孔家的廟裡哭呢？」子思說：「我錯了，我錯了。」就到別的房間去哭。
   - first: 004-61a.2
     last: 004-62a.1
     opening: 天子崩三
     translation: '249'
+    vernacular: 天子去世，第三天祝先服喪，第五天各官長服喪，第七天王畿內的男女服喪，三個月時天下都服喪。掌管山林的虞人徵集各地神祠的樹木，可以做棺椁的就砍下來；不送來的，就廢除那裡的祭祀，殺掉主管的人。
   - first: 004-62a.2
     last: 004-63a.1
     opening: 齊大饑黔
     translation: '252'
+    vernacular: 齊國發生大饑荒，黔敖在路邊備好飯食，等飢餓的人來了給他們吃。有個飢餓的人用袖子蒙著臉，拖著鞋子，昏昏沉沉地走來。黔敖左手端著飯，右手拿著湯，說：「喂！來吃吧。」那人抬起眼睛看著他，說：「我正因為不吃這種吆喝著施捨的飯，才落到這個地步。」黔敖跟上去道歉，他終究不肯吃，餓死了。曾子聽到後說：「不必這樣吧？人家吆喝的時候，可以走開；人家道了歉，就可以吃了。」
+    readings:
+      - {lemma: 食, context: 食之, pinyin: sì}
+      - {lemma: 與, pinyin: yú}
+    famousLines:
+      - {lemma: 予唯不食嗟來之食以至於斯也, english: 'It is because I will not eat food offered with a “Hey, you!” that I have come to this.'}
   - first: 004-63a.2
     last: 004-64a.1
     opening: 邾婁定公
     translation: '255'
+    vernacular: 邾婁定公的時候，有人殺了自己的父親。官員來報告，定公驚得離開了坐席，說：「這是我的罪過。」又說：「我曾學過怎樣判這種案子：臣子殺國君，凡在官府的人都可以殺他，決不寬赦；兒子殺父親，凡在家中的人都可以殺他，決不寬赦。要處死這個人，拆毀他的房屋，把宅基挖成坑，灌上水。國君要過一個月才能舉杯飲酒。」
   - first: 004-64a.2
     last: 004-65a.1
     opening: 晉獻文子
     translation: '258'
+    vernacular: 晉國的獻文子趙武建成了新居，晉國的大夫都前去送禮祝賀。張老說：「多美啊，這樣高大！多美啊，這樣華麗！可以在這裡祭祀歌唱，在這裡居喪哭泣，在這裡聚會國賓和宗族。」文子說：「我趙武能夠在這裡歌唱，在這裡哭泣，在這裡聚會國賓和宗族，那就是能保全身首，不遭刑戮，到九原去追隨先人了。」他面朝北再拜叩頭。君子說，一位善於祝頌，一位善於祈禱。
+    readings:
+      - {lemma: 要, pinyin: yāo}
+      - {lemma: 京, pinyin: yuán, reason: {zh: 通「原」, en: 'For 原: the Nine Plains cemetery'}}
+    variants:
+      - lemma: 奐
+        kind: textual
+        text: 煥
+        witness: jingdian-shiwen
+        note:
+          zh: 別本作「煥」，光彩鮮明；鄭玄則把「奐」解作眾多。
+          en: Another copy has 煥, “radiant”; Zheng Xuan takes 奐 to describe the great number of rooms.
   - first: 004-65a.2
     last: 004-66a.1
     opening: 仲尼之畜
     translation: '261'
+    vernacular: 仲尼養的狗死了，他叫子貢去埋，說：「我聽說，破舊的帷幔不丟掉，是為了埋馬；破舊的車蓋不丟掉，是為了埋狗。我窮，沒有車蓋，埋牠的時候，也給牠一張席子，不要讓牠的頭陷在泥土裡。」國君駕車的馬死了，是用帷幔裹著埋的。
+    readings:
+      - {lemma: 為, context: 為埋馬, pinyin: wèi}
+      - {lemma: 為, context: 為埋狗, pinyin: wèi}
+      - {lemma: 封, pinyin: biǎn, reason: {zh: 通「窆」, en: 'For 窆: to lower a coffin'}}
+      - {lemma: 予, pinyin: yǔ}
   - first: 004-66a.2
     last: 004-67a.1
     opening: 季孫之母
     translation: '264'
+    vernacular: 季孫的母親死了，哀公來弔唁。曾子和子貢也來弔唁，守門人因為國君在裡面，不讓他們進去。曾子和子貢到馬房裡整理了儀容。子貢先進去，守門人說：「剛才已經通報過了。」曾子隨後進去，守門人給他讓路。他們走到內門的屋檐下，卿大夫都離位避讓，哀公走下一級臺階向他們作揖。君子談起這件事說：「盡心修整儀容，它的作用是很深遠的。」
+    readings:
+      - {lemma: 為, pinyin: wèi}
+      - {lemma: 內, context: 內也, pinyin: nà}
+      - {lemma: 鄉, pinyin: xiàng}
   - first: 004-67a.2
     last: 004-68a.1
     opening: 陽門之介
     translation: '267'
+    vernacular: 宋國陽門的一個衛士死了，司城子罕到他家裡哭得很悲傷。晉國派到宋國的探子回去報告晉侯說：「陽門的衛士死了，子罕哭得很悲傷，人民都很感動，恐怕不能去攻打宋國。」孔子聽到後說：「這個探子真會觀察國情啊！《詩》說：『凡是人家有喪亡，我就是爬著也要去救助。』不只是晉國，天下有誰能同這樣的國家為敵呢？」
+    variants:
+      - lemma: 扶
+        kind: textual
+        text: 匍
+        witness: jingdian-shiwen
+        note:
+          zh: 別本「扶服」作「匍匐」，與今本《詩經·谷風》相同，都是伏地爬行的意思。
+          en: Another copy writes 扶服 as 匍匐, as the received Song “Gu Feng” does. Both spell the word for crawling.
   - first: 004-68a.2
     last: 004-69a.1
     opening: 魯莊公之
     translation: '270'
+    vernacular: 魯莊公的喪事，下葬以後，繼位的國君就不再繫著絰進入庫門。士和大夫在卒哭以後，也不再繫著麻絰進去。
   - first: 004-69a.2
     last: 004-70a.1
     opening: 孔子之故
     translation: '273'
+    vernacular: 孔子有個老朋友叫原壤，他的母親死了，夫子幫他修治外椁。原壤登上椁木說：「我很久沒有用歌聲寄託心情了。」就唱道：「木紋像貍貓的頭一樣斑斕，握著你的手，是那樣柔軟。」夫子裝作沒聽見，走了過去。隨從的人說：「您還不能同他絕交嗎？」夫子說：「我聽說，親人不要失去他之所以為親人的情分，老朋友不要失去他之所以為老朋友的情分。」
+    readings:
+      - {lemma: 女, pinyin: rǔ}
+      - {lemma: 卷, pinyin: quán}
+      - {lemma: 從, pinyin: zòng}
   - first: 004-70a.2
     last: 004-71a.1
     opening: 趙文子與
     translation: '277'
+    vernacular: 趙文子和叔譽在九原墓地遊觀。文子說：「死去的人如果能夠復生，我該追隨誰呢？」叔譽說：「大概是陽處父吧？」文子說：「他在晉國行事專權而剛直，不得善終，他的智慧不值得稱道。」叔譽說：「那麼是舅犯吧？」文子說：「他見到利益就不顧國君，他的仁德不值得稱道。我還是追隨隨武子吧，他為國君謀利而不忘自身，為自身打算而不遺棄朋友。」晉國人都說文子能識人。文子身體柔弱，好像連衣服都撐不起；說話遲緩，好像說不出口。他為晉國舉薦的管庫房的士有七十多家，生前不同他們有利益往來，臨死也不把兒子託付給他們。
+    readings:
+      - {lemma: 知, context: 知不, pinyin: zhì}
+      - {lemma: 勝, pinyin: shēng}
+      - {lemma: 屬, pinyin: zhǔ}
   - first: 004-71a.2
     last: 004-72a.1
     opening: 叔仲皮學
     translation: '280'
+    vernacular: 叔仲皮教導兒子子柳。叔仲皮死了，子柳的妻子是個樸鈍的人，卻按禮穿了齊衰，繫上絞結的麻絰。叔仲衍把這事告訴子柳，要她改穿細疏麻布的繐衰，繫單股的環絰，說：「從前我為姑母、姐妹服喪也是這樣，沒有人阻止我。」子柳回去，就讓妻子改穿繐衰，繫上環絰。
+    readings:
+      - {lemma: 學, pinyin: xiào}
+      - {lemma: 衣, pinyin: zī, reason: {zh: 通「齊」, en: 'For 齊: hemmed sackcloth'}}
+      - {lemma: 繆, pinyin: jiū, reason: {zh: 通「樛」, en: 'For 樛: twisted'}}
   - first: 004-72a.2
     last: 004-73a.1
     opening: 成人有其
     translation: '283'
+    vernacular: 成邑有個人，哥哥死了卻不為他穿喪服，聽說子皋要來做成邑的長官，才穿起喪服。成邑的人說：「蠶兒吐絲，筐子卻長在螃蟹身上；蜂兒戴冠，冠帶卻長在蟬的身上；哥哥死了，喪服卻是為子皋穿的。」
+    readings:
+      - {lemma: 為, context: 不為, pinyin: wèi}
+      - {lemma: 為, context: 遂為, pinyin: wèi}
+      - {lemma: 為, context: 為之, pinyin: wèi}
+    variants:
+      - lemma: 成
+        context: 衰成
+        kind: textual
+        text: 郕
+        witness: jingdian-shiwen
+        note:
+          zh: 別本作「郕」，可見「成人」是成邑的人，不是成年人。
+          en: Another copy has the place name 郕, showing that 成人 is a man of Cheng and not “an adult.”
   - first: 004-73a.2
     last: 004-74a.1
     opening: 樂正子春
     translation: '286'
+    vernacular: 樂正子春的母親死了，他勉強自己五天不吃東西。後來說：「我後悔這樣做。連對我的母親都不能表達真實的感情，我還在哪裡用我的真情呢？」
+    readings:
+      - {lemma: 惡, pinyin: wū}
   - first: 004-74a.2
     last: 004-75a.1
     opening: 歲旱穆公
     translation: '289'
+    vernacular: 天旱，魯穆公召見縣子問道：「天很久不下雨，我想把患殘疾、仰面朝天的人放在太陽下曝曬，怎麼樣？」縣子說：「天久不下雨，卻去曬人家有病的孩子，太殘虐了，恐怕不可以吧？」穆公說：「那麼我想曬女巫，怎麼樣？」縣子說：「天不下雨，卻指望一個愚昧的婦人，靠她去求雨，不是太不切實際了嗎？」穆公說：「那麼罷市怎麼樣？」縣子說：「天子去世，罷市七天，買賣改在巷中進行；諸侯去世，這樣做三天。為旱災而罷市，不也可以嗎？」
+    readings:
+      - {lemma: 縣, pinyin: xuán}
+      - {lemma: 雨, context: 雨吾, pinyin: yù}
+      - {lemma: 暴, context: 暴尩, pinyin: pù}
+      - {lemma: 雨, context: 雨而暴, pinyin: yù}
+      - {lemma: 暴, context: 暴人, pinyin: pù}
+      - {lemma: 與, pinyin: yú}
+      - {lemma: 暴, context: 暴巫, pinyin: pù}
+      - {lemma: 雨, context: 雨而望, pinyin: yù}
+      - {lemma: 為, pinyin: wèi}
   - first: 004-75a.2
     last: 004-75a.7
     opening: 孔子曰衛
     translation: '292'
+    vernacular: 孔子說：「衛國人夫婦合葬，兩棺之間是隔開的；魯國人合葬，兩棺是併在一起的。魯國的做法好啊。」
+    readings:
+      - {lemma: 夫, pinyin: fú}

@@ -249,3 +249,4 @@
 陳 zhèn: { zh: 同「陣」，軍陣或列陣。, en: 'The same as 陣: a battle line, or to form one.' }
 殺 shài: { zh: 減省、遞減。, en: To reduce or diminish by degrees. }
 蓼 lù: { zh: 形容植物長得高大。, en: Describes a plant growing tall. }
+隱 yìn: { zh: 倚靠，用手按著, en: to lean on }
