@@ -250,3 +250,4 @@
 殺 shài: { zh: 減省、遞減。, en: To reduce or diminish by degrees. }
 蓼 lù: { zh: 形容植物長得高大。, en: Describes a plant growing tall. }
 隱 yìn: { zh: 倚靠，用手按著, en: to lean on }
+學 xiào: { zh: 通「斆」，教, en: 'a loan for 斆, to teach' }
