@@ -251,3 +251,4 @@
 蓼 lù: { zh: 形容植物長得高大。, en: Describes a plant growing tall. }
 隱 yìn: { zh: 倚靠，用手按著, en: to lean on }
 學 xiào: { zh: 通「斆」，教, en: 'a loan for 斆, to teach' }
+其 jì: { zh: 語助詞，用在「彼其之子」等語中。, en: 'A particle, as in the phrase 彼其之子.' }
