@@ -252,3 +252,5 @@
 隱 yìn: { zh: 倚靠，用手按著, en: to lean on }
 學 xiào: { zh: 通「斆」，教, en: 'a loan for 斆, to teach' }
 其 jì: { zh: 語助詞，用在「彼其之子」等語中。, en: 'A particle, as in the phrase 彼其之子.' }
+夭 ǎo: { zh: 初生未長成的禽獸草木, en: a young creature not yet grown }
+沮 jù: { zh: 低濕的地帶, en: 'low, marshy ground' }
