@@ -254,3 +254,4 @@
 其 jì: { zh: 語助詞，用在「彼其之子」等語中。, en: 'A particle, as in the phrase 彼其之子.' }
 夭 ǎo: { zh: 初生未長成的禽獸草木, en: a young creature not yet grown }
 沮 jù: { zh: 低濕的地帶, en: 'low, marshy ground' }
+張 zhàng: { zh: 指驕傲自大。, en: Swollen with conceit. }
