@@ -1,6 +1,11 @@
 section: liji-institutions
-title: {zh: 王制}
+title: {zh: 王制, en: The Royal Regulations}
+aliases: [量入為出, 鰥寡孤獨, Wang Zhi]
 translationSource: corpus/liji/liji005.txt
+introduction:
+  zh: 這是一份理想國家的制度藍圖，從爵祿、封國、巡守，講到財政、學校、刑獄和養老。東漢盧植說它是漢文帝命博士所作，其中的數字整齊劃一，不宜當作周代的實錄。值得留意的是量入為出、疑獄從赦和供養孤寡等主張。
+  en: This blueprint for an ideal kingdom covers ranks, fiefs, royal tours, budgets, schools, trials and old age. Lu Zhi attributed it to scholars of Emperor Wen of Han, and its tidy figures are a plan rather than a record. Notice the grain reserves, the pardon in doubtful cases and the allowances for people without family.
+anthology: 一個治理得好的國家，年終先算清收成，再決定明年的用度；耕種三年，要存下一年的糧。審案的人要設身處地，有疑問就同眾人商量，大家都拿不準便赦免，因為刑罰一旦施行就無法挽回。孤兒和無依的老人按時領到口糧，殘疾的人各有能做的事。走在路上，年輕人接過重擔，頭髮花白的人不必再提著東西。
 corrections:
   - {segment: 005-20a.1, old: 欲, new: 故, reason: 'Received reading, as in siku-liji.'}
   - {segment: 005-29a.7, old: 秏, new: 耗, reason: 'Received reading, as in siku-liji.'}
@@ -27,6 +32,13 @@ translationCorrections:
   - {line: 119, old: joy fully, new: joyfully, reason: Transcription error.}
   - {line: 104, old: 'private, clothes', new: private clothes, reason: Transcription error.}
   - {line: 68, old: the Za in, new: the Zao in, reason: Transcription error.}
+  - {line: 134, old: cast but to, new: cast out to, reason: Transcription error.}
+  - {line: 191, old: (all officer), new: (an officer), reason: Transcription error.}
+  - {line: 206, old: the tipper and, new: the upper and, reason: Transcription error.}
+  - {line: 209, old: for around year, new: for a round year, reason: Transcription error.}
+  - {line: 224, old: '9,000,999', new: '9,000,000', reason: Transcription error.}
+  - {line: 230, old: 'suburbs., houses', new: 'suburbs, houses', reason: Transcription error.}
+  - {line: 251, old: 'were:-food', new: 'were: food', reason: Transcription error.}
 paragraphs:
   - first: 005-1a.3
     last: 005-1a.9
@@ -331,167 +343,307 @@ paragraphs:
     last: 005-42a.43
     opening: 命鄉論秀
     translation: '128'
+    vernacular: 命令各鄉考評出優秀的人，推舉給司徒，叫做選士。司徒考評選士中的優秀者，推舉到大學，叫做俊士。被推舉給司徒的，免除鄉裡的徭役；被推舉到大學的，免除司徒徵派的徭役，叫做造士。
   - first: 005-42a.44
     last: 005-42a.54
     opening: 樂正崇四
     translation: '131'
+    vernacular: 樂正尊崇四種學問，設立四門課程，依照先王傳下的《詩》《書》《禮》《樂》來造就人才。春秋兩季教《禮》《樂》，冬夏兩季教《詩》《書》。天子的太子和其他王子，各國諸侯的太子，卿、大夫、上士的嫡子，以及國中的俊士、選士，都來就學。凡是入學，都按年齡排次序。
   - first: 005-42a.55
     last: 005-42a.70
     opening: 將出學小
     translation: '134'
+    vernacular: 學業將要結束時，小胥、大胥、小樂正挑出不遵從教導的人，報告大樂正。大樂正報告天子。天子命令三公、九卿、大夫、上士都到學校去行禮感化他們。如果不悔改，天子就親自到學校視察。還不悔改，天子三天用膳不殺牲奏樂，然後把他們放逐到遠方。放逐到西方叫做「棘」，放逐到東方叫做「寄」，終身不再錄用。
+    readings:
+      - {lemma: 屏, pinyin: bǐng}
+      - {lemma: 棘, pinyin: bó, reason: {zh: 通「僰」, en: 'For 僰: banishment to the west'}}
   - first: 005-42a.71
     last: 005-42a.74
     opening: 大樂正論
     translation: '137'
+    vernacular: 大樂正考評出造士中的優秀者，報告天子，並推舉給司馬，叫做進士。
   - first: 005-42a.75
     last: 005-42a.81
     opening: 司馬辨論
     translation: '140'
+    vernacular: 司馬辨別考評他們做官的才能，評出進士中的賢能者報告天子，由天子作出定論。評定以後才授予官職，能勝任官職然後授予爵位，爵位確定了然後給予俸祿。
   - first: 005-42a.82
     last: 005-42a.84
     opening: 大夫廢其
     translation: '143'
+    vernacular: 大夫荒廢了職事，就終身不能再做官，死後用士的禮節安葬。
   - first: 005-42a.85
     last: 005-42a.86
     opening: 有發則命
     translation: '146'
+    vernacular: 有徵發軍隊的事，就命令大司徒教士人駕兵車、穿甲冑。
   - first: 005-42a.87
     last: 005-43a.1
     opening: 凡執技論
     translation: '149'
+    vernacular: 凡是靠技藝任職的人，只考較他們的體力本領，派往四方時，讓他們裸露臂腿，比試射箭駕車。靠技藝事奉君上的，有祝、史、射手、車夫、醫生、卜人和各種工匠。凡是靠技藝事奉君上的人，不兼做別的事，不改換職務，離開本鄉就不能同士按年齡排次序。在大夫家裡任職的，離開本鄉也不能同士按年齡排次序。
   - first: 005-43a.2
     last: 005-44a.1
     opening: 司寇正刑
     translation: '152'
+    vernacular: 司寇審定刑律，申明罪名，來審理訴訟。定罪一定要向群臣、群吏、百姓三方面徵詢。只有犯罪的意圖而沒有確實的行為，不予受理。量刑可輕可重的從輕，赦免則連罪重的也予以考慮。
   - first: 005-44a.2
     last: 005-44a.16
     opening: 凡制五刑
     translation: '155'
+    vernacular: 凡是判處五刑，一定要合乎天理，處罰要同事實相符。凡是審理涉及五刑的案件，一定要體察父子的親情，確立君臣的道義，來加以權衡。要用心考慮罪行輕重的等次，謹慎測度用意深淺的程度，來加以區別。要用盡自己的聰明，拿出忠厚仁愛的心，來徹底查明案情。有疑問的案件，廣泛地同眾人商議；眾人也覺得可疑，就赦免他。一定要考察大小案件的成例，再作出判決。
+    readings:
+      - {lemma: 論, context: 論郵, pinyin: lún}
+      - {lemma: 量, pinyin: liàng}
   - first: 005-44a.17
     last: 005-44a.26
     opening: 成獄辭史
     translation: '158'
+    vernacular: 判詞擬定以後，掌文書的史把結果報告給獄官之長，由他複審。獄官之長把結果報告大司寇，大司寇在外朝的棘樹下複審。大司寇把結果報告天子，天子命令三公會同審理。三公把結果報告天子，天子再按三種可以寬宥的情形加以考慮，然後才定刑。
   - first: 005-44a.27
     last: 005-44a.32
     opening: 凡作刑罰
     translation: '161'
+    vernacular: 凡是已經判定的刑罰，即使很輕也不赦免。「刑」就是「侀」，「侀」就是成形，一旦成形就不能改變，所以君子對它竭盡心力。
   - first: 005-44a.33
     last: 005-44a.49
     opening: 析言破律
     translation: '164'
+    vernacular: 割裂文辭來破壞法律，混淆名目來擅改制度，用邪門歪道來擾亂政事的，處死。製作淫靡的音樂、怪異的服裝、奇巧的技藝、奇特的器物來迷惑民眾的，處死。行為詐偽而頑固，言論虛假而善辯，所學不正而廣博，附和錯誤又加以潤飾，以此迷惑民眾的，處死。假託鬼神、時日吉凶和卜筮來迷惑民眾的，處死。這四種該殺的人，不必再審理。
+    readings:
+      - {lemma: 行, pinyin: xìng}
+    variants:
+      - lemma: 亂
+        context: 亂名
+        kind: textual
+        text: 循
+        witness: jingdian-shiwen
+        note:
+          zh: 王肅本作「循名」，是借著既有的名目來改作；今本「亂名」則是混淆名目。
+          en: Wang Su reads 循名, making changes under cover of established terms; the received text speaks of confusing the terms.
   - first: 005-44a.50
     last: 005-45a.1
     opening: 凡執禁以
     translation: '167'
+    vernacular: 凡是執行禁令來整齊民眾，即使是過失違犯也不赦免。圭璧、金璋，不准在集市出售。國君所賜的衣服和車，不准在集市出售。宗廟的器物，不准在集市出售。祭祀用的牲畜，不准在集市出售。兵器，不准在集市出售。日用器具不合規格，不准在集市出售。兵車不合規格，不准在集市出售。布帛的精粗不合縷數，幅面的寬窄不合尺寸，不准在集市出售。用雜色混亂正色的東西，不准在集市出售。有花紋的錦緞、珠玉製成的器物，不准在集市出售。現成的衣服和飲食，不准在集市出售。不到時令的五穀，沒有成熟的果實，不准在集市出售。不到可砍伐大小的樹木，不准在集市出售；不到可捕殺大小的禽獸魚鱉，不准在集市出售。關卡執行禁令進行稽查，禁止奇裝異服，辨識異地的語言。
+    readings:
+      - {lemma: 粥, context: 璋不粥, pinyin: yù}
+      - {lemma: 粥, context: 車不粥, pinyin: yù}
+      - {lemma: 粥, context: 粥於市犧, pinyin: yù}
+      - {lemma: 粥, context: 牲不粥, pinyin: yù}
+      - {lemma: 粥, context: 粥於市用, pinyin: yù}
+      - {lemma: 中, context: 器不中, pinyin: zhòng}
+      - {lemma: 粥, context: 粥於市兵, pinyin: yù}
+      - {lemma: 中, context: 車不中, pinyin: zhòng}
+      - {lemma: 粥, context: 粥於市布, pinyin: yù}
+      - {lemma: 中, context: 中數, pinyin: zhòng}
+      - {lemma: 中, context: 中量, pinyin: zhòng}
+      - {lemma: 量, pinyin: liàng}
+      - {lemma: 粥, context: 量不粥, pinyin: yù}
+      - {lemma: 粥, context: 色不粥, pinyin: yù}
+      - {lemma: 粥, context: 粥於市衣, pinyin: yù}
+      - {lemma: 粥, context: 食不粥, pinyin: yù}
+      - {lemma: 粥, context: 孰不粥, pinyin: yù}
+      - {lemma: 中, context: 中伐, pinyin: zhòng}
+      - {lemma: 粥, context: 伐不粥, pinyin: yù}
+      - {lemma: 中, context: 中殺, pinyin: zhòng}
+      - {lemma: 粥, context: 殺不粥, pinyin: yù}
   - first: 005-45a.2
     last: 005-46a.2
     opening: 大史典禮
     translation: '170'
+    vernacular: 太史掌管禮儀，拿著簡冊記載，向天子報告應當避諱的名字和禁忌的日子。天子齋戒以後接受勸諫。
+    readings:
+      - {lemma: 惡, pinyin: wù}
   - first: 005-46a.3
     last: 005-47a.1
     opening: 司會以歲
     translation: '173'
+    vernacular: 司會把全年的統計呈請天子評定，冢宰齋戒後協助受理。大樂正、大司寇和管理市場的官，這三官也隨著把各自的統計呈請天子評定。大司徒、大司馬、大司空齋戒後受理考核，百官各自把統計交給這三官評定。大司徒、大司馬、大司空再把百官的統計呈請天子評定，百官齋戒後聽取評定的結果。然後讓老人休養，慰勞農夫，了結一年的事務，制定來年的國家開支。
+    readings:
+      - {lemma: 會, pinyin: kuài}
+      - {lemma: 勞, pinyin: lào}
   - first: 005-47a.2
     last: 005-47a.6
     opening: 凡養老有
     translation: '176'
+    vernacular: 養老的禮，有虞氏用飲酒的燕禮，夏后氏用隆重的饗禮，殷人用以飯食為主的食禮，周人加以斟酌，三種兼用。
+    readings:
+      - {lemma: 食, pinyin: sì}
   - first: 005-47a.7
     last: 005-48a.5
     opening: 五十養於
     translation: '179'
+    vernacular: 五十歲的在鄉學受奉養，六十歲的在國都的小學受奉養，七十歲的在大學受奉養，從天子到諸侯都這樣實行。八十歲的人拜受國君的賜命，只跪一次，頭兩次觸地，盲人也是這樣。九十歲的人可以讓別人代為接受。
   - first: 005-48a.6
     last: 005-48a.12
     opening: 五十異粻
     translation: '182'
+    vernacular: 五十歲的人吃與壯年人不同的細糧，六十歲的人有預先備好的肉，七十歲的人另備一份好菜，八十歲的人常有珍美的食物；九十歲的人，飲食不離寢室，出遊時可以讓人帶著飯菜飲料跟隨。
   - first: 005-48a.13
     last: 005-48a.18
     opening: 六十歲制
     translation: '185'
+    vernacular: 六十歲，預備要一年才能做成的送終器物；七十歲，預備要一季做成的；八十歲，預備要一個月做成的；九十歲，只須天天加以整修。只有入殮用的束帶、單被、大被和屍套，死後才製作。
+    readings:
+      - {lemma: 絞, pinyin: xiáo}
+      - {lemma: 紟, pinyin: jìn}
   - first: 005-48a.19
     last: 005-48a.24
     opening: 五十始衰
     translation: '188'
+    vernacular: 人到五十歲開始衰老，六十歲沒有肉就吃不飽，七十歲沒有絲綿就不暖和，八十歲沒有人陪睡就不暖和，九十歲即使有人陪睡也不暖和了。
+    readings:
+      - {lemma: 衰, pinyin: shuāi}
   - first: 005-48a.25
     last: 005-48a.32
     opening: 五十杖於
     translation: '191'
+    vernacular: 五十歲可以在家中拄杖，六十歲可以在鄉里拄杖，七十歲可以在國都拄杖，八十歲可以在朝廷上拄杖。對九十歲的人，天子如果有事要問，就到他家裡去，還要帶上珍美的食物。
+    readings:
+      - {lemma: 從, pinyin: zòng}
   - first: 005-48a.33
     last: 005-48a.35
     opening: 七十不俟
     translation: '194'
+    vernacular: 七十歲的人上朝，不必等到朝事結束；八十歲的人，國君每月派人問候；九十歲的人，國君每天都送去定量的膳食。
   - first: 005-48a.36
     last: 005-48a.39
     opening: 五十不從
     translation: '197'
+    vernacular: 五十歲不服勞役，六十歲不參加兵役，七十歲不參與應酬賓客的事，八十歲連齋戒祭祀和喪事也不必參加了。
+    readings:
+      - {lemma: 與, context: 與服, pinyin: yù}
+      - {lemma: 與, context: 與賓, pinyin: yù}
+      - {lemma: 齊, pinyin: zhāi}
+    variants:
+      - lemma: 政
+        kind: textual
+        text: 征
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「力征」，可見這裡的「政」指徵發勞役，不是政事。
+          en: The Kaowen’s old copy has 征, “levy,” showing that 政 here means forced labor and not government.
   - first: 005-48a.40
     last: 005-49a.1
     opening: 五十而爵
     translation: '200'
+    vernacular: 五十歲受封大夫的爵位，六十歲不再親自入學受業，七十歲交還政事。這時遇到喪事，只須穿上喪服就可以了。
   - first: 005-49a.2
     last: 005-49a.10
     opening: 有虞氏養
     translation: '203'
+    vernacular: 有虞氏在上庠奉養告老的卿大夫，在下庠奉養士和庶人中的老人。夏后氏在東序奉養告老的卿大夫，在西序奉養士和庶人中的老人。殷人在右學奉養告老的卿大夫，在左學奉養士和庶人中的老人。周人在東膠奉養告老的卿大夫，在虞庠奉養士和庶人中的老人；虞庠在國都的西郊。
   - first: 005-49a.11
     last: 005-49a.18
     opening: 有虞氏皇
     translation: '206'
+    vernacular: 有虞氏戴畫著羽飾的「皇」冠祭祀，穿深衣行養老禮。夏后氏戴「收」冠祭祀，穿燕居的衣服行養老禮。殷人戴「冔」冠祭祀，穿白絹衣行養老禮。周人戴冕祭祀，穿黑色上衣行養老禮。
   - first: 005-49a.19
     last: 005-50a.1
     opening: 凡三王養
     translation: '209'
+    vernacular: 夏商周三代的君王養老，都要按戶核定年齡。家有八十歲的人，一個兒子免服徭役；有九十歲的人，全家免服徭役；有殘疾患病、沒人照料就不能生活的，一個人免服徭役。為父母服喪，三年免服徭役。服齊衰、大功之喪，三個月免服徭役。將要遷往別的諸侯國的，三個月免服徭役。從別的諸侯國遷來安家的，一年免服徭役。
+    readings:
+      - {lemma: 期, pinyin: jī}
   - first: 005-50a.2
     last: 005-51a.1
     opening: 少而無父
     translation: '212'
+    vernacular: 年幼而沒有父親的叫做孤，年老而沒有兒子的叫做獨，年老而沒有妻子的叫做鰥，年老而沒有丈夫的叫做寡。這四種人，是天下人民中困苦而無處求告的，都有固定的口糧供給。
+    readings:
+      - {lemma: 矜, pinyin: guān}
+    variants:
+      - lemma: 矜
+        kind: textual
+        text: 鰥
+        witness: jingdian-shiwen
+        note:
+          zh: 別本作「鰥」，是今天通行的字；「矜」在這裡與它同音同義。
+          en: Another copy has 鰥, now the usual character for “widower”; 矜 here has the same sound and sense.
   - first: 005-51a.2
     last: 005-52a.1
     opening: 瘖聾跛躃
     translation: '215'
+    vernacular: 啞的、聾的、瘸的、不能行走的、肢體殘缺的、身材矮小的，以及各種工匠，都按各自的才能做事，得到供養。
+    readings:
+      - {lemma: 食, pinyin: sì}
   - first: 005-52a.2
     last: 005-53a.1
     opening: 道路男子
     translation: '218'
+    vernacular: 在道路上，男子走右邊，婦人走左邊，車輛走中間。遇到與父親年紀相當的人，就跟在後面走；遇到與兄長年紀相當的人，就像雁陣那樣斜著稍後走；朋友同行，不互相搶先。老少都挑著輕擔，就併給年輕人挑；都是重擔，年輕人就多分擔一些；頭髮花白的人不用提著東西走路。做官的人老了，出門不徒步；庶人老了，吃飯不會沒有肉。
+    readings:
+      - {lemma: 行, context: 行朋, pinyin: háng}
   - first: 005-53a.2
     last: 005-54a.1
     opening: 大夫祭器
     translation: '221'
+    vernacular: 大夫的祭器不向別人借。祭器沒有做好，就不製作日常用的器具。
   - first: 005-54a.2
     last: 005-55a.1
     opening: 方一里者
     translation: '224'
+    vernacular: 一里見方的土地，合田九百畝。十里見方，是一百個一里見方，合田九萬畝。百里見方，是一百個十里見方，合田九十億畝，這裡的「億」指十萬。千里見方，是一百個百里見方，合田九萬億畝。
   - first: 005-55a.2
     last: 005-55a.21
     opening: 自恆山至
     translation: '227'
+    vernacular: 從恆山到南面的黃河，將近一千里。從南面的黃河到長江，將近一千里。從長江到衡山，一千里有餘。從東面的黃河到東海，一千里有餘。從東面的黃河到西面的黃河，將近一千里；從西面的黃河到沙漠，一千里有餘。西邊不包括沙漠的盡頭，南邊不包括衡山的盡頭，東邊不包括東海的盡頭，北邊不包括恆山的盡頭。四海之內，截長補短，共三千里見方，合田八十一萬億畝。
   - first: 005-55a.22
     last: 005-56a.1
     opening: 方百里者
     translation: '230'
+    vernacular: 百里見方的土地，合田九十億畝。其中山陵、林麓、河湖、溝渠、城郭、房屋、道路街巷，佔去三分之一，還剩下六十億畝。
   - first: 005-56a.2
     last: 005-57a.1
     opening: 古者以周
     translation: '233'
+    vernacular: 古時以周尺八尺為一步，如今以周尺六尺四寸為一步。古時的一百畝，相當於如今東方田畝的一百四十六畝三十步。古時的一百里，相當於如今的一百二十一里六十步四尺二寸二分。
   - first: 005-57a.2
     last: 005-57a.21
     opening: 方千里者
     translation: '236'
+    vernacular: 千里見方的一州，是一百個百里見方。分封三十個百里見方的國，還剩七十個百里見方。再分封六十個七十里見方的國，合二十九個百里見方又四十個十里見方。還剩四十個百里見方又六十個十里見方。再分封一百二十個五十里見方的國，合三十個百里見方，還剩十個百里見方又六十個十里見方。名山大澤不用來分封，其餘的作為附庸和閒田。諸侯有功的，從閒田中撥地賞給他；被削減的封地，就歸入閒田。
   - first: 005-57a.22
     last: 005-58a.1
     opening: 天子之縣
     translation: '239'
+    vernacular: 天子的王畿千里見方，是一百個百里見方。分封九個百里見方的國，還剩九十一個百里見方。再分封二十一個七十里見方的國，合十個百里見方又二十九個十里見方，還剩八十個百里見方又七十一個十里見方。再分封六十三個五十里見方的國，合十五個百里見方又七十五個十里見方，還剩六十四個百里見方又九十六個十里見方。
   - first: 005-58a.2
     last: 005-58a.14
     opening: 諸侯之下
     translation: '242'
+    vernacular: 諸侯的下士，俸祿可以養活九個人，中士可以養活十八人，上士可以養活三十六人。下大夫可以養活七十二人，大國的卿可以養活二百八十八人。國君可以養活二千八百八十人。中等國的卿可以養活二百一十六人，國君可以養活二千一百六十人。小國的卿可以養活一百四十四人，國君可以養活一千四百四十人。中等國的卿，如果是由本國國君任命的，俸祿就同小國的卿一樣。
+    readings:
+      - {lemma: 食, context: 食九, pinyin: sì}
+      - {lemma: 食, context: 食十, pinyin: sì}
+      - {lemma: 食, context: 食三, pinyin: sì}
+      - {lemma: 食, context: 食七, pinyin: sì}
+      - {lemma: 食, context: 人卿食, pinyin: sì}
+      - {lemma: 食, context: 食二千八, pinyin: sì}
+      - {lemma: 食, context: 食二百一, pinyin: sì}
+      - {lemma: 食, context: 食二千一, pinyin: sì}
+      - {lemma: 食, context: 食百, pinyin: sì}
+      - {lemma: 食, context: 食千, pinyin: sì}
   - first: 005-58a.15
     last: 005-58a.22
     opening: 天子之大
     translation: {lines: '245', supplied: 'For their visits to the court of the Son of Heaven, the chiefs of regions each had a town within his domain to provide for their bathing and lodging, equal to the holding of one of his officers of the first grade.'}
+    vernacular: 天子的大夫擔任三監，到諸侯國去監察的，俸祿比照諸侯的卿，爵位比照中等國的國君，俸祿從州伯的土地上支取。州伯為了朝見天子，在王畿之內都有一處供齋戒沐浴的封邑，大小比照天子的上士。
+    readings:
+      - {lemma: 監, context: 三監, pinyin: jiàn}
+      - {lemma: 為, context: 為朝, pinyin: wèi}
   - first: 005-58a.23
     last: 005-59a.1
     opening: 諸侯世子
     translation: '248'
+    vernacular: 諸侯的太子世襲封國，天子的大夫不世襲爵位。任用大夫憑德行，授予爵位憑功勞。繼位的諸侯還沒有得到天子賜爵時，以比照天子上士的身分治理本國。諸侯的大夫，爵位和俸祿都不世襲。
   - first: 005-59a.2
     last: 005-59a.11
     opening: 六禮冠昏
     translation: '251'
+    vernacular: 六禮是：冠禮、婚禮、喪禮、祭禮、鄉飲酒和鄉射禮、相見禮。七教是關於父子、兄弟、夫婦、君臣、長幼、朋友、賓客這七種關係的教導。八政是：飲食、衣服、百工技藝、各地器用的差別、長度、容量、計數、布帛的規格。
+    readings:
+      - {lemma: 冠, pinyin: guàn}
+      - {lemma: 量, pinyin: liàng}

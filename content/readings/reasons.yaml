@@ -255,3 +255,5 @@
 夭 ǎo: { zh: 初生未長成的禽獸草木, en: a young creature not yet grown }
 沮 jù: { zh: 低濕的地帶, en: 'low, marshy ground' }
 張 zhàng: { zh: 指驕傲自大。, en: Swollen with conceit. }
+論 lún: { zh: 通「倫」，條理, en: 'a loan for 倫, principle or order' }
+紟 jìn: { zh: 入殮用的單被, en: a single sheet used in shrouding }
