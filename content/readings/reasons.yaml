@@ -257,3 +257,5 @@
 張 zhàng: { zh: 指驕傲自大。, en: Swollen with conceit. }
 論 lún: { zh: 通「倫」，條理, en: 'a loan for 倫, principle or order' }
 紟 jìn: { zh: 入殮用的單被, en: a single sheet used in shrouding }
+襢 tǎn: { zh: 同「袒」，脫衣露體。, en: 'The same as 袒, “to bare the body.”' }
+荷 hé: { zh: 指荷花。, en: The lotus. }
