@@ -259,3 +259,7 @@
 紟 jìn: { zh: 入殮用的單被, en: a single sheet used in shrouding }
 襢 tǎn: { zh: 同「袒」，脫衣露體。, en: 'The same as 袒, “to bare the body.”' }
 荷 hé: { zh: 指荷花。, en: The lotus. }
+弔 dì: { zh: 至，達到；也指善。, en: To arrive at; also “good.” }
+賁 fén: { zh: 大，宏大。, en: 'Great, grand.' }
+瞑 miàn: { zh: 「瞑眩」指服藥後頭暈目眩。, en: 'In 瞑眩, the dizziness caused by strong medicine.' }
+其 jī: { zh: 句末語氣詞，表示疑問。, en: A sentence-final particle marking a question. }
