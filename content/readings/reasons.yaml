@@ -263,3 +263,5 @@
 賁 fén: { zh: 大，宏大。, en: 'Great, grand.' }
 瞑 miàn: { zh: 「瞑眩」指服藥後頭暈目眩。, en: 'In 瞑眩, the dizziness caused by strong medicine.' }
 其 jī: { zh: 句末語氣詞，表示疑問。, en: A sentence-final particle marking a question. }
+燎 liǎo: { zh: 延燒，放火焚燒。, en: 'To burn, as a spreading fire.' }
+臭 chòu: { zh: 腐臭，發出惡臭。, en: To rot or stink. }
