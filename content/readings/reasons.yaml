@@ -265,3 +265,4 @@
 其 jī: { zh: 句末語氣詞，表示疑問。, en: A sentence-final particle marking a question. }
 燎 liǎo: { zh: 延燒，放火焚燒。, en: 'To burn, as a spreading fire.' }
 臭 chòu: { zh: 腐臭，發出惡臭。, en: To rot or stink. }
+厭 yān: { zh: 滿足、安然。, en: To be satisfied or at ease. }
