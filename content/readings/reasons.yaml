@@ -266,3 +266,9 @@
 燎 liǎo: { zh: 延燒，放火焚燒。, en: 'To burn, as a spreading fire.' }
 臭 chòu: { zh: 腐臭，發出惡臭。, en: To rot or stink. }
 厭 yān: { zh: 滿足、安然。, en: To be satisfied or at ease. }
+角 jué: { zh: 五音之一；又指較量、校驗, en: the third note of the scale; also to compare or test }
+離 lì: { zh: 通「麗」「儷」，附著、並列, en: 'a loan for 麗 or 儷, to attach or be paired' }
+累 léi: { zh: 用繩拴繫；累牛指公牛, en: tethered; of a breeding bull }
+螣 tè: { zh: 吃禾葉的害蟲, en: an insect that eats the leaves of crops }
+彊 qiǎng: { zh: 土質堅硬；勉強, en: 'hard, of soil; to force' }
+亢 gāng: { zh: 星宿名，從《釋文》音剛, en: 'the constellation Gang, following the Shiwen' }
