@@ -1,25 +1,36 @@
 import { parseArgs } from 'node:util';
 
-import { checkStructure } from './checks/structure';
-import { checkText } from './checks/text';
+import { writeLineCounts } from './checks/line-counts';
+import { runChecks } from './checks/run-checks';
 import { printDownloadProgress, runCommand } from './command-line';
-import { createFindingList } from './findings';
+import { ContentError, createFindingList, throwOnFindings } from './findings';
 import { loadCorpus } from './load-corpus';
 import { FULL_CORPUS, SAMPLE_CORPUS } from './locations';
 
 runCommand(async () => {
-  const { values, positionals } = parseArgs({
+  const { values, positionals: selection } = parseArgs({
     allowPositionals: true,
-    options: { sample: { type: 'boolean' }, 'text-only': { type: 'boolean' } },
+    options: {
+      sample: { type: 'boolean', default: false },
+      'text-only': { type: 'boolean', default: false },
+      'update-line-counts': { type: 'boolean', default: false },
+    },
   });
-  const { findings, report } = createFindingList();
   const location = values.sample ? SAMPLE_CORPUS : FULL_CORPUS;
-  const corpus = await loadCorpus(
-    { ...location, selection: positionals, onDownload: printDownloadProgress },
-    report,
-  );
-  for (const classic of corpus.classics) checkStructure(classic, report);
-  for (const passage of corpus.passages) checkText(passage, report);
+  const { contentDirectory } = location;
+  const { findings, report } = createFindingList();
+  const corpus = await loadCorpus({ ...location, selection, onDownload: printDownloadProgress }, report);
+
+  if (values['update-line-counts']) {
+    if (selection.length > 0) throw new ContentError('--update-line-counts takes no ids');
+    throwOnFindings(findings);
+    writeLineCounts(contentDirectory, corpus.passages);
+  }
+
+  const corpusScope = values.sample ? 'sample' : 'full';
+  const scope = selection.length > 0 ? 'selection' : corpusScope;
+  const totals = runChecks(corpus, { contentDirectory, scope, isTextOnly: values['text-only'] }, report);
+  for (const { name, value } of totals) console.log(`${String(value).padStart(7)} ${name}`);
   for (const finding of findings) console.log(finding);
   console.log(`${corpus.passages.length} passages checked, ${findings.length} findings`);
   if (findings.length > 0) process.exitCode = 1;

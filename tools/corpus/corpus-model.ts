@@ -63,3 +63,7 @@ export interface Corpus {
   passages: Passage[];
   readingRules: ReadingRules;
 }
+
+export function getSyllables({ readings }: Pick<Line, 'readings'>): string[] {
+  return readings.map(({ syllable }) => syllable);
+}

@@ -1,7 +1,7 @@
 import type { BilingualText } from './content-schema';
-import type { Corpus, Line, Paragraph, Passage, Variant } from './corpus-model';
+import { type Corpus, getSyllables, type Line, type Paragraph, type Passage } from './corpus-model';
 import type { InsertRow, Row } from './database-writer';
-import type { Simplifier } from './simplify';
+import { type Simplifier, simplifyLine, simplifyVariantNote } from './simplify';
 import { createSpeechTextConverter, type SpeechTextConverter } from './speech';
 
 interface InsertContext {
@@ -18,14 +18,6 @@ export function createBilingualColumns(simplifier: Simplifier, prefix: string, t
     [`${prefix}_zh_simplified`]: text && simplifier.simplifyModern(text.zh),
     [`${prefix}_en`]: text?.en,
   };
-}
-
-export function getSyllables({ readings }: Pick<Line, 'readings'>): string[] {
-  return readings.map(({ syllable }) => syllable);
-}
-
-export function simplifyLine(simplifier: Simplifier, line: Line): string {
-  return simplifier.simplifyClassical(line.text, getSyllables(line));
 }
 
 function getReasonId({ insertRow, simplifier, reasonIds }: InsertContext, reason: BilingualText): number {
@@ -57,18 +49,6 @@ function insertLine(context: InsertContext, passageId: string, line: Line): void
       reason_id: getReasonId(context, reason),
     });
   });
-}
-
-/** Keeps the contrasted characters where Simplified merges them: 「於」作「于」 must not become 「于」作「于」. */
-export function simplifyVariantNote(
-  simplifier: Simplifier,
-  { lemma, text, note }: Pick<Variant, 'lemma' | 'text' | 'note'>,
-): string {
-  const isMerged = simplifier.simplifyClassical(lemma) === simplifier.simplifyClassical(text);
-  const contrastedCharacters = [...lemma, ...text].filter(
-    (character) => lemma.includes(character) !== text.includes(character),
-  );
-  return simplifier.simplifyModern(note.zh, isMerged ? contrastedCharacters.join('') : '');
 }
 
 function insertParagraph(context: InsertContext, passageId: string, paragraph: Paragraph): void {

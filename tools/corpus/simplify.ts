@@ -3,6 +3,7 @@ import { Converter } from 'opencc-js/t2cn';
 import { isHanCharacter } from '../../src/text/han';
 import type { GlyphTest } from '../fonts/source-fonts';
 import type { ScriptOverrides } from './content-schema';
+import { getSyllables, type Line, type Variant } from './corpus-model';
 
 /** Each conversion returns one code point for each code point of `text`. */
 export interface Simplifier {
@@ -70,4 +71,20 @@ export function createSimplifier(overrides: ScriptOverrides, hasGlyph: GlyphTest
       return finishConversion(text, forms);
     },
   };
+}
+
+export function simplifyLine(simplifier: Simplifier, line: Line): string {
+  return simplifier.simplifyClassical(line.text, getSyllables(line));
+}
+
+/** Keeps the contrasted characters where Simplified merges them: 「於」作「于」 must not become 「于」作「于」. */
+export function simplifyVariantNote(
+  simplifier: Simplifier,
+  { lemma, text, note }: Pick<Variant, 'lemma' | 'text' | 'note'>,
+): string {
+  const isMerged = simplifier.simplifyClassical(lemma) === simplifier.simplifyClassical(text);
+  const contrastedCharacters = [...lemma, ...text].filter(
+    (character) => lemma.includes(character) !== text.includes(character),
+  );
+  return simplifier.simplifyModern(note.zh, isMerged ? contrastedCharacters.join('') : '');
 }

@@ -7,7 +7,7 @@ translationSource: liji-english.txt
 introduction:
   zh: 《禮記》的第一篇，匯集日常生活中各種細小的禮節。這裡節選開篇論節制的四句，以及講人與人有來有往的一段，可見禮既約束自己，也用來維繫彼此。
   en: The first chapter of the Rites gathers the small rules of daily life. These excerpts, on restraint and on reciprocity, show ritual both limiting the self and binding people together.
-anthology: 學禮先要管住自己：傲氣不能讓它滋長，欲望不能任它放縱，得意不可過頭，享樂不可到頂。對待別人，則講究有來有往。我去拜訪了你，你卻不回訪，這不合禮；你送來了心意，我卻毫無回應，同樣不合禮。
+anthology: 學禮先要管住自己：傲氣不能讓它滋長，欲望不能任它放縱，得意不可過頭，享樂不可到頂。對待別人，則講究有來有往。我去拜訪了你，你卻不回訪，這不合禮；你送來了心意，我卻毫無回應，同樣不合禮。人情就是這樣維持的。
 paragraphs:
 - first: 001-1
   last: 001-1

@@ -5,7 +5,7 @@ aliases:
 - 東風解凍
 translationSource: liji-english.txt
 introduction:
-  zh: 按十二個月記錄天象、物候和應行的政令，把音律、數字、氣味都配進四季。這裡節選孟春、孟夏、孟秋的幾句，後世的七十二候有許多出自這一篇。
+  zh: 按十二個月記錄天象、物候和應行的政令，把音律、數字、氣味都配進四季。這裡節選孟春、孟夏、孟秋的幾句，後世的七十二候有許多出自這一篇。留意古人觀察的細緻。
   en: Month by month this chapter records the sky, the signs of nature and the proper acts of government, matching notes and numbers to the seasons. These excerpts come from the first months of spring, summer and autumn.
 anthology: 古人靠身邊的變化認識季節。東風吹開冰凍，蟲子在土裡動起來，魚游到冰面下，就是春天到了。夏天屬火，連音樂也配上明亮的徵音。等到涼風吹來，清早有了露水，寒蟬開始鳴叫，人們便知道秋天已經來臨。
 paragraphs:

@@ -5,7 +5,7 @@ aliases:
 - 天下為公
 translationSource: liji-english.txt
 introduction:
-  zh: 《禮運》開頭，孔子向弟子言偃描述大道通行的時代，稱為「大同」。這裡節選其中最有名的幾句：權位屬於公眾，關愛不限於自家，弱者都有人供養。
+  zh: 《禮運》開頭，孔子向弟子言偃描述大道通行的時代，稱為「大同」。這裡節選其中最有名的幾句：權位屬於公眾，關愛不限於自家，弱者都有人供養。近代改革者常常引用它。
   en: At the opening of the Evolution of Ritual, Confucius describes the age of Great Unity to a disciple. In this excerpt office belongs to all, care reaches beyond the family, and the helpless are provided for.
 anthology: 孔子心中有一個最好的時代。那時天下是大家的，誰有德有才就推舉誰，人人講信用、求和睦。人們照顧自己的父母兒女，也照顧別人的父母兒女。老人安度晚年，壯年人有事可做，孩子平安長大，孤苦殘疾的人都有依靠。
 paragraphs:

@@ -6,7 +6,7 @@ aliases:
 author: {zh: 子思（舊說）, en: Zisi (traditional)}
 translationSource: liji-english.txt
 introduction:
-  zh: 《中庸》論不偏不倚的常道與「誠」，宋代以後列為「四書」之一。這裡節選孔子回答魯哀公問政的兩段，用讀音相近的字解釋仁和義，又指出入德的門徑。
+  zh: 《中庸》論不偏不倚的常道與「誠」，宋代以後列為「四書」之一。這裡節選孔子回答魯哀公問政的兩段，用讀音相近的字解釋仁和義，又指出入德的門徑。舊說作者是子思。
   en: One of the Four Books, on balance and sincerity. In these excerpts Confucius answers Duke Ai, explaining humaneness and rightness by words of like sound and showing where virtue begins.
 anthology: 魯哀公問怎樣治國，孔子卻從做人講起。他說，仁就是把人當人來愛，從愛自己的親人做起；義就是把事做得合宜，最要緊的是尊重賢人。這些並不遙遠：喜歡學習就接近智慧，努力去做就接近仁，懂得羞恥就接近勇敢。
 paragraphs:

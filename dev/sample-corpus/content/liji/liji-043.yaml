@@ -6,7 +6,7 @@ aliases:
 author: {zh: 曾子（舊說）, en: Zengzi (traditional)}
 translationSource: liji-english.txt
 introduction:
-  zh: 《大學》講為學與治國的次第，宋代以後列為「四書」之一。這裡節選開篇的三條綱領，以及引用《淇奧》的一段，可以看出古人怎樣借詩句講修養。
+  zh: 《大學》講為學與治國的次第，宋代以後列為「四書」之一。這裡節選開篇的三條綱領，以及引用《淇奧》的一段，可以看出古人怎樣借詩句講修養。舊說它出自曾子一派。
   en: The Great Learning sets out the steps from self-cultivation to government and became one of the Four Books. These excerpts give its three aims, then show how it quotes a Song to describe the work of learning.
 anthology: 大人的學問有三件事：擦亮自己本有的德性，親近百姓，做到最好才肯停下。知道該停在哪裡，心就定了，想事情也就周全了。《詩》裡說君子像骨器經過切磋，像玉石經過琢磨，講的正是求學和修身的工夫。
 paragraphs:
@@ -32,5 +32,5 @@ paragraphs:
   vernacular: 《詩》說：「看那淇水的彎曲處，綠竹多麼茂美。有文采的君子，像切磋過的骨角，像琢磨過的玉石。」「如切如磋」是說求學。「如琢如磨」是說自我修養。
   readings:
   - {lemma: 澳, pinyin: yù, reason: {zh: 水岸彎曲處, en: A bend in a riverbank}}
-  - {lemma: 切, occurrence: 1, pinyin: qiē}
-  - {lemma: 切, occurrence: 2, pinyin: qiē}
+  - {lemma: 切, occurrence: 1, pinyin: qiē, reason: {zh: 切割骨角, en: To cut bone or horn}}
+  - {lemma: 切, occurrence: 2, pinyin: qiē, reason: {zh: 切割骨角, en: To cut bone or horn}}

@@ -107,3 +107,12 @@
 厭 yā: {zh: 通「壓」，壓住、壓伏, en: 'a loan for 壓, to crush or press flat'}
 放 fǎng: {zh: 通「仿」，效法、依照, en: 'a loan for 仿, to imitate or follow'}
 彭 bāng: {zh: 盛多、壯盛的樣子。, en: Describes abundance or imposing strength.}
+木 shù: {zh: 人名用字, en: in a personal name}
+遠 yuàn: {zh: 動詞，疏遠、避開（舊讀）, en: to keep at a distance (traditional reading)}
+何 hè: {zh: 同「荷」，肩負、承受。, en: 'The same word as 荷, “to carry, to bear.”'}
+漸 jiān: {zh: 浸漬，流入。, en: 'To soak, or flow into.'}
+切 qiē: {zh: 義為切割、加工。, en: Means “to cut.”}
+學 xiào: {zh: 通「斆」，教, en: 'a loan for 斆, to teach'}
+其 jì: {zh: 語助詞，用在「彼其之子」等語中。, en: 'A particle, as in the phrase 彼其之子.'}
+夭 ǎo: {zh: 初生未長成的禽獸草木, en: a young creature not yet grown}
+論 lún: {zh: 通「倫」，條理, en: 'a loan for 倫, principle or order'}

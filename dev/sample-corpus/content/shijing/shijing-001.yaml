@@ -5,7 +5,7 @@ aliases:
 - 窈窕淑女
 translationSource: shijing-english.txt
 introduction:
-  zh: 《詩經》的第一篇。詩從河洲上雎鳩的和鳴起興，寫一位君子思慕淑女，由輾轉難眠，到盼望以琴瑟鐘鼓迎娶。《毛詩序》的傳統說法認為它歌頌后妃之德。
+  zh: 《詩經》的第一篇。詩從河洲上雎鳩的和鳴起興，寫一位君子思慕淑女，由輾轉難眠，到盼望以琴瑟鐘鼓迎娶。《毛詩序》的傳統說法認為它歌頌后妃之德。全詩五章。
   en: The first of the Songs. Ospreys calling on an islet lead to a young man’s longing, his sleepless nights and the music with which he hopes to welcome his bride. The traditional Mao preface reads it as praise of a queen’s virtue.
 anthology: 黃河的沙洲上，雎鳩一聲聲地應和。有位年輕人想起那個文靜美好的姑娘，醒著想，睡著也想，長夜裡翻來覆去。水中的荇菜左一把右一把地採，他的心意也越來越分明：要彈琴鼓瑟去親近她，要敲鐘擊鼓讓她歡喜。
 paragraphs:

@@ -18,7 +18,7 @@ paragraphs:
   vernacular: 看那淇水的彎曲處，綠竹多麼茂美。有位文采斐然的君子，像骨角經過切磋，像玉石經過琢磨。
   readings:
   - {lemma: 奧, pinyin: yù, reason: {zh: 水岸彎曲處, en: A bend in a riverbank}}
-  - {lemma: 切, pinyin: qiē}
+  - {lemma: 切, pinyin: qiē, reason: {zh: 切割骨角, en: To cut bone or horn}}
   variants:
   - lemma: 匪
     kind: textual

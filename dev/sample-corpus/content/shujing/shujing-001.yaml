@@ -4,9 +4,9 @@ aliases:
 - Yao Dian
 - 協和萬邦
 introduction:
-  zh: 《尚書》的第一篇，追述帝堯的德行與政績。這裡節選開頭一段：德行從自身推到親族、百官，再推到天下各國，後來《大學》修身、齊家、治國的次序與此相通。
+  zh: 《尚書》的第一篇，追述帝堯的德行與政績。這裡節選開頭一段：德行從自身推到親族、百官，再推到天下各國，後來《大學》修身、齊家、治國的次序與此相通。「欽」字是全篇的綱領。
   en: The first chapter of the Documents recalls the sage-king Yao. In this opening excerpt his virtue spreads from himself to his kin, his officers and all the states, an order that the Great Learning later takes up.
-anthology: 古時候有位帝堯，名叫放勳。他做事恭敬，待人謙讓，光輝照到四方。他先讓自己的親族和睦，再把百官的職責分辨清楚，最後使各個邦國彼此協調。一層一層推開去，天下的百姓也就變得和善起來了。
+anthology: 古時候有位帝堯，名叫放勳。他做事恭敬，待人謙讓，光輝照到四方。他先讓自己的親族和睦，再把百官的職責分辨清楚，最後使各個邦國彼此協調。一層一層推開去，天下的百姓也就變得和善起來了。後人說起太平，總先想到他。
 paragraphs:
 - first: 001-1
   last: 001-1

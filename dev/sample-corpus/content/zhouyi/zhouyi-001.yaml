@@ -6,7 +6,7 @@ aliases:
 hexagram: '111111'
 translationSource: zhouyi-english.txt
 introduction:
-  zh: 《周易》第一卦，六爻都是陽爻，象徵天與剛健。爻辭以龍為喻，從潛藏寫到高飛，再到過高而有悔。這裡節選卦辭、爻辭和《象傳》的第一句。
+  zh: 《周易》第一卦，六爻都是陽爻，象徵天與剛健。爻辭以龍為喻，從潛藏寫到高飛，再到過高而有悔。這裡節選卦辭、爻辭和《象傳》的第一句。六個爻位由下往上讀，正是事物發展的次序。
   en: The first hexagram, six unbroken lines, stands for heaven and strength. Its line statements follow a dragon from hiding to flight to overreach. This excerpt ends with the first sentence of the Image commentary.
 anthology: 乾卦講一條龍的經歷。起初它潛在水底，不急著有所作為；後來出現在田野，又在深淵邊試著躍起，終於飛上天空。可是飛得過高，就有了悔恨。《象傳》從天的運轉不停得出一個道理：君子應當自己奮發，永不停息。
 paragraphs:

@@ -6,7 +6,7 @@ aliases:
 hexagram: '000000'
 translationSource: zhouyi-english.txt
 introduction:
-  zh: 《周易》第二卦，六爻都是陰爻，象徵地與柔順，和乾卦相對。這裡節選《象傳》和初六爻辭：前者從大地承載萬物講到德行，後者從薄霜講到事情的積漸。
+  zh: 《周易》第二卦，六爻都是陰爻，象徵地與柔順，和乾卦相對。這裡節選《象傳》和初六爻辭：前者從大地承載萬物講到德行，後者從薄霜講到事情的積漸。兩卦宜對照著讀。
   en: The second hexagram, six broken lines, stands for earth and yielding, the counterpart of Qian. The Image draws a virtue from the earth’s carrying of all things; the first line shows how great changes begin small.
 anthology: 坤卦說的是大地。大地從不爭先，卻把山河草木全都承載起來，君子看了，便學著用寬厚的德行容納別人。卦裡還有一個細心的觀察：腳下剛踩到薄薄的霜，就該想到堅硬的冰快要來了，因為大的變化都是一點點積成的。
 paragraphs:

@@ -6,7 +6,7 @@ aliases:
 - 多行不義必自斃
 author: {zh: 左丘明（舊說）, en: Zuo Qiuming (traditional)}
 introduction:
-  zh: 《左傳》的第一個長篇故事。母親偏愛幼子，兄長縱容弟弟走向叛亂，再一舉將他擊敗。《春秋》只記了六個字，《左傳》補出始末，並解釋用字裡的褒貶。
+  zh: 《左傳》的第一個長篇故事。母親偏愛幼子，兄長縱容弟弟走向叛亂，再一舉將他擊敗。《春秋》只記了六個字，《左傳》補出始末，並解釋用字裡的褒貶。留意莊公每一次的答話。
   en: The first long story of the Zuo Tradition. A mother favors her younger son; the elder lets him drift into revolt and then crushes him. The Annals give six characters, and the Tradition supplies the story and explains the judgment in their wording.
 anthology: 鄭莊公出生時難產，母親武姜因此討厭他，偏愛弟弟段。段一步步擴張地盤，莊公只說「等著吧」，直到段要偷襲國都，才出兵把他趕走。莊公發誓不到黃泉不見母親，不久又後悔了。潁考叔教他挖一條見到泉水的地道，母子在地道裡相見，和好如初。
 paragraphs:

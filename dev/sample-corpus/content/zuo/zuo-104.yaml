@@ -6,7 +6,7 @@ aliases:
 - 東道主
 author: {zh: 左丘明（舊說）, en: Zuo Qiuming (traditional)}
 introduction:
-  zh: 魯僖公三十年，秦、晉兩國包圍鄭國，老臣燭之武連夜去見秦穆公，說服他撤兵。這裡節選說辭的核心，他不替鄭國求情，句句都從秦國的利害著想。
+  zh: 魯僖公三十年，秦、晉兩國包圍鄭國，老臣燭之武連夜去見秦穆公，說服他撤兵。這裡節選說辭的核心，他不替鄭國求情，句句都從秦國的利害著想。「東道主」一詞出自這裡。
   en: In 630 BCE Qin and Jin besieged Zheng, and the aged Zhu Zhiwu talked Qin into leaving. In this core of his speech he never pleads for Zheng and argues only from the interests of Qin.
 anthology: 鄭國被兩支大軍圍住，燭之武趁夜用繩子墜下城牆，去見秦穆公。他說：滅了鄭國，得好處的是您的鄰居晉國；鄰居強了，您就弱了。不如留下鄭國，做您東邊路上的主人，招待往來的使者。穆公聽了很高興，便同鄭國結了盟。
 paragraphs:
