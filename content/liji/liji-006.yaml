@@ -1,6 +1,11 @@
 section: liji-institutions
-title: {zh: 月令}
+title: {zh: 月令, en: The Monthly Ordinances}
+aliases: [東風解凍, 物勒工名, 腐草為螢, Yue Ling]
 translationSource: corpus/liji/liji006.txt
+introduction:
+  zh: 一部按十二個月編排的施政曆書，內容與《呂氏春秋》十二紀的首篇大致相同。每月先記星象與物候，再列天子的起居和應行的政令，最後警告違時的後果，全以五行配合貫串。後世七十二候的名目多見於此，春季禁伐護幼的規定也值得留意。
+  en: This almanac of government closely matches the twelve monthly chapters of the Lüshi chunqiu. Each month has its stars, its signs in nature, the king’s colors and food, its proper tasks and the disasters of acting out of season, all ordered by the five phases. Many of the traditional seventy-two seasonal signs appear here.
+anthology: 東風吹化了冰，魚游上來，大雁北歸，天子穿著青衣到東郊迎春，親手扶犁。這時不許砍樹，不許掏鳥窩。夏天螳螂出生，蟬聲響起，人人在田裡忙碌。涼風一到，白露降下，便修倉收糧，審理案件。等到水面結冰，就關好門戶，讓農夫歇息。歲末喜鵲開始築巢，人們又取出種子，修理農具，等著下一個春天。
 corrections:
   - {segment: 006-7a.10, old: 公, new: 三公, reason: Omission; supplied from siku-liji.}
   - {segment: 006-12a.3, old: 風雨, new: 雨水, reason: 'Received reading, as in siku-liji.'}
@@ -23,6 +28,7 @@ corrections:
   - {segment: 006-104a.6, old: 薄厚, new: 厚薄, reason: Transposition; order of siku-liji.}
   - {segment: 006-114a.9, old: 且, new: 沮, reason: 'Received reading, as in siku-liji.'}
   - {segment: 006-122a.11, old: 蟲蝗, new: 蝗蟲, reason: Transposition; order of siku-liji.}
+  - {segment: 006-134a.2, old: 令；, new: 令，, reason: 'The conditional clause takes a comma, as in the other months.'}
 retained:
   - {segment: 006-13a.11, text: 律中夾鍾, reason: 鍾 is an old spelling of 鐘; editions differ.}
   - {segment: 006-15a.11, text: 安萌牙, reason: Edition difference; the sense is the same with 芽.}
@@ -40,6 +46,15 @@ translationCorrections:
   - {line: 139, old: those 'Of brightness, new: those of brightness, reason: Transcription error.}
   - {line: 172, old: (between. Heaven, new: (between Heaven, reason: Transcription error.}
   - {line: 22, old: in the Womb, new: in the womb, reason: Transcription error.}
+  - {line: 238, old: 'various, officers', new: various officers, reason: Transcription error.}
+  - {line: 277, old: 'its, genuineness', new: its genuineness, reason: Transcription error.}
+  - {line: 301, old: 'take, them', new: take them, reason: Transcription error.}
+  - {line: 301, old: 'from, the hills', new: from the hills, reason: Transcription error.}
+  - {line: 301, old: meres. edible, new: 'meres, edible', reason: Transcription error.}
+  - {line: 322, old: 'is, closed', new: is closed, reason: Transcription error.}
+  - {line: 325, old: 'sacrifices:-to', new: 'sacrifices: to', reason: Transcription error.}
+  - {line: 181, old: dew descends the, new: dew descends; the, reason: Transcription error.}
+  - {line: 187, old: the ceremony) the, new: 'the ceremony, the', reason: Transcription error.}
 paragraphs:
   - first: 006-1a.3
     last: 006-2a.1
@@ -461,207 +476,385 @@ paragraphs:
     last: 006-63a.1
     opening: 天子居大
     translation: '175'
+    vernacular: 天子住在明堂中央的太室。乘坐大輅車，駕黃身黑鬃的馬，車上插黃色的龍旗，穿黃色的衣服，佩黃色的玉。吃稷和牛肉。用的器物圓而寬大。
+    readings:
+      - {lemma: 衣, context: 衣黃, pinyin: yì}
   - first: 006-63a.2
     last: 006-64a.1
     opening: 孟秋之月
     translation: '178'
+    vernacular: 秋季的第一個月，太陽運行到翼宿，黃昏時建星在南方天空正中，黎明時畢宿在正中。這一季的日干是庚辛。主宰的帝是少皞，輔佐的神是蓐收。相配的動物是長毛的獸類。五音中屬商，十二律中應夷則。數是九。味道是辛辣，氣味是腥。祭祀的是門神，祭品以肝為先。
+    readings:
+      - {lemma: 中, context: 中夷, pinyin: zhòng}
   - first: 006-64a.2
     last: 006-65a.1
     opening: 涼風至白
     translation: '181'
+    vernacular: 涼風吹來，白露降下，寒蟬鳴叫。鷹捕到鳥先陳列起來，像在祭祀，從這時起開始施行殺戮。
   - first: 006-65a.2
     last: 006-66a.1
     opening: 天子居總
     translation: '184'
+    vernacular: 天子住在西面總章的左側室，乘坐兵車，駕白身黑鬃的馬，車上插白色的龍旗，穿白色的衣服，佩白色的玉，吃麻籽和狗肉，用的器物有棱角而深。
+    readings:
+      - {lemma: 衣, context: 衣白, pinyin: yì}
   - first: 006-66a.2
     last: 006-66a.21
     opening: 是月也以
     translation: '187'
+    vernacular: 這個月，節氣是立秋。立秋前三天，太史稟告天子說：「某日立秋，旺盛的德性在金。」天子於是齋戒。立秋那天，天子親自率領三公、九卿、諸侯、大夫，到西郊迎接秋天。回來以後，在朝廷上賞賜將帥和武士。天子命令將帥挑選士兵，磨利兵器，選拔訓練傑出的人，專任有戰功的人，去征討不義。查辦誅罰暴虐傲慢的人，來表明好惡，使遠方的人歸順。
+    readings:
+      - {lemma: 齊, pinyin: zhāi}
+      - {lemma: 還, pinyin: xuán}
   - first: 006-66a.22
     last: 006-66a.38
     opening: 是月也命
     translation: '190'
+    vernacular: 這個月，命令主管官員修訂法制，修繕監獄，備好腳鐐手銬，禁止奸邪，慎重懲治罪惡，務必把罪犯捉拿歸案。命令獄官察看傷勢，檢驗創口，查看骨折，審定是否斷裂。判決訴訟一定要公正。處決有罪的人，從嚴判定刑罰。天地間開始有肅殺之氣，不可以寬縱懈怠。
+    readings:
+      - {lemma: 創, pinyin: chuāng}
   - first: 006-66a.39
     last: 006-66a.50
     opening: 是月也農
     translation: '193'
+    vernacular: 這個月，農官獻上新穀。天子嘗新，先進獻給宗廟。命令百官開始徵收，修好堤防，仔細堵塞缺口，來防備水災。修繕房屋，給牆壁培土，修補城郭。
   - first: 006-66a.51
     last: 006-67a.1
     opening: 是月也毋
     translation: '196'
+    vernacular: 這個月，不要分封諸侯，不要任命大官。不要分割土地，不要派遣重要的使節，不要送出厚重的禮物。
   - first: 006-67a.2
     last: 006-68a.1
     opening: 孟秋行冬
     translation: '199'
+    vernacular: 孟秋如果施行冬季的政令，陰氣就過於強盛，有甲殼的蟲毀壞穀物，敵軍就會到來。施行春季的政令，國中就會乾旱，陽氣又回轉，五穀不結實。施行夏季的政令，國中就多火災。冷熱失去節度，人民多患瘧疾。
   - first: 006-68a.2
     last: 006-69a.1
     opening: 仲秋之月
     translation: '202'
+    vernacular: 秋季的第二個月，太陽運行到角宿，黃昏時牽牛宿在南方天空正中，黎明時觜宿在正中。日干是庚辛，主宰的帝是少皞，輔佐的神是蓐收。相配的動物是長毛的獸類。五音中屬商，十二律中應南呂。數是九。味道是辛辣，氣味是腥。祭祀的是門神，祭品以肝為先。
+    readings:
+      - {lemma: 角, pinyin: jué}
+      - {lemma: 中, context: 中南, pinyin: zhòng}
   - first: 006-69a.2
     last: 006-70a.1
     opening: 盲風至鴻
     translation: '205'
+    vernacular: 疾風颳來，大雁從北方飛來，燕子回南方去。各種鳥兒儲存過冬的食物。
   - first: 006-70a.2
     last: 006-71a.1
     opening: 天子居總
     translation: '208'
+    vernacular: 天子住在總章的正室，乘坐兵車，駕白身黑鬃的馬，車上插白色的龍旗，穿白色的衣服，佩白色的玉，吃麻籽和狗肉。用的器物有棱角而深。
+    readings:
+      - {lemma: 衣, context: 衣白, pinyin: yì}
   - first: 006-71a.2
     last: 006-74a.1
     opening: 是月也養
     translation: '211'
+    vernacular: 這個月，要奉養衰老的人，送給他們憑几和手杖，分發粥和飲食。命令掌管服裝的官備辦整理衣裳，花紋刺繡有定規，尺寸有大小，長度有長短。衣服各有定量，一定遵循舊制，冠和帶也有常規。命令主管官員重申各種刑罰，處斬處死一定要恰當，不得枉法冤屈。枉法冤屈而判得不當，自己反要遭殃。
+    readings:
+      - {lemma: 衰, pinyin: shuāi}
+      - {lemma: 量, pinyin: liàng}
+      - {lemma: 當, context: 當毋, pinyin: dàng}
+      - {lemma: 當, context: 當反, pinyin: dàng}
   - first: 006-74a.2
     last: 006-77a.1
     opening: 是月也乃
     translation: '214'
+    vernacular: 這個月，命令太宰、太祝巡視祭祀用的牲畜，看肢體是否完整，查飼料餵養的情況，看肥瘦，察毛色。一定要按祭祀的種類分別，量大小，看角的長短，都要合乎標準。這五項都合適了，上帝才會享用。天子於是舉行驅逐疫鬼的儺祭，使秋氣通暢。配著狗肉嘗新收的麻籽，先進獻給宗廟。
+    readings:
+      - {lemma: 中, pinyin: zhòng}
+      - {lemma: 當, pinyin: dàng}
+      - {lemma: 難, pinyin: nuó, reason: {zh: 通「儺」, en: 'For 儺: exorcism'}}
   - first: 006-77a.2
     last: 006-79a.1
     opening: 是月也可
     translation: '217'
+    vernacular: 這個月，可以修築城郭，建造都邑，挖掘地窖，修整糧倉。命令主管官員督促人民收割，務必儲存蔬菜，多多積聚。又鼓勵種麥，不得錯過農時。有錯過農時的，一定治罪，不必遲疑。
+    readings:
+      - {lemma: 趣, pinyin: cù}
+      - {lemma: 種, pinyin: zhòng}
   - first: 006-79a.2
     last: 006-80a.6
     opening: 是月也日
     translation: '220'
+    vernacular: 這個月，白天和黑夜一樣長，雷聲開始停息。蟄伏的蟲用泥把洞口封小，肅殺之氣漸漸強盛，陽氣一天天衰退，水開始乾涸。在晝夜平分的時候，要統一尺度和量器，校平秤錘和秤桿，核正鈞、石的重量，校驗斗斛。
+    readings:
+      - {lemma: 衰, pinyin: shuāi}
+      - {lemma: 量, pinyin: liàng}
+      - {lemma: 角, pinyin: jué}
   - first: 006-80a.7
     last: 006-82a.1
     opening: 是月也易
     translation: '223'
+    vernacular: 這個月，減輕關卡和集市的稅，招徠商販，收進貨物，來方便人民的生計。四方的人都來聚集，遠鄉的人都來到，財物就不會短缺，國家不會缺少用度，各種事情都能辦成。凡是舉辦大事，不要違背天道，一定要順應時令，謹慎地依照相應的類別去做。
   - first: 006-82a.2
     last: 006-83a.1
     opening: 仲秋行春
     translation: '226'
+    vernacular: 仲秋如果施行春季的政令，秋雨就不下，草木又開花，國中就有恐慌。施行夏季的政令，國中就會乾旱，該蟄伏的蟲不躲藏，五穀又發芽。施行冬季的政令，風災就屢次發生，雷聲提前停息，草木過早枯死。
+    readings:
+      - {lemma: 數, pinyin: shuò}
+      - {lemma: 蚤, pinyin: zǎo, reason: {zh: 通「早」, en: 'For 早: early'}}
   - first: 006-83a.2
     last: 006-84a.1
     opening: 季秋之月
     translation: '229'
+    vernacular: 秋季的第三個月，太陽運行到房宿，黃昏時虛宿在南方天空正中，黎明時柳宿在正中。日干是庚辛。主宰的帝是少皞，輔佐的神是蓐收。相配的動物是長毛的獸類，五音中屬商，十二律中應無射。數是九。味道是辛辣，氣味是腥。祭祀的是門神，祭品以肝為先。
+    readings:
+      - {lemma: 中, context: 中無, pinyin: zhòng}
   - first: 006-84a.2
     last: 006-85a.1
     opening: 鴻鴈來賓
     translation: '232'
+    vernacular: 大雁飛來，像賓客一樣暫住。雀鳥進入大海變成蛤蜊。菊開出黃花，豺捕到野獸陳列起來，像在祭祀，然後殺來吃。
+    readings:
+      - {lemma: 爵, pinyin: què}
+      - {lemma: 華, pinyin: huā}
+    variants:
+      - lemma: 鞠
+        kind: textual
+        text: 菊
+        witness: jingdian-shiwen
+        note:
+          zh: 別本作「菊」，是後起的通行字；這是古書中記菊花物候的名句。
+          en: Another copy has 菊, the later standard character for the chrysanthemum.
   - first: 006-85a.2
     last: 006-86a.1
     opening: 天子居總
     translation: '235'
+    vernacular: 天子住在總章的右側室，乘坐兵車，駕白身黑鬃的馬，車上插白色的龍旗，穿白色的衣服，佩白色的玉。吃麻籽和狗肉，用的器物有棱角而深。
+    readings:
+      - {lemma: 衣, context: 衣白, pinyin: yì}
   - first: 006-86a.2
     last: 006-87a.6
     opening: 是月也申
     translation: '238'
+    vernacular: 這個月，重申並嚴明號令。命令百官不論貴賤都要致力於收納，來配合天地的閉藏，不得再有散出。又命令冢宰，在農作物全部收齊以後，登記五穀的總數，把藉田的收成藏進供祭祀用的神倉，一定要恭敬謹慎。
+    readings:
+      - {lemma: 內, pinyin: nà}
   - first: 006-87a.7
     last: 006-90a.1
     opening: 是月也霜
     translation: '241'
+    vernacular: 這個月，開始降霜，各種工匠就停工休息。命令主管官員說：「寒氣一齊來到，人民的體力承受不了，讓他們都回到屋裡去。」上旬的丁日，命令樂正到學校教練吹奏。
   - first: 006-90a.2
     last: 006-92a.1
     opening: 是月也大
     translation: '244'
+    vernacular: 這個月，舉行遍祭五帝的大饗和宗廟的嘗祭，主管的人向天子報告犧牲已經備齊。會合諸侯，命令各縣，領受來年每月的朔日，以及諸侯向人民徵稅輕重的法則、進貢的數目；這些都以路程的遠近和土地適宜的出產為標準，用來供給祭天祭祖的事，不得有偏私。
+    readings:
+      - {lemma: 為, context: 為來, pinyin: wèi}
   - first: 006-92a.2
     last: 006-93a.1
     opening: 是月也天
     translation: '247'
+    vernacular: 這個月，天子借打獵來教練人民，演習五種兵器，頒布用馬的政令。命令車夫和七類管馬的人都套好車，插上旌旗，按等級分派車輛，整齊地排列在獵場的屏障外面。司徒把教鞭插在腰帶上，面朝北告誡眾人。天子於是穿上戎裝，拿著弓，挾著箭去打獵，命令主管祭祀的官用獵物祭四方的神。
   - first: 006-93a.2
     last: 006-95a.1
     opening: 是月也草
     translation: '250'
+    vernacular: 這個月，草木枯黃凋落，於是砍柴燒炭。蟄伏的蟲都低頭躲在洞裡，用泥封住洞口。於是督促判案行刑，不得留下有罪而未決的人。收回不應得的俸祿官秩，取消不合宜的供養。
+    readings:
+      - {lemma: 趣, pinyin: cù}
+      - {lemma: 當, pinyin: dàng}
   - first: 006-95a.2
     last: 006-96a.1
     opening: 是月也天
     translation: '253'
+    vernacular: 這個月，天子配著狗肉嘗新收的稻米，先進獻給宗廟。
   - first: 006-96a.2
     last: 006-97a.1
     opening: 季秋行夏
     translation: '256'
+    vernacular: 季秋如果施行夏季的政令，國中就會發大水，過冬的儲藏被毀壞，人民多鼻塞打噴嚏。施行冬季的政令，國中就多盜賊，邊境不安寧，國土被分裂。施行春季的政令，暖風就會吹來，人民精神懈怠，戰事興起而不止息。
+    readings:
+      - {lemma: 解, pinyin: xiè}
   - first: 006-97a.2
     last: 006-98a.1
     opening: 孟冬之月
     translation: '259'
+    vernacular: 冬季的第一個月，太陽運行到尾宿，黃昏時危宿在南方天空正中，黎明時七星在正中。這一季的日干是壬癸。主宰的帝是顓頊，輔佐的神是玄冥。相配的動物是有甲殼的一類。五音中屬羽，十二律中應應鍾。數是六。味道是鹹，氣味是腐朽。祭祀的是路神，祭品以腎為先。
+    readings:
+      - {lemma: 中, context: 中應, pinyin: zhòng}
   - first: 006-98a.2
     last: 006-99a.1
     opening: 水始冰地
     translation: '262'
+    vernacular: 水開始結冰，地開始上凍。野雞進入大水變成大蛤。彩虹隱藏起來，不再出現。
+    readings:
+      - {lemma: 見, pinyin: xiàn}
   - first: 006-99a.2
     last: 006-100a.1
     opening: 天子居玄
     translation: '265'
+    vernacular: 天子住在北面玄堂的左側室，乘坐黑色的車，駕鐵黑色的馬，車上插黑色的龍旗，穿黑色的衣服，佩黑色的玉。吃黍米和豬肉。用的器物腹大而口小。
+    readings:
+      - {lemma: 衣, context: 衣黑, pinyin: yì}
   - first: 006-100a.2
     last: 006-101a.1
     opening: 是月也以
     translation: '268'
+    vernacular: 這個月，節氣是立冬。立冬前三天，太史稟告天子說：「某日立冬，旺盛的德性在水。」天子於是齋戒。立冬那天，天子親自率領三公、九卿、大夫，到北郊迎接冬天。回來以後，獎賞為國事而死的人，撫恤他們留下的孤兒寡婦。
+    readings:
+      - {lemma: 齊, pinyin: zhāi}
+      - {lemma: 還, pinyin: xuán}
   - first: 006-101a.2
     last: 006-102a.1
     opening: 是月也命
     translation: '271'
+    vernacular: 這個月，命令太史用牲血塗龜甲和蓍草，察看兆紋，審定卦象的吉凶。要查察曲意逢迎、結黨營私的人，使他們的罪行無從掩蓋。
   - first: 006-102a.2
     last: 006-105a.1
     opening: 是月也天
     translation: '274'
+    vernacular: 這個月，天子開始穿皮裘。命令主管官員說：「天氣上升，地氣下降，天地不相交通，閉塞起來就成了冬天。」命令百官小心做好遮蓋收藏。命令司徒巡視堆積的糧草，不得有沒收藏起來的。給城郭培土，警戒城門里門，修好門閂，管好鎖鑰，加固疆界，防備邊境，修好要塞，嚴守關卡橋梁，堵塞小路。整頓喪事的規章，分辨殮衣的多少，審定棺椁的厚薄，以及墓地、墳丘的大小、高低、厚薄的尺度，使它們合乎貴賤的等級。
+    readings:
+      - {lemma: 塞, context: 塞謹, pinyin: sài}
   - first: 006-105a.2
     last: 006-106a.1
     opening: 是月也命
     translation: '277'
+    vernacular: 這個月，命令工師呈報工匠的成績，陳列祭器，查驗是否合乎規格。不得製作過分奇巧的東西來惑亂君上的心。一定以做工精緻為上等。器物上要刻上工匠的名字，來考查他是否實在。做得不合格的，一定要治他的罪，並追究實情。
+    readings:
+      - {lemma: 當, pinyin: dàng}
+    famousLines:
+      - {lemma: 物勒工名以考其誠, english: 'Every article is engraved with its maker’s name, so that his honesty can be checked.'}
   - first: 006-106a.2
     last: 006-109a.1
     opening: 是月也大
     translation: '280'
+    vernacular: 這個月，舉行盛大的飲宴，把牲肉盛在俎上。天子向日月星辰祈求來年豐收，大量宰殺牲畜祭祀國社以及城門里門。用獵物祭祀祖先和五祀之神，慰勞農夫，讓他們休息。天子又命令將帥講習武事，演練射箭、駕車，比試力氣。
+    readings:
+      - {lemma: 勞, pinyin: lào}
+      - {lemma: 角, pinyin: jué}
   - first: 006-109a.2
     last: 006-110a.1
     opening: 是月也乃
     translation: '283'
+    vernacular: 這個月，命令主管水澤的官和漁師徵收河泉池澤的賦稅。不得侵奪剝削廣大人民，替天子在下面招來怨恨。有這樣做的，一定治罪，不予赦免。
+    readings:
+      - {lemma: 為, pinyin: wèi}
   - first: 006-110a.2
     last: 006-111a.1
     opening: 孟冬行春
     translation: '286'
+    vernacular: 孟冬如果施行春季的政令，冰凍就封閉不嚴，地氣向上洩散，人民多有流亡。施行夏季的政令，國中就多暴風，正當冬天卻不冷，蟄伏的蟲又爬出來。施行秋季的政令，霜雪就不按時降下，小的戰事時常發生，國土被侵佔。
   - first: 006-111a.2
     last: 006-112a.1
     opening: 仲冬之月
     translation: '289'
+    vernacular: 冬季的第二個月，太陽運行到斗宿，黃昏時壁宿在南方天空正中，黎明時軫宿在正中。日干是壬癸。主宰的帝是顓頊，輔佐的神是玄冥。相配的動物是有甲殼的一類。五音中屬羽，十二律中應黃鍾。數是六。味道是鹹，氣味是腐朽。祭祀的是路神，祭品以腎為先。
+    readings:
+      - {lemma: 中, context: 中黃, pinyin: zhòng}
   - first: 006-112a.2
     last: 006-113a.1
     opening: 冰益壯地
     translation: '292'
+    vernacular: 冰結得更厚，地面開始凍裂。夜裡鳴叫盼天亮的鶡旦鳥不再叫，老虎開始交配。
   - first: 006-113a.2
     last: 006-115a.1
     opening: 天子居玄
     translation: '295'
+    vernacular: 天子住在玄堂的正室，乘坐黑色的車，駕鐵黑色的馬，車上插黑色的龍旗，穿黑色的衣服，佩黑色的玉。吃黍米和豬肉，用的器物腹大而口小。告誡軍士要有為國效死的決心。命令主管官員說：「不要興辦土木工程，千萬不要揭開遮蓋的東西，不要拆開房屋，不要徵發大批民眾，要牢牢地封閉。地氣如果洩漏，就叫做打開了天地的房屋，各種蟄伏的蟲就會死去，人民必定染上疫病，隨之而來的是死亡。這個月叫做暢月，是萬物充實的月份。」
+    readings:
+      - {lemma: 衣, context: 衣黑, pinyin: yì}
+      - {lemma: 喪, pinyin: sàng}
+    variants:
+      - lemma: 沮
+        kind: textual
+        text: 且
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「且泄」，是說地氣將要洩出；今本「沮泄」是說地氣敗壞洩漏。
+          en: The Kaowen’s old copy has 且, so that the earth’s vapors are “about to” escape; the received 沮 has them spoil and leak away.
   - first: 006-115a.2
     last: 006-118a.1
     opening: 是月也命
     translation: '298'
+    vernacular: 這個月，命令宦官之長重申宮中的禁令，檢查門戶，小心看守房室，內外的門一定都要關好。減省婦女的勞作，不准做過分奇巧的東西，即使是尊貴的親戚和親近的人，也沒有不受禁止的。命令酒官之長釀酒：高粱和稻米一定要齊備，酒麴一定要合時，浸泡蒸煮一定要潔淨，泉水一定要甘美，陶器一定要精良，火候一定要得當，這六樣都要兼顧。由酒官之長監督，不得有差錯。天子命令主管官員祭祀四海、大川、著名的水源、深淵湖澤和井泉，向它們祈禱。
+    readings:
+      - {lemma: 重, pinyin: chóng}
+      - {lemma: 省, pinyin: shěng}
+      - {lemma: 湛, pinyin: jiān}
+      - {lemma: 齊, context: 齊必, pinyin: jì}
+      - {lemma: 貸, pinyin: tè, reason: {zh: 通「忒」, en: 'For 忒: error'}}
   - first: 006-118a.2
     last: 006-118a.11
     opening: 是月也農
     translation: '301'
+    vernacular: 這個月，農民有不把堆積的糧草收藏好的，馬牛等牲畜有散放在外的，別人拿去也不追究。山林沼澤中，有能採摘野菜果實、獵取禽獸的人，主管田野的官要加以指導；有互相侵犯搶奪的，要治罪，不予赦免。
+    readings:
+      - {lemma: 畜, pinyin: chù}
+      - {lemma: 道, pinyin: dǎo}
   - first: 006-118a.12
     last: 006-120a.4
     opening: 是月也日
     translation: '304'
+    vernacular: 這個月，白天最短的日子到了。陰陽二氣相爭，各種生命開始萌動。君子要齋戒，居處一定要遮掩身體。身體要安寧，屏除音樂和女色，禁絕嗜好慾望。安定形體和性情，凡事都要平靜，等待陰陽消長的確定。這時芸香開始生長，荔挺草冒出來，蚯蚓在土中蜷曲，麋角脫落，泉水湧動。白天最短的時候，就可以砍伐樹木，割取大小竹子。
+    readings:
+      - {lemma: 耆, pinyin: shì, reason: {zh: 通「嗜」, en: 'For 嗜: craving'}}
   - first: 006-120a.5
     last: 006-122a.1
     opening: 是月也可
     translation: '307'
+    vernacular: 這個月，可以裁撤沒有事做的官職，除去沒有用處的器物。用泥塗抹宮闕、庭院和門戶，修築監獄，這是用來幫助天地閉藏的。
+    readings:
+      - {lemma: 闕, pinyin: què}
   - first: 006-122a.2
     last: 006-123a.1
     opening: 仲冬行夏
     translation: '310'
+    vernacular: 仲冬如果施行夏季的政令，國中就會乾旱，霧氣昏暗，還會打雷。施行秋季的政令，天就時常雨雪夾雜，瓜和葫蘆長不成，國家有大的戰事。施行春季的政令，就會蝗蟲為害，泉水都枯竭，人民多生疥瘡惡疾。
+    readings:
+      - {lemma: 雨, pinyin: yù}
   - first: 006-123a.2
     last: 006-124a.1
     opening: 季冬之月
     translation: '313'
+    vernacular: 冬季的第三個月，太陽運行到婺女宿，黃昏時婁宿在南方天空正中，黎明時氐宿在正中。日干是壬癸。主宰的帝是顓頊，輔佐的神是玄冥。相配的動物是有甲殼的一類。五音中屬羽，十二律中應大呂。數是六。味道是鹹，氣味是腐朽。祭祀的是路神，祭品以腎為先。
+    readings:
+      - {lemma: 中, context: 中大, pinyin: zhòng}
   - first: 006-124a.2
     last: 006-125a.1
     opening: 鴈北鄉鵲
     translation: '316'
+    vernacular: 大雁轉向北飛，喜鵲開始築巢。野雞鳴叫求偶，母雞下蛋孵雛。
   - first: 006-125a.2
     last: 006-128a.1
     opening: 天子居玄
     translation: '319'
+    vernacular: 天子住在玄堂的右側室。乘坐黑色的車，駕鐵黑色的馬，車上插黑色的龍旗，穿黑色的衣服，佩黑色的玉，吃黍米和豬肉，用的器物腹大而口小。命令主管官員舉行盛大的儺祭，在四方城門肢解牲畜，做出土牛，來送走寒氣。這時鷹隼兇猛而迅疾。於是把對山川、五帝的輔臣以及天上眾神的祭祀全部完成。
+    readings:
+      - {lemma: 衣, context: 衣黑, pinyin: yì}
+      - {lemma: 難, pinyin: nuó, reason: {zh: 通「儺」, en: 'For 儺: exorcism'}}
   - first: 006-128a.2
     last: 006-131a.3
     opening: 是月也命
     translation: '322'
+    vernacular: 這個月，命令漁師開始捕魚，天子親自前往，於是嘗魚，先進獻給宗廟。冰正結得厚，湖澤凍得又深又堅實。下令鑿冰，把冰藏進冰窖。下令通告人民取出五穀的種子。命令農官計劃耕作的事，修理耒耜，備好農具。命令樂師舉行大規模的吹奏合演，然後結束一年的樂事。又命令四方的監官收取按定額應交的柴木，來供給祭天祭祖以及各種祭祀燒火照明之用。
+    readings:
+      - {lemma: 監, pinyin: jiàn}
+      - {lemma: 燎, pinyin: liào}
   - first: 006-131a.4
     last: 006-134a.1
     opening: 是月也日
     translation: '325'
+    vernacular: 這個月，太陽走完了所有的星次，月亮完成了一年與太陽的會合，星辰在天上轉回原位。一年的日數快要終了，新的一年即將開始。要讓你們的農民專心務農，不要另有差使。天子於是同公、卿、大夫一起整頓國家的典章，討論四時的政令，以適應來年的需要。命令太史排定諸侯的次序，向他們徵收犧牲，來供給皇天、上帝、社稷的祭享。命令同姓的諸侯國供給宗廟祭祀用的牛羊犬豬。命令小宰依次列出從卿大夫到平民的田地數目，據此徵收犧牲，來供給山林名川的祭祀。凡是天下九州的人民，沒有不貢獻力量的，來供給皇天、上帝、社稷、宗廟、山林、名川的祭祀。
   - first: 006-134a.2
     last: 006-134a.13
     opening: 季冬行秋
     translation: '328'
+    vernacular: 季冬如果施行秋季的政令，白露就過早降下，有甲殼的蟲作怪成災，四方邊境的人民躲進城堡。施行春季的政令，胎兒和初生的幼兒就多受傷害，國中多有久治不癒的病，這叫做「逆」。施行夏季的政令，積水就會毀壞國家，應時的雪不下，冰凍消融。
+    readings:
+      - {lemma: 蚤, pinyin: zǎo, reason: {zh: 通「早」, en: 'For 早: early'}}
+      - {lemma: 夭, pinyin: ǎo}
+    variants:
+      - lemma: 釋
+        kind: textual
+        text: 液
+        witness: jingdian-shiwen
+        note:
+          zh: 一本作「消液」，說冰化成了水，意思與「消釋」相近。
+          en: One copy has 液, saying that the ice turns to liquid, close in sense to the received “melts away.”

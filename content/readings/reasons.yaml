@@ -272,3 +272,7 @@
 螣 tè: { zh: 吃禾葉的害蟲, en: an insect that eats the leaves of crops }
 彊 qiǎng: { zh: 土質堅硬；勉強, en: 'hard, of soil; to force' }
 亢 gāng: { zh: 星宿名，從《釋文》音剛, en: 'the constellation Gang, following the Shiwen' }
+趣 cù: { zh: 通「促」，催促, en: 'a loan for 促, to urge' }
+湛 jiān: { zh: 浸漬, en: to soak }
+爵 què: { zh: 通「雀」, en: 'a loan for 雀, a sparrow' }
+燎 liào: { zh: 祭祀或照明所燒的柴火（舊讀）, en: a ritual fire or torch (traditional reading) }
