@@ -277,3 +277,4 @@
 爵 què: { zh: 通「雀」, en: 'a loan for 雀, a sparrow' }
 燎 liào: { zh: 祭祀或照明所燒的柴火（舊讀）, en: a ritual fire or torch (traditional reading) }
 斁 dù: { zh: 敗壞。, en: To be ruined. }
+累 lèi: { zh: 牽累，損害。, en: To burden or impair. }
