@@ -278,3 +278,4 @@
 燎 liào: { zh: 祭祀或照明所燒的柴火（舊讀）, en: a ritual fire or torch (traditional reading) }
 斁 dù: { zh: 敗壞。, en: To be ruined. }
 累 lèi: { zh: 牽累，損害。, en: To burden or impair. }
+除 zhù: { zh: 舊讀去聲，義為過去、更替或給予。, en: 'An old falling-tone reading: “to pass away,” or “to bestow.”' }
