@@ -279,3 +279,5 @@
 斁 dù: { zh: 敗壞。, en: To be ruined. }
 累 lèi: { zh: 牽累，損害。, en: To burden or impair. }
 除 zhù: { zh: 舊讀去聲，義為過去、更替或給予。, en: 'An old falling-tone reading: “to pass away,” or “to bestow.”' }
+殽 yáo: { zh: 同「肴」，指菜餚。, en: 'The same as 肴, a dish of food.' }
+貆 huán: { zh: 獸名，指幼貉，一說豬獾。, en: 'A young raccoon dog, or a badger.' }
