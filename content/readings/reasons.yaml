@@ -281,3 +281,4 @@
 除 zhù: { zh: 舊讀去聲，義為過去、更替或給予。, en: 'An old falling-tone reading: “to pass away,” or “to bestow.”' }
 殽 yáo: { zh: 同「肴」，指菜餚。, en: 'The same as 肴, a dish of food.' }
 貆 huán: { zh: 獸名，指幼貉，一說豬獾。, en: 'A young raccoon dog, or a badger.' }
+稅 tuō: { zh: 通「脫」，解開、脫下。, en: 'A loan for 脫, “to loosen or take off.”' }
