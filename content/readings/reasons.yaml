@@ -284,3 +284,4 @@
 稅 tuō: { zh: 通「脫」，解開、脫下。, en: 'A loan for 脫, “to loosen or take off.”' }
 歸 kuì: { zh: 通「饋」，贈送, en: 'a loan for 饋, to present as a gift' }
 靡 mí: { zh: 分散，引申為共享。, en: 'Means “to divide,” and so “to share.”' }
+繻 rú: { zh: 通「濡」，沾濕、滲漏。, en: 'Stands for 濡, “to get wet, to leak.”' }
