@@ -285,3 +285,4 @@
 歸 kuì: { zh: 通「饋」，贈送, en: 'a loan for 饋, to present as a gift' }
 靡 mí: { zh: 分散，引申為共享。, en: 'Means “to divide,” and so “to share.”' }
 繻 rú: { zh: 通「濡」，沾濕、滲漏。, en: 'Stands for 濡, “to get wet, to leak.”' }
+錞 duì: { zh: 矛戟柄末端的金屬套。, en: The metal cap on the butt of a spear. }
