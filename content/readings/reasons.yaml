@@ -286,3 +286,4 @@
 靡 mí: { zh: 分散，引申為共享。, en: 'Means “to divide,” and so “to share.”' }
 繻 rú: { zh: 通「濡」，沾濕、滲漏。, en: 'Stands for 濡, “to get wet, to leak.”' }
 錞 duì: { zh: 矛戟柄末端的金屬套。, en: The metal cap on the butt of a spear. }
+含 hàn: { zh: 放在死者口中的珠玉（舊讀）, en: jade placed in the mouth of the dead (traditional reading) }
