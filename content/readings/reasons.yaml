@@ -287,3 +287,5 @@
 繻 rú: { zh: 通「濡」，沾濕、滲漏。, en: 'Stands for 濡, “to get wet, to leak.”' }
 錞 duì: { zh: 矛戟柄末端的金屬套。, en: The metal cap on the butt of a spear. }
 含 hàn: { zh: 放在死者口中的珠玉（舊讀）, en: jade placed in the mouth of the dead (traditional reading) }
+汙 wā: { zh: 在地上挖坑, en: to hollow out the ground }
+醍 tǐ: { zh: 淺紅色的酒, en: a pale red ale }
