@@ -289,3 +289,4 @@
 含 hàn: { zh: 放在死者口中的珠玉（舊讀）, en: jade placed in the mouth of the dead (traditional reading) }
 汙 wā: { zh: 在地上挖坑, en: to hollow out the ground }
 醍 tǐ: { zh: 淺紅色的酒, en: a pale red ale }
+繆 miù: { zh: 通「謬」，錯亂, en: 'a loan for 謬, error or confusion' }
