@@ -263,7 +263,6 @@
 賁 fén: { zh: 大，宏大。, en: 'Great, grand.' }
 瞑 miàn: { zh: 「瞑眩」指服藥後頭暈目眩。, en: 'In 瞑眩, the dizziness caused by strong medicine.' }
 其 jī: { zh: 句末語氣詞，表示疑問。, en: A sentence-final particle marking a question. }
-燎 liǎo: { zh: 延燒，放火焚燒。, en: 'To burn, as a spreading fire.' }
 臭 chòu: { zh: 腐臭，發出惡臭。, en: To rot or stink. }
 厭 yān: { zh: 滿足、安然。, en: To be satisfied or at ease. }
 角 jué: { zh: 五音之一；又指較量、校驗, en: the third note of the scale; also to compare or test }
@@ -290,3 +289,5 @@
 汙 wā: { zh: 在地上挖坑, en: to hollow out the ground }
 醍 tǐ: { zh: 淺紅色的酒, en: a pale red ale }
 繆 miù: { zh: 通「謬」，錯亂, en: 'a loan for 謬, error or confusion' }
+差 chāi: { zh: 義為選擇。, en: Means “to choose.” }
+燎 liǎo: { zh: 義為焚燒，也形容明亮。, en: 'Means “to burn,” or describes brightness.' }
