@@ -291,3 +291,4 @@
 繆 miù: { zh: 通「謬」，錯亂, en: 'a loan for 謬, error or confusion' }
 差 chāi: { zh: 義為選擇。, en: Means “to choose.” }
 燎 liǎo: { zh: 義為焚燒，也形容明亮。, en: 'Means “to burn,” or describes brightness.' }
+奸 gān: { zh: 通「干」，侵犯、違犯。, en: 'A loan for 干, “to violate or encroach on.”' }

@@ -22,3 +22,10 @@ paragraphs:
     readings:
       - {lemma: 為, pinyin: wèi}
       - {lemma: 間, pinyin: jiàn}
+    variants:
+      - lemma: 間
+        kind: graphic
+        text: 閒
+        note:
+          zh: 「間」古書多寫作「閒」，像月光透過門縫；這裡讀去聲，指鑽空子。
+          en: Old books write 間 as 閒, moonlight through a gap in a gate; here it is a verb, “to exploit an opening.”

@@ -36,5 +36,5 @@ paragraphs:
         kind: graphic
         text: 頹
         note:
-          zh: 王子的名字「穨」，通行的寫法是「頹」，《史記》等書也有異寫。
+          zh: 王子的名字「穨」，通行的寫法是「頹」。
           en: The prince’s name, 穨, is more commonly written 頹.

@@ -36,7 +36,6 @@ paragraphs:
     vernacular: 二十二年春季，陳國人殺了他們的太子御寇。陳國的公子完和顓孫逃到齊國。顓孫又從齊國逃來魯國。齊侯要讓敬仲即公子完做卿。他推辭說：「寄居在外的臣子，如果有幸得到寬恕，遇上寬厚的政治，赦免我不熟悉教訓的過失，使我免於罪責，放下負擔，這就是您的恩惠了。我得到的已經很多，怎敢辱沒高位，招來對官員不稱職的指責？我冒死向您稟告。《詩》說：『高高的車子遠遠駛來，用弓來召喚我。難道我不想去？只怕朋友們責備。』」齊侯便讓他做掌管百工的工正。他請桓公喝酒，桓公很高興。桓公說：「點上燈燭接著喝。」他推辭說：「臣只占卜了白天，沒有占卜夜晚，不敢從命。」
     english: 'In the twenty-second year, in spring, the men of Chen killed their heir, Yukou. Prince Wan of Chen fled to Qi with Zhuansun, who then fled from Qi to us. The Marquis of Qi wanted to make Wan, known as Jingzhong, a minister. He declined: “If a stranger like me is fortunate enough to be pardoned, to live under your lenient rule, to be forgiven his want of training, spared punishment and allowed to lay down his burden, that is your kindness. I have received much already. Dare I disgrace a high position and invite criticism of your appointments? I say so at the risk of death. The Songs say, ‘From his tall carriage he summons me with a bow. Do I not wish to go? But I fear my friends.’” He was made director of artisans. He entertained Duke Huan with wine, and they were merry. The duke said, “Bring lights and let us continue.” He declined: “I divined about the day, but not about the night. I dare not.”'
     readings:
-      - {lemma: 擔, pinyin: dàn}
       - {lemma: 飲, pinyin: yìn}
       - {lemma: 樂, pinyin: lè}
     variants:
