@@ -292,3 +292,5 @@
 差 chāi: { zh: 義為選擇。, en: Means “to choose.” }
 燎 liǎo: { zh: 義為焚燒，也形容明亮。, en: 'Means “to burn,” or describes brightness.' }
 奸 gān: { zh: 通「干」，侵犯、違犯。, en: 'A loan for 干, “to violate or encroach on.”' }
+繁 pán: { zh: 通「鞶」，馬的腹帶, en: 'a loan for 鞶, a horse’s girth' }
+散 sǎn: { zh: 容五升的酒器；閒散，不自檢束, en: a large ale cup; loose or idle }
