@@ -294,3 +294,4 @@
 奸 gān: { zh: 通「干」，侵犯、違犯。, en: 'A loan for 干, “to violate or encroach on.”' }
 繁 pán: { zh: 通「鞶」，馬的腹帶, en: 'a loan for 鞶, a horse’s girth' }
 散 sǎn: { zh: 容五升的酒器；閒散，不自檢束, en: a large ale cup; loose or idle }
+校 xiào: { zh: 學校，古代地方上講學、聚會的場所。, en: 'A school: a local place of instruction and assembly.' }
