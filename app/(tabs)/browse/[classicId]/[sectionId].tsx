@@ -1,0 +1,1 @@
+export { PassageListScreen as default } from '@/features/browse/PassageListScreen';

@@ -1,0 +1,1 @@
+export { ClassicsScreen as default } from '@/features/browse/ClassicsScreen';

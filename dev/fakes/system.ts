@@ -1,0 +1,5 @@
+import type { SystemServices } from '@/services/system';
+
+export function createFakeSystem(_faults: string[] = []): SystemServices {
+  return {};
+}

@@ -1,0 +1,38 @@
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  roots: ['src', 'test', 'tools', 'dev', 'plugins', 'app'].map((name) => `<rootDir>/${name}`),
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|@gorhom|@formatjs|standard-navigation))',
+  ],
+};
+
+/** Screens and device adapters, in `.test.tsx` files, run once for each platform. */
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.(db|bin)$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/set-up-screens.tsx', '<rootDir>/test/support/fail-on-console.ts'],
+  };
+}
+
+module.exports = {
+  globalSetup: '<rootDir>/test/support/global-setup.js',
+  // The first render of a run transforms every route.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

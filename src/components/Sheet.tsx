@@ -1,0 +1,127 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '@/theme/theme-context';
+import { GUTTER, RADIUS } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useBackHandler } from './use-back-handler';
+
+const MAX_SHEET_WIDTH = 600;
+const MAX_HEIGHT_FRACTION = 0.86;
+const SPRING = { stiffness: 700, damping: 47.6, mass: 1, overshootClamping: true };
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the learner dismisses the sheet or navigates away from its screen. */
+  onClose(): void;
+  title?: string;
+  overline?: string;
+  /** False for content with its own gestures, such as a slider or a canvas; the handle still drags. */
+  isContentDraggable?: boolean;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  const { t } = useLingui();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      style={[props.style, styles.scrim]}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t`Dismiss`}
+      accessibilityHint=""
+    />
+  );
+}
+
+/** A modal bottom sheet, sized to its content. The content mounts only while the sheet is shown. */
+export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = true, children }: SheetProps) {
+  const styles = useStyles();
+  const { t } = useLingui();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isFocused = useIsFocused();
+  const isShown = isOpen && isFocused;
+
+  // The last content stays rendered during the exit animation, after the caller has cleared it.
+  const [content, setContent] = useState({ title, overline, children });
+  if (isOpen && (content.children !== children || content.title !== title || content.overline !== overline)) {
+    setContent({ title, overline, children });
+  }
+
+  useEffect(() => {
+    if (!isShown) return;
+    const modal = modalRef.current;
+    modal?.present();
+    return () => modal?.dismiss();
+  }, [isShown]);
+
+  useBackHandler(isShown, onClose);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={() => isOpen && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      animationConfigs={SPRING}
+      topInset={insets.top}
+      maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
+      enableContentPanningGesture={isContentDraggable}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+        >
+          {content.title && (
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                {content.overline && (
+                  <AppText variant="overline" color="accent">
+                    {content.overline}
+                  </AppText>
+                )}
+                <AppText variant="sheetTitle" role="heading">
+                  {content.title}
+                </AppText>
+              </View>
+              <IconButton icon="close" label={t`Close`} color="textSecondary" onPress={onClose} />
+            </View>
+          )}
+          {content.children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  background: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet },
+  handle: { width: 32, height: 4, backgroundColor: colors.outlineStrong, opacity: 0.5 },
+  content: { paddingHorizontal: GUTTER },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -10, paddingBottom: 10 },
+  titles: { flex: 1 },
+}));

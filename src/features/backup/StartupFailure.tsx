@@ -1,0 +1,5 @@
+import { ErrorState } from '@/components/QueryState';
+
+export function StartupFailure({ onRetry }: { error: Error; onRetry(): void }) {
+  return <ErrorState onRetry={onRetry} />;
+}

@@ -1,0 +1,3 @@
+export function SystemSurfaces() {
+  return null;
+}

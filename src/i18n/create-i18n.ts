@@ -1,0 +1,18 @@
+// Hermes has neither Intl.Locale nor Intl.PluralRules, and the second polyfill needs the first.
+import '@formatjs/intl-locale/polyfill';
+import '@formatjs/intl-pluralrules/polyfill';
+import '@formatjs/intl-pluralrules/locale-data/en';
+import '@formatjs/intl-pluralrules/locale-data/zh';
+
+import { setupI18n, type I18n } from '@lingui/core';
+
+import type { UiLocale } from './locale';
+import { messages as englishMessages } from './locales/en';
+import { messages as simplifiedMessages } from './locales/zh-Hans';
+import { messages as traditionalMessages } from './locales/zh-Hant';
+
+const MESSAGES = { en: englishMessages, 'zh-Hans': simplifiedMessages, 'zh-Hant': traditionalMessages };
+
+export function createI18n(locale: UiLocale): I18n {
+  return setupI18n({ locale, messages: { [locale]: MESSAGES[locale] } });
+}

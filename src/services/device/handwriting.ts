@@ -1,0 +1,5 @@
+import type { HandwritingRecognizer } from '@/services/handwriting-recognizer';
+
+export function createHandwritingRecognizer(): HandwritingRecognizer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SystemServices } from '@/services/system';
+
+export function createDeviceSystem(): SystemServices {
+  return {};
+}

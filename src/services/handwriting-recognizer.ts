@@ -1,0 +1,1 @@
+export type HandwritingRecognizer = Record<string, never>;

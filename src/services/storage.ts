@@ -1,0 +1,5 @@
+import type { SqlDatabase } from './sql-database';
+
+export interface StorageServices {
+  openUserDatabase(): Promise<SqlDatabase>;
+}
