@@ -295,3 +295,8 @@
 繁 pán: { zh: 通「鞶」，馬的腹帶, en: 'a loan for 鞶, a horse’s girth' }
 散 sǎn: { zh: 容五升的酒器；閒散，不自檢束, en: a large ale cup; loose or idle }
 校 xiào: { zh: 學校，古代地方上講學、聚會的場所。, en: 'A school: a local place of instruction and assembly.' }
+膏 gào: { zh: 作動詞，義為滋潤。, en: 'As a verb, “to moisten, enrich.”' }
+貉 hé: { zh: 獸名，形似狐。, en: The raccoon dog. }
+莎 shā: { zh: 用於蟲名「莎雞」。, en: 'Used in the insect name 莎雞, the katydid.' }
+場 cháng: { zh: 指打穀、曬糧的平地。, en: A threshing floor or level plot. }
+湛 dān: { zh: 同「耽」，義為歡樂盡興或沉迷。, en: 'The same as 耽: deep or excessive enjoyment.' }
