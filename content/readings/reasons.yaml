@@ -300,3 +300,4 @@
 莎 shā: { zh: 用於蟲名「莎雞」。, en: 'Used in the insect name 莎雞, the katydid.' }
 場 cháng: { zh: 指打穀、曬糧的平地。, en: A threshing floor or level plot. }
 湛 dān: { zh: 同「耽」，義為歡樂盡興或沉迷。, en: 'The same as 耽: deep or excessive enjoyment.' }
+幾 qí: { zh: 器物上凸起的紋線, en: a raised line of ornament }
