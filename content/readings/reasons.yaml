@@ -301,3 +301,12 @@
 場 cháng: { zh: 指打穀、曬糧的平地。, en: A threshing floor or level plot. }
 湛 dān: { zh: 同「耽」，義為歡樂盡興或沉迷。, en: 'The same as 耽: deep or excessive enjoyment.' }
 幾 qí: { zh: 器物上凸起的紋線, en: a raised line of ornament }
+衿 jìn: { zh: 繫結, en: to tie on }
+噦 yuě: { zh: 打呃, en: to hiccup }
+噫 ài: { zh: 打飽嗝, en: to belch }
+咳 ké: { zh: 咳嗽, en: to cough }
+軒 xiàn: { zh: 切成大片的肉, en: meat cut in broad slices }
+胖 pàn: { zh: 牲體脅側的薄肉；半邊牲體, en: the thin flank meat; half a carcass }
+奧 yù: { zh: 鳥的脾胃；又通「燠」，暖, en: 'a bird’s gizzard; also a loan for 燠, warm' }
+襡 dú: { zh: 收進套子, en: to put in a cover }
+燂 xún: { zh: 燒熱, en: to heat water }
