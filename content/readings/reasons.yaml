@@ -310,3 +310,4 @@
 奧 yù: { zh: 鳥的脾胃；又通「燠」，暖, en: 'a bird’s gizzard; also a loan for 燠, warm' }
 襡 dú: { zh: 收進套子, en: to put in a cover }
 燂 xún: { zh: 燒熱, en: to heat water }
+蔡 sà: { zh: 放逐。, en: To banish. }
