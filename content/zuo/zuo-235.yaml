@@ -96,9 +96,9 @@ paragraphs:
     vernacular: 叔孫回到魯國，曾夭為季孫駕車，前去慰勞他。從早晨等到中午，叔孫不肯出來。曾夭對叔孫的家臣曾阜說：「從早晨等到中午，我們知罪了。魯國是靠互相忍讓來治國的。在國外能忍，在國內卻不能忍，那有什麼用？」曾阜說：「他在外面辛苦了幾個月，你們在這裡等一個早上，有什麼妨害？做買賣想要賺錢，還能嫌市場喧鬧嗎？」曾阜對叔孫說：「可以出去了。」叔孫指著堂上的柱子說：「即使討厭這個，難道能把它去掉嗎？」於是出來見季孫。
     english: When Shusun came home, Zeng Yao drove Jisun over to welcome him. From dawn to noon he would not come out. Zeng Yao told Zeng Fu, “From dawn to noon! We know our fault. Lu is governed by mutual forbearance. What use is it to forbear abroad and not at home?” Fu said, “He was abroad for months. What harm is one morning here? Can a trader who wants a profit dislike the noise of the market?” Fu then told Shusun, “You may go out now.” Shusun pointed to a pillar and said, “Though I hate this, can I do away with it?” And he went out to see him.
     readings:
-      - {lemma: 夭, context: 夭御, pinyin: yǎo}
+      - {lemma: 夭, context: 夭御, pinyin: yǎo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 勞, pinyin: lào}
-      - {lemma: 夭, context: 夭謂, pinyin: yǎo}
+      - {lemma: 夭, context: 夭謂, pinyin: yǎo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 賈, pinyin: gǔ}
       - {lemma: 惡, context: 惡囂, pinyin: wù}
       - {lemma: 惡, context: 惡是, pinyin: wù}
