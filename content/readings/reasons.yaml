@@ -311,3 +311,5 @@
 襡 dú: { zh: 收進套子, en: to put in a cover }
 燂 xún: { zh: 燒熱, en: to heat water }
 蔡 sà: { zh: 放逐。, en: To banish. }
+饎 chì: { zh: 指酒食。, en: Food and drink for an offering. }
+恆 gèng: { zh: 指月到上弦，或通「亙」，義為遍。, en: 'The waxing half moon; also a loan for 亙, “all over.”' }
