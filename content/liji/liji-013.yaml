@@ -1,6 +1,11 @@
 section: liji-household
-title: {zh: 內則}
+title: {zh: 內則, en: Rules of the Household}
+aliases: [下氣怡聲, 八珍, 桑弧蓬矢, Nei Ze]
 translationSource: corpus/liji/liji012.txt
+introduction:
+  zh: 「內則」是家門之內的法則：從雞鳴起身侍奉父母，到男女內外之別，再到生子命名和各個年齡的教育。中間夾著詳細的食單和「八珍」的做法，是研究古代飲食的珍貴材料。篇中對子婦和女子的嚴格要求，須放在宗法家族的背景下理解。
+  en: 'These rules follow a household from cockcrow: attending parents, keeping men’s and women’s quarters apart, naming a baby and educating children year by year. Menus and recipes for eight delicacies make it a major source for early Chinese cooking. Its severe demands on wives and daughters belong to the patriarchal lineage it describes.'
+anthology: 孩子生下三個月，母親抱著他來見父親。父親握住他的小右手，笑著給他取名。會吃飯了，教他用右手；六歲教數目和方向；八歲教他進門入席都走在長輩後面，從此懂得謙讓。男孩十歲離家從師，學寫字算術，十三歲學音樂和詩，二十歲加冠學禮。這時他學得雖多，還不急著教人，要等到四十歲才出來做事。
 corrections:
   - {segment: 012-33a.18, old: 二, new: 貳, reason: 'Received reading, as in siku-liji.'}
   - {segment: 012-27a.5, old: 豚；, new: 豚：, reason: Parallel with 膾 in the preceding line.}
@@ -21,6 +26,11 @@ translationCorrections:
   - {line: 43, old: 'nor to, the same', new: nor to the same, reason: Transcription error.}
   - {line: 46, old: 'he should, use', new: he should use, reason: Transcription error.}
   - {line: 130, old: 'tendency to, get', new: tendency to get, reason: Transcription error.}
+  - {line: 206, old: 'whole bo?y', new: whole body, reason: Transcription error.}
+  - {line: 215, old: 'born:, at', new: 'born, at', reason: Transcription error.}
+  - {line: 203, old: 'in such, a month', new: in such a month, reason: Transcription error.}
+  - {line: 173, old: a wolfs breast, new: a wolf's breast, reason: Transcription error.}
+  - {line: 145, old: one of his friends was free, new: one of his sons was free, reason: Transcription error.}
 paragraphs:
   - first: 012-1a.3
     last: 012-2a.1
@@ -386,143 +396,287 @@ paragraphs:
     last: 012-34a.1
     opening: 凡三王養
     translation: '145'
+    vernacular: 夏商周三代的君王養老，都要按戶核定年齡。家有八十歲的人，一個兒子免服徭役；有九十歲的人，全家免服徭役；家有盲人也是這樣。凡是父母還在，兒子即使年老，在他們面前也不坐。有虞氏在上庠奉養告老的卿大夫，在下庠奉養士和庶人中的老人；夏后氏在東序奉養告老的卿大夫，在西序奉養士和庶人中的老人；殷人在右學奉養告老的卿大夫，在左學奉養士和庶人中的老人；周人在東膠奉養告老的卿大夫，在虞庠奉養士和庶人中的老人，虞庠在國都的西郊。有虞氏戴「皇」冠祭祀，穿深衣行養老禮；夏后氏戴「收」冠祭祀，穿燕居的衣服行養老禮；殷人戴「冔」冠祭祀，穿白絹衣行養老禮；周人戴冕祭祀，穿黑色上衣行養老禮。
   - first: 012-34a.2
     last: 012-34a.14
     opening: 曾子曰孝
     translation: '148'
+    vernacular: 曾子說：「孝子奉養老人，要使他們心裡快樂，不違背他們的意願，使他們耳目愉悅，起居安適，盡心地用飲食來奉養他們，直到孝子身終。所謂終身，不是到父母去世為止，而是到自己去世為止。所以父母所愛的，自己也愛；父母所敬的，自己也敬。連對他們的狗和馬都是這樣，何況對人呢！」
+    readings:
+      - {lemma: 樂, context: 也樂, pinyin: lè}
+      - {lemma: 樂, context: 志樂, pinyin: lè}
   - first: 012-34a.15
     last: 012-35a.1
     opening: 凡養老五
     translation: '151'
+    vernacular: 養老的禮，五帝時重在效法老人的德行，三王時又加上向他們求教。五帝效法老人，只調養他們的精神身體而不求教，他們有善言善行，就記錄下來，成為敦厚的史錄。三王也效法老人，在行過養老禮以後才求教，求教的禮節也很簡略，同樣都有敦厚的史錄。
+    readings:
+      - {lemma: 有, context: 有乞, pinyin: yòu}
   - first: 012-35a.2
     last: 012-35a.9
     opening: 淳熬煎醢
     translation: '154'
+    vernacular: 「淳熬」：把肉醬煎過，加在旱稻米飯上，再澆上油脂，叫做淳熬。「淳毋」：把肉醬煎過，加在黍米飯上，再澆上油脂，叫做淳毋。
+    readings:
+      - {lemma: 淳, context: 淳熬煎, pinyin: zhūn}
+      - {lemma: 淳, context: 曰淳熬, pinyin: zhūn}
+      - {lemma: 淳, context: 熬淳, pinyin: zhūn}
+      - {lemma: 毋, context: 毋煎, pinyin: mú, reason: {zh: 通「模」, en: 'For 模: modeled on'}}
+      - {lemma: 食, pinyin: sì}
+      - {lemma: 淳, context: 曰淳毋, pinyin: zhūn}
+      - {lemma: 毋, context: 曰淳毋, pinyin: mú, reason: {zh: 通「模」, en: 'For 模: modeled on'}}
   - first: 012-35a.10
     last: 012-36a.1
     opening: 炮取豚若
     translation: '157'
+    vernacular: 「炮」：取小豬或公羊，宰殺後剖腹掏空，把棗子填進肚裡，用蘆葦編的簾子包起來，外面塗上摻草的泥，放在火上燒。等泥都乾了，把它掰開，洗淨手去搓摩，除去皮上的薄膜。再用稻米粉加水調成糊，敷在小豬身上，放進油裡煎，油一定要沒過它。然後用大鍋燒水，把切好加了香料的肉放在小鼎裡，擱在鍋中，不要讓水沒過小鼎，三天三夜不斷火，最後用醋和肉醬調味。
+    readings:
+      - {lemma: 將, pinyin: zāng, reason: {zh: 通「牂」, en: 'For 牂: sheep'}}
+      - {lemma: 乾, pinyin: gān}
+      - {lemma: 皽, pinyin: zhǎn}
+      - {lemma: 溲, pinyin: sǒu}
+    variants:
+      - lemma: 謹
+        kind: textual
+        text: 墐
+        witness: jingdian-shiwen
+        note:
+          zh: 鄭玄認為「謹」當作「墐」，是摻了草的泥，不是說小心地塗。
+          en: Zheng Xuan reads 墐, clay mixed with straw, rather than plastering “carefully.”
   - first: 012-36a.2
     last: 012-37a.1
     opening: 擣珍取牛
     translation: '161'
+    vernacular: 「擣珍」：取牛、羊、麋、鹿、獐的肉，一定要用脊側的嫩肉，每一種都同牛肉一樣多，翻來覆去地捶打，除去筋腱；煮熟後取出，去掉薄膜，再用醬汁把肉調軟。
+    readings:
+      - {lemma: 皽, pinyin: zhǎn}
   - first: 012-37a.2
     last: 012-38a.1
     opening: 漬取牛肉
     translation: '164'
+    vernacular: 「漬」：取牛肉，一定要用剛宰殺的，切成薄片，一定要橫著切斷肉的紋理；浸在美酒裡，過一晝夜，就著肉醬或者醋、梅汁來吃。
+    readings:
+      - {lemma: 湛, pinyin: jiān}
+      - {lemma: 期, pinyin: jī}
+      - {lemma: 朝, pinyin: zhāo}
   - first: 012-38a.2
     last: 012-39a.1
     opening: 為熬捶之
     translation: '167'
+    vernacular: 做「熬」：把牛肉捶打過，去掉薄膜，編好蘆葦簾子，把肉鋪在上面，把桂皮和薑切成碎末撒上去，再用鹽醃，烘乾以後就可以吃。用羊肉也照這樣做，用麋肉、鹿肉、獐肉，都同牛羊肉一樣。想吃濕軟的，就用水泡開，加肉醬煎；想吃乾的，就捶一捶再吃。
+    readings:
+      - {lemma: 皽, pinyin: zhǎn}
+      - {lemma: 鹽, pinyin: yàn}
+      - {lemma: 乾, context: 乾而, pinyin: gān}
+    variants:
+      - lemma: 乾而食之
+        kind: textual
+        text: 乾
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記一本沒有「而食之」三字，只說把肉烘乾，吃法留到下文才講。
+          en: One copy in the Shiwen lacks “and eat it,” leaving the ways of eating the dried meat to the following lines.
   - first: 012-39a.2
     last: 012-40a.1
     opening: 糝取牛羊
     translation: '170'
+    vernacular: 「糝」：取牛、羊、豬的肉，三種分量相同，切碎，同稻米粉拌在一起，兩份米配一份肉，合起來做成餅，用油煎熟。
   - first: 012-40a.2
     last: 012-41a.1
     opening: 肝膋取狗
     translation: '173'
+    vernacular: 「肝膋」：取一副狗肝，用牠的網油蒙起來，沾濕了烤，把網油全部烤焦，不加蓼菜。另取稻米粉，加水調和，把狼胸間的脂肪切碎，同稻米一起做成稠粥。
+    readings:
+      - {lemma: 酏, pinyin: zhān, reason: {zh: 通「餰」, en: 'For 餰: thick gruel'}}
   - first: 012-41a.2
     last: 012-41a.11
     opening: 禮始於謹
     translation: '176'
+    vernacular: 禮，從謹慎地對待夫婦關係開始。建造房屋，要分別內外。男子住在外院，女子住在內院，院落要深，門戶要牢，由守門人和內侍看守。男子不隨便進去，女子不隨便出來。
   - first: 012-41a.12
     last: 012-41a.20
     opening: 男女不同
     translation: '179'
+    vernacular: 男女不共用衣竿衣架。妻子不敢把衣服掛在丈夫的衣鉤衣竿上，不敢把東西收在丈夫的箱子裡，不敢同他共用浴室。丈夫不在家，就把他的枕頭收進箱子，把竹席和臥席裝進套子，鄭重地收藏起來。年少的侍奉年長的，地位低的侍奉地位高的，都是這樣。
+    readings:
+      - {lemma: 枷, pinyin: jià, reason: {zh: 通「架」, en: 'For 架: rack'}}
+      - {lemma: 縣, pinyin: xuán}
+      - {lemma: 襡, pinyin: dú}
   - first: 012-41a.21
     last: 012-42a.1
     opening: 夫婦之禮
     translation: '182'
+    vernacular: 按夫婦的禮，只有到了七十歲，才同處一室，不再分開。所以妾即使年紀大了，只要不滿五十歲，一定要參加每五天一次的侍寢。將要侍寢的人，要齋戒，漱口洗滌，仔細穿好衣服，梳頭，用黑帛裹髮，插上簪子，束好髮髻，拂去垂髦上的灰塵，繫上香囊，繫好鞋帶。即使是受寵的婢妾，衣服飲食也一定排在年長位尊的人後面。正妻不在家，妾侍寢也不敢佔用正妻的那一夜。
+    readings:
+      - {lemma: 間, pinyin: jiàn}
+      - {lemma: 與, pinyin: yù}
+      - {lemma: 齊, pinyin: zhāi}
+      - {lemma: 衿, pinyin: jìn}
   - first: 012-42a.2
     last: 012-43a.1
     opening: 妻將生子
     translation: '185'
+    vernacular: 妻子將要生孩子，到了臨產的月份，就住到側室去。丈夫每天派人問候兩次，有了陣痛就親自去問。妻子不敢見他，讓女師穿戴整齊出來答話。到孩子生下來，丈夫又每天派人問候兩次；丈夫如果正在齋戒，就不進側室的門。孩子生下來，是男孩就在門的左邊掛一張弓，是女孩就在門的右邊掛一條佩巾。到第三天才抱孩子出來，男孩要行射箭的儀式，女孩不用。
+    readings:
+      - {lemma: 見, pinyin: xiàn}
+      - {lemma: 衣, pinyin: yì}
+      - {lemma: 齊, pinyin: zhāi}
   - first: 012-43a.2
     last: 012-44a.1
     opening: 國君世子
     translation: '188'
+    vernacular: 國君的太子出生，報告國君，用牛羊豬三牲的禮來迎接他，由掌管膳食的官備辦。第三天，占卜選一位士來抱他。卜得吉兆的人前一天齋戒，穿著朝服在寢門外雙手接過孩子抱著。射人用桑木弓和六支蓬草箭，射向天地四方。然後保母接過去抱著。膳宰向抱孩子的士敬甜酒，賜給他一束帛。再占卜選一位士的妻子或大夫的妾，讓她給孩子餵奶。
+    readings:
+      - {lemma: 接, pinyin: jié, reason: {zh: 通「捷」, en: 'For 捷: to strengthen'}}
+      - {lemma: 齊, pinyin: zhāi}
+      - {lemma: 食, pinyin: sì}
   - first: 012-44a.2
     last: 012-45a.1
     opening: 凡接子擇
     translation: '191'
+    vernacular: 凡是舉行迎接新生兒的禮，都要選日子。天子的長子用牛羊豬三牲，庶人的用一頭小豬，士的用一頭豬，大夫的用羊和豬，國君的太子用三牲。如果不是長子，就都降低一等。
+    readings:
+      - {lemma: 接, pinyin: jié, reason: {zh: 通「捷」, en: 'For 捷: to strengthen'}}
   - first: 012-45a.2
     last: 012-45a.11
     opening: 異為孺子
     translation: '194'
+    vernacular: 在宮中另外為孩子準備一間屋子，從眾妾和其他合適的人中挑選，一定要找寬厚、慈愛、溫和善良、恭敬、謹慎而少說話的人，讓她做孩子的老師，其次的做慈母，再次的做保母，都住在孩子的屋裡，別的人沒有事不去。
   - first: 012-45a.12
     last: 012-45a.28
     opening: 三月之末
     translation: '197'
+    vernacular: 孩子滿三個月時，選日子給他剪髮，留下一部分胎髮：男孩留頭頂兩旁的，像兩隻角；女孩留頭頂縱橫各一道；不然就男孩留左邊，女孩留右邊。這一天，妻子帶著孩子去見父親。卿大夫以上的人家要做新衣服，受過任命的士以下都把衣服洗乾淨。家中男女都早起，沐浴更衣，備辦的飯食比照每月初一。丈夫進門，從東階登堂，站在東階上，面朝西；妻子抱著孩子從房中出來，站在橫梁下面，面朝東。
+    readings:
+      - {lemma: 見, pinyin: xiàn}
   - first: 012-45a.29
     last: 012-45a.42
     opening: 姆先相曰
     translation: '200'
+    vernacular: 女師先上前傳話說：「孩子的母親某氏，謹在今天恭敬地帶孩子來拜見。」丈夫回答說：「要恭敬地教導他遵循正道。」父親握著孩子的右手，含笑逗他，給他取名。妻子回答說：「我會記住，使他有所成就。」於是向左轉身，把孩子交給他的老師。老師把孩子的名字遍告同族的婦女和各位長輩婦女，妻子就回到丈夫的寢室去。
+    readings:
+      - {lemma: 相, pinyin: xiàng}
+      - {lemma: 見, pinyin: xiàn}
+      - {lemma: 還, pinyin: xuán}
   - first: 012-45a.43
     last: 012-46a.1
     opening: 夫告宰名
     translation: '203'
+    vernacular: 丈夫把名字告訴家宰，家宰把名字遍告同族的男子，寫下「某年某月某日某人出生」，收藏起來。家宰報告閭裡的史，閭史寫成兩份：一份收藏在閭的府庫，一份上交州史。州史呈給州伯，州伯命人收藏在州的府庫。丈夫進去同妻子吃飯，禮節同新婦初次向公婆進食一樣。
   - first: 012-46a.2
     last: 012-46a.8
     opening: 世子生則
     translation: '206'
+    vernacular: 太子出生後行命名禮，國君沐浴，穿上朝服，夫人也是這樣，都站在東階上，面朝西。世婦抱著孩子從西階登堂，國君給他取了名，世婦就下堂。
   - first: 012-46a.9
     last: 012-47a.1
     opening: 適子庶子
     translation: '209'
+    vernacular: 太子的同母弟和庶子，在外寢拜見國君。國君撫摸他的頭，含笑逗他，給他取名，禮節同前面一樣，只是沒有那些告誡和對答的話。
+    readings:
+      - {lemma: 見, pinyin: xiàn}
   - first: 012-47a.2
     last: 012-47a.7
     opening: 凡名子不
     translation: '212'
+    vernacular: 凡是給孩子取名，不用日月的名稱，不用國名，不用身體隱處的疾病。大夫、士的兒子，不敢同太子取一樣的名字。
   - first: 012-47a.8
     last: 012-48a.1
     opening: 妾將生子
     translation: '215'
+    vernacular: 妾將要生孩子，到了臨產的月份，丈夫每天派人問候一次。孩子生下滿三個月，她漱口洗滌，早早齋戒，在內寢帶孩子拜見。丈夫用她初嫁過來時的禮節對待她：丈夫吃過以後，撤下飯菜，讓她獨自吃剩下的，然後她就進去侍寢。
+    readings:
+      - {lemma: 齊, pinyin: zhāi}
+      - {lemma: 見, pinyin: xiàn}
   - first: 012-48a.2
     last: 012-49a.1
     opening: 公庶子生
     translation: '218'
+    vernacular: 國君的庶子出生，生在側室。滿三個月，他的母親沐浴，穿上朝服去見國君，由傳話的人抱著孩子拜見。如果是國君特別有恩賜的妾，就由國君給孩子取名。其餘的孩子就讓主管官員取名。
+    readings:
+      - {lemma: 見, context: 見於, pinyin: xiàn}
+      - {lemma: 見, context: 見君, pinyin: xiàn}
   - first: 012-49a.2
     last: 012-49a.7
     opening: 庶人無側
     translation: '221'
+    vernacular: 沒有側室的庶人，到了妻子臨產的月份，丈夫就搬出去住在別的屋子。他問候妻子，以及孩子拜見父親的禮節，同上面說的沒有什麼不同。
+    readings:
+      - {lemma: 見, pinyin: xiàn}
   - first: 012-49a.8
     last: 012-50a.1
     opening: 凡父在孫
     translation: '224'
+    vernacular: 凡是丈夫的父親還在，孫子就去拜見祖父，也由祖父給他取名，禮節同孩子拜見父親一樣，只是沒有告誡和對答的話。
+    readings:
+      - {lemma: 見, context: 見於, pinyin: xiàn}
+      - {lemma: 見, context: 見父, pinyin: xiàn}
   - first: 012-50a.2
     last: 012-51a.1
     opening: 食子者三
     translation: '227'
+    vernacular: 給國君的孩子餵奶的人，三年以後出宮，到國君宮中辭行時，會得到慰勞的賞賜。大夫的孩子有乳母，士的妻子自己哺養孩子。
+    readings:
+      - {lemma: 食, context: 食子, pinyin: sì}
+      - {lemma: 見, pinyin: xiàn}
+      - {lemma: 食, context: 食母, pinyin: sì}
   - first: 012-51a.2
     last: 012-52a.1
     opening: 由命士以
     translation: '230'
+    vernacular: 從受過任命的士以上直到大夫，他們的孩子不分嫡庶，都同樣行拜見的禮。長子在父母吃飯以前拜見，父親一定握著他的右手；其他嫡子和庶子在吃飯以後拜見，父親一定撫摸他的頭。
+    readings:
+      - {lemma: 旬, pinyin: jūn, reason: {zh: 通「均」, en: 'For 均: equally'}}
+      - {lemma: 見, context: 見冢, pinyin: xiàn}
+      - {lemma: 見, context: 見必執, pinyin: xiàn}
+      - {lemma: 見, context: 見必循, pinyin: xiàn}
   - first: 012-52a.2
     last: 012-52a.7
     opening: 子能食食
     translation: '233'
+    vernacular: 孩子能自己吃飯了，就教他用右手。能說話了，教男孩答應「唯」，女孩答應「俞」。佩帶的小囊，男孩用皮革的，女孩用絲的。
+    readings:
+      - {lemma: 食, context: 食教, pinyin: sì}
+      - {lemma: 唯, pinyin: wěi}
   - first: 012-52a.8
     last: 012-52a.18
     opening: 六年教之
     translation: '236'
+    vernacular: 六歲，教他數目和方向的名稱。七歲，男女不同坐一席，不在一起吃飯。八歲，出入門戶以及入席吃喝，一定要在長者之後，開始教他謙讓。九歲，教他計算日期。
+    readings:
+      - {lemma: 數, context: 數日, pinyin: shǔ}
   - first: 012-52a.19
     last: 012-52a.26
     opening: 十年出就
     translation: '239'
+    vernacular: 十歲，男孩出外跟從老師，住在外面，學習寫字和算術。不穿絲綢的短襖和褲子，禮節仍遵循先前所學的，早晚學習少年應守的儀節，請老師教他簡要而切實的課業。
   - first: 012-52a.27
     last: 012-52a.39
     opening: 十有三年
     translation: '242'
+    vernacular: 十三歲，學習音樂，誦讀詩篇，跳《勺》舞。十五歲以上，跳《象》舞，學習射箭和駕車。二十歲行冠禮，開始學習各種禮，可以穿皮裘和絲綢，跳《大夏》舞，切實地奉行孝悌，廣泛學習而不去教人，只管吸收蘊蓄而不發表。
+    readings:
+      - {lemma: 勺, pinyin: zhuó}
+      - {lemma: 冠, pinyin: guàn}
+      - {lemma: 衣, pinyin: yì}
+      - {lemma: 內, pinyin: nà}
   - first: 012-52a.40
     last: 012-54a.1
     opening: 三十而有
     translation: '245'
+    vernacular: 三十歲娶妻成家，開始料理男子應做的事務，廣泛學習而不限於一定的方面，謙遜地對待朋友，觀察他們的志向。四十歲開始做官，針對事情出謀劃策，同君上的主張相合就服從任職，不合就離去。五十歲受命做大夫，主持政事，七十歲交還職事。凡是男子行拜禮，左手在上。
+    readings:
+      - {lemma: 孫, pinyin: xùn}
   - first: 012-54a.2
     last: 012-54a.10
     opening: 女子十年
     translation: '248'
+    vernacular: 女孩到十歲就不出門，由女師教她言語柔婉，容貌和順，聽從長輩；教她績麻，養蠶繅絲，織綢，編絲帶和絲繩，學習婦女的活計，來供給衣服；又讓她觀看祭祀，送上酒漿、籩豆、醃菜和肉醬，依禮幫著擺設祭品。
+    readings:
+      - {lemma: 娩, pinyin: wǎn}
+      - {lemma: 相, pinyin: xiàng}
   - first: 012-54a.11
     last: 012-54a.18
     opening: 十有五年
     translation: '251'
+    vernacular: 十五歲行笄禮，二十歲出嫁；如果遇到父母的喪事，就到二十三歲出嫁。依禮聘娶的是妻，不經聘禮而跟從男子的是妾。凡是女子行拜禮，右手在上。

@@ -313,3 +313,8 @@
 蔡 sà: { zh: 放逐。, en: To banish. }
 饎 chì: { zh: 指酒食。, en: Food and drink for an offering. }
 恆 gèng: { zh: 指月到上弦，或通「亙」，義為遍。, en: 'The waxing half moon; also a loan for 亙, “all over.”' }
+淳 zhūn: { zh: 澆沃, en: to pour over }
+鹽 yàn: { zh: 動詞，用鹽醃, en: to cure with salt }
+勺 zhuó: { zh: 樂舞名，即《酌》, en: the dance Zhuo }
+娩 wǎn: { zh: 容貌柔順, en: gentle in manner }
+溲 sǒu: { zh: 用水調和, en: to mix with water }
