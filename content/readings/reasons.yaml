@@ -318,3 +318,4 @@
 勺 zhuó: { zh: 樂舞名，即《酌》, en: the dance Zhuo }
 娩 wǎn: { zh: 容貌柔順, en: gentle in manner }
 溲 sǒu: { zh: 用水調和, en: to mix with water }
+皽 zhǎn: { zh: 皮肉上的薄膜, en: the thin membrane on skin or meat }
