@@ -319,3 +319,4 @@
 娩 wǎn: { zh: 容貌柔順, en: gentle in manner }
 溲 sǒu: { zh: 用水調和, en: to mix with water }
 皽 zhǎn: { zh: 皮肉上的薄膜, en: the thin membrane on skin or meat }
+徼 jiǎo: { zh: 通「僥」，僥倖求取。, en: 'Stands for 僥, “to count on luck.”' }

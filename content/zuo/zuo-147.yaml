@@ -15,7 +15,7 @@ paragraphs:
     opening: 十有五年
     kind: annals
     vernacular: 十五年春天，公孫歸父在宋國會見楚子。夏五月，宋國人與楚國人講和。六月癸卯日，晉軍滅掉赤狄的潞氏，把潞子嬰兒帶回國。秦國人攻打晉國。王札子殺了召伯、毛伯。秋天，發生蝗災。仲孫蔑在無婁會見齊國的高固。開始按田畝徵稅。冬天，蝗的幼蟲滋生。發生饑荒。
-    english: In the fifteenth year, in spring, Gongsun Guifu met the Viscount of Chu in Song. In summer, in the fifth month, the men of Song made peace with the men of Chu. In the sixth month, on the day guimao, the Jin army extinguished the Lu tribe of the Red Di and took Ying’er, Viscount of Lu, home with it. The men of Qin attacked Jin. Wang Zhazi killed the Earl of Shao and the Earl of Mao. In autumn there were locusts. Zhongsun Mie met Gao Gu of Qi at Wulou. Land was taxed by the acre for the first time. In winter, young locusts hatched. There was famine.
+    english: In the fifteenth year, in spring, Gongsun Guifu met the Viscount of Chu in Song. In summer, in the fifth month, the men of Song made peace with the men of Chu. In the sixth month, on the day guimao, the Jin army extinguished the Lù tribe of the Red Di and took Ying’er, Viscount of Lù, home with it. The men of Qin attacked Jin. Wang Zhazi killed the Earl of Shao and the Earl of Mao. In autumn there were locusts. Zhongsun Mie met Gao Gu of Qi at Wulou. Land was taxed by the acre for the first time. In winter, young locusts hatched. There was famine.
   - first: 007-290a.2
     last: 007-291a.1
     opening: 十五年春
