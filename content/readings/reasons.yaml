@@ -320,3 +320,5 @@
 溲 sǒu: { zh: 用水調和, en: to mix with water }
 皽 zhǎn: { zh: 皮肉上的薄膜, en: the thin membrane on skin or meat }
 徼 jiǎo: { zh: 通「僥」，僥倖求取。, en: 'Stands for 僥, “to count on luck.”' }
+趣 cǒu: { zh: 「趣馬」是掌管養馬的官。, en: 'In 趣馬, the title of the officer in charge of horses.' }
+瞿 qú: { zh: 戟一類的兵器。, en: A weapon of the halberd kind. }
