@@ -236,7 +236,6 @@
 幅 bī: { zh: 指綁腿布。, en: Leg wrappings. }
 祗 qí: { zh: 依韓康伯注解作「大」，讀同「祁」。, en: 'Read like 祁, “great,” following Han Kangbo.' }
 何 hè: { zh: 同「荷」，肩負、承受。, en: 'The same word as 荷, “to carry, to bear.”' }
-絞 xiáo: { zh: 入殮時束裹遺體的布帶, en: the bands that bind a shroud }
 訾 cī: { zh: 通「疵」，毛病, en: 'a loan for 疵, a fault' }
 漸 jiān: { zh: 浸漬，流入。, en: 'To soak, or flow into.' }
 比 bì: { zh: 舊讀去聲，親近、結黨或並列。, en: 'Traditional reading for “to be close to, side with, stand together.”' }
@@ -322,3 +321,15 @@
 徼 jiǎo: { zh: 通「僥」，僥倖求取。, en: 'Stands for 僥, “to count on luck.”' }
 趣 cǒu: { zh: 「趣馬」是掌管養馬的官。, en: 'In 趣馬, the title of the officer in charge of horses.' }
 瞿 qú: { zh: 戟一類的兵器。, en: A weapon of the halberd kind. }
+犆 zhí: { zh: 鑲邊, en: an edging }
+連 liàn: { zh: 沖洗, en: to rinse }
+洒 xiǎn: { zh: 肅敬的樣子, en: grave and respectful }
+織 zhì: { zh: 先染絲再織成的衣料, en: cloth woven from dyed silk }
+褶 dié: { zh: 有裡無絮的夾衣, en: 'a lined, unpadded garment' }
+褎 xiù: { zh: 同「袖」, en: 'the same as 袖, a sleeve' }
+縕 wēn: { zh: 赤黃色, en: reddish yellow }
+圈 juǎn: { zh: 轉動，腳不離地而行, en: to turn the feet without lifting them }
+愓 shāng: { zh: 走路挺直而快的樣子, en: walking upright and briskly }
+詻 è: { zh: 言辭嚴厲的樣子, en: stern in speech }
+賓 bìn: { zh: 通「儐」「擯」，接引賓客的人, en: 'a loan for 儐, an usher' }
+絞 xiáo: { zh: 入殮時束屍的布帶；又指蒼黃色, en: the bands of a shroud; also a greenish yellow }
