@@ -334,3 +334,4 @@
 賓 bìn: { zh: 通「儐」「擯」，接引賓客的人, en: 'a loan for 儐, an usher' }
 絞 xiáo: { zh: 入殮時束屍的布帶；又指蒼黃色, en: the bands of a shroud; also a greenish yellow }
 墳 fèn: { zh: 指土地隆起，也指隆起的肥土。, en: 'To swell up, of soil; rich, swelling earth.' }
+區 ōu: { zh: 古代齊國的量器名，四豆為一區。, en: 'An ancient measure of Qi, equal to four dou.' }
