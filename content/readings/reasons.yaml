@@ -335,3 +335,5 @@
 絞 xiáo: { zh: 入殮時束屍的布帶；又指蒼黃色, en: the bands of a shroud; also a greenish yellow }
 墳 fèn: { zh: 指土地隆起，也指隆起的肥土。, en: 'To swell up, of soil; rich, swelling earth.' }
 區 ōu: { zh: 古代齊國的量器名，四豆為一區。, en: 'An ancient measure of Qi, equal to four dou.' }
+裼 tì: { zh: 指包裹嬰兒的衣被。, en: Swaddling clothes. }
+空 kòng: { zh: 作動詞，義為使窮困、缺乏。, en: 'As a verb, “to leave destitute.”' }

@@ -28,13 +28,6 @@ paragraphs:
     readings:
       - {lemma: 央央, pinyin: yīng yīng, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
     variants:
-      - lemma: 芾
-        kind: textual
-        text: 茀
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所據古本作「茀」，與「芾」同音，指禮服前的蔽膝。
-          en: The Kaowen’s old copy has the homophone 茀 for the ceremonial knee covers.
       - lemma: 瑲
         context: 瑲蔥
         kind: textual
