@@ -337,3 +337,5 @@
 區 ōu: { zh: 古代齊國的量器名，四豆為一區。, en: 'An ancient measure of Qi, equal to four dou.' }
 裼 tì: { zh: 指包裹嬰兒的衣被。, en: Swaddling clothes. }
 空 kòng: { zh: 作動詞，義為使窮困、缺乏。, en: 'As a verb, “to leave destitute.”' }
+殷 yān: { zh: 暗紅色。, en: Means “dark red.” }
+楯 dùn: { zh: 同「盾」，盾牌。, en: 'The same word as 盾, “shield.”' }
