@@ -339,3 +339,4 @@
 空 kòng: { zh: 作動詞，義為使窮困、缺乏。, en: 'As a verb, “to leave destitute.”' }
 殷 yān: { zh: 暗紅色。, en: Means “dark red.” }
 楯 dùn: { zh: 同「盾」，盾牌。, en: 'The same word as 盾, “shield.”' }
+楬 qià: { zh: 不加裝飾的木器；又指止樂的敔, en: plain wood; also the instrument that ends a piece }
