@@ -5,7 +5,10 @@ interface Query<Data> {
 }
 
 /** Returns one query for `QueryState`, which has data once both queries do. */
-export function combineQueries<First, Second>(first: Query<First>, second: Query<Second>): Query<[First, Second]> {
+export function combineQueries<First, Second>(
+  first: Query<First>,
+  second: Query<Second>,
+): Query<[First, Second]> {
   return {
     data: first.data !== undefined && second.data !== undefined ? [first.data, second.data] : undefined,
     isError: first.isError || second.isError,

@@ -25,14 +25,17 @@ export async function getTraceDraft(database: UserDatabase, passageId: string): 
 }
 
 /** Replaces the passage's draft. Empty `strokes` delete it. */
-export async function saveTraceDraft(database: UserDatabase, passageId: string, strokes: TraceStroke[]): Promise<void> {
+export async function saveTraceDraft(
+  database: UserDatabase,
+  passageId: string,
+  strokes: TraceStroke[],
+): Promise<void> {
   await database.write(['trace_draft'], (sql, timestamp) =>
     strokes.length === 0
       ? sql.runAsync('DELETE FROM trace_draft WHERE passage_id = ?', [passageId])
-      : sql.runAsync('INSERT OR REPLACE INTO trace_draft (passage_id, strokes, updated_at) VALUES (?, ?, ?)', [
-          passageId,
-          JSON.stringify(strokes),
-          timestamp,
-        ]),
+      : sql.runAsync(
+          'INSERT OR REPLACE INTO trace_draft (passage_id, strokes, updated_at) VALUES (?, ?, ?)',
+          [passageId, JSON.stringify(strokes), timestamp],
+        ),
   );
 }
