@@ -340,3 +340,9 @@
 殷 yān: { zh: 暗紅色。, en: Means “dark red.” }
 楯 dùn: { zh: 同「盾」，盾牌。, en: 'The same word as 盾, “shield.”' }
 楬 qià: { zh: 不加裝飾的木器；又指止樂的敔, en: plain wood; also the instrument that ends a piece }
+紕 pī: { zh: 錯亂, en: in disorder }
+削 xiào: { zh: 削竹木的小刀, en: a small paring knife }
+僎 zūn: { zh: 來觀禮並輔助主人的鄉大夫, en: a local dignitary who assists the host }
+膴 hū: { zh: 祭祀用的大塊魚肉, en: a large slice used as an offering }
+提 dǐ: { zh: 割斷, en: to sever }
+燋 zhuó: { zh: 還沒點燃的火把, en: an unlit torch }
