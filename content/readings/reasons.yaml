@@ -346,3 +346,13 @@
 膴 hū: { zh: 祭祀用的大塊魚肉, en: a large slice used as an offering }
 提 dǐ: { zh: 割斷, en: to sever }
 燋 zhuó: { zh: 還沒點燃的火把, en: an unlit torch }
+杝 chǐ: { zh: 順著木紋劈開。, en: To split wood along the grain. }
+佗 tuò: { zh: 義為加給。, en: Means “to lay upon.” }
+餤 tán: { zh: 義為進食，引申為加劇。, en: '“To feed on,” hence to increase.' }
+靦 tiǎn: { zh: 形容面目儼然可見。, en: Describes a face plainly to be seen. }
+哆 chǐ: { zh: 形容張口的樣子。, en: Describes a gaping mouth. }
+捄 qiú: { zh: 形容長而彎曲。, en: Describes something long and curved. }
+來 lài: { zh: 義為慰勞。, en: 'Means “to reward, encourage.”' }
+鶉 tuán: { zh: 指鵰，不是鵪鶉。, en: 'An eagle, not the quail.' }
+妯 chōu: { zh: 義為心中激動、悲悼。, en: 'Means “agitated, grieving.”' }
+熯 rǎn: { zh: 義為恭敬。, en: Means “reverent.” }
