@@ -356,3 +356,4 @@
 鶉 tuán: { zh: 指鵰，不是鵪鶉。, en: 'An eagle, not the quail.' }
 妯 chōu: { zh: 義為心中激動、悲悼。, en: 'Means “agitated, grieving.”' }
 熯 rǎn: { zh: 義為恭敬。, en: Means “reverent.” }
+揭 jiē: { zh: 義為高舉、翹起。, en: 'Means “to raise, lift up.”' }
