@@ -19,8 +19,6 @@ paragraphs:
     opening: 六年春晉
     vernacular: 六年春季，晉侯派賈華攻打屈地。夷吾守不住，和屈地人盟誓後離開。他準備逃到狄人那裡，郤芮說：「比重耳晚出走，卻逃到同一個地方，就像是同謀有罪，不如到梁國去。梁國靠近秦國，又得到秦國的信任。」於是到了梁國。夏季，諸侯攻打鄭國，因為它逃避首止的盟會。包圍新密，這就是鄭國不按農時築的那座城。秋季，楚王包圍許國來救鄭國，諸侯去救許國，楚軍便撤回了。
     english: In the sixth year, in spring, the Marquis of Jin sent Jia Hua to attack Qu. Unable to hold it, Yiwu made a covenant with its people and left. He was going to flee to the Di, but Xi Rui said, “To leave after your brother and run to the same place would look like guilt. Better go to Liang. It is close to Qin and in its favor.” So he went to Liang. In summer, the lords attacked Zheng because it had deserted the covenant of Shouzhi. They besieged Xinmi, which Zheng had walled out of season. In autumn, the Viscount of Chu besieged Xu to relieve Zheng. When the lords went to relieve Xu, he withdrew.
-    readings:
-      - {lemma: 華, pinyin: huā, reason: {zh: 人名, en: A personal name}}
   - first: 005-104a.2
     last: 005-105a.1
     opening: 冬蔡穆侯
