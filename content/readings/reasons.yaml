@@ -357,3 +357,6 @@
 妯 chōu: { zh: 義為心中激動、悲悼。, en: 'Means “agitated, grieving.”' }
 熯 rǎn: { zh: 義為恭敬。, en: Means “reverent.” }
 揭 jiē: { zh: 義為高舉、翹起。, en: 'Means “to raise, lift up.”' }
+聞 wèn: { zh: 名詞，聲譽（舊讀）, en: reputation (traditional reading) }
+依 yǐ: { zh: 譬喻, en: a figure of speech }
+興 xìng: { zh: 喜好；又指起興的手法, en: to delight in; also an evocative image }
