@@ -360,3 +360,7 @@
 聞 wèn: { zh: 名詞，聲譽（舊讀）, en: reputation (traditional reading) }
 依 yǐ: { zh: 譬喻, en: a figure of speech }
 興 xìng: { zh: 喜好；又指起興的手法, en: to delight in; also an evocative image }
+噍 jiāo: { zh: 聲音急促, en: 'tense and hurried, of sound' }
+嘽 chǎn: { zh: 寬舒和緩, en: relaxed and unhurried }
+狄 tì: { zh: 往來疾速的樣子, en: darting to and fro }
+勁 jìng: { zh: 強勁有力, en: 'strong, firm' }
