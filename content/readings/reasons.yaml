@@ -364,3 +364,5 @@
 嘽 chǎn: { zh: 寬舒和緩, en: relaxed and unhurried }
 狄 tì: { zh: 往來疾速的樣子, en: darting to and fro }
 勁 jìng: { zh: 強勁有力, en: 'strong, firm' }
+頒 fén: { zh: 形容頭大。, en: Describes a large head. }
+愒 qì: { zh: 同「憩」，休息。, en: 'The same as 憩, “to rest.”' }
