@@ -1,6 +1,11 @@
 section: liji-learning-and-music
-title: {zh: 樂記}
+title: {zh: 樂記, en: Record of Music}
+aliases: [移風易俗, 亡國之音, 魏文侯問樂, 手舞足蹈, 桑間濮上, Yue Ji]
 translationSource: corpus/liji/liji019.txt
+introduction:
+  zh: 這是儒家音樂理論的總匯，相傳由十一篇合成。它從「音由心生」出發，區分聲、音、樂三個層次，認為音樂既反映政治，也能移風易俗；樂主和同，禮主分別，兩者相輔相成。後半有子夏、孔子、師乙論樂的三段對話，末段竹簡次序有錯亂。
+  en: Eleven early essays are said to have been joined in this founding work of Chinese aesthetics. Music arises from the heart, reveals the state of a government and can change a people; it unites where ritual distinguishes. Three dialogues follow, on old and new music, the dance of King Wu and singing. The last survives with its slips disordered.
+anthology: 魏文侯老實地問子夏：「我穿戴整齊去聽古樂，只怕自己睡著；聽鄭國、衛國的新曲，卻從不疲倦，這是為什麼？」子夏說，您問的是樂，愛的卻只是音。古樂進退整齊，聽完可以談修身治國；新曲只叫人沉溺。君子聽到鐘聲想起武將，聽到琴瑟想起守義的人。他聽的不只是聲響，而是聲音裡與自己心意相合的東西。
 corrections:
   - {segment: 019-10a.25, old: 易, new: '', reason: Intrusion; absent from siku-liji.}
   - {segment: 019-15a.17, old: 氣, new: 器, reason: 'Received reading, as in siku-liji.'}
@@ -10,6 +15,7 @@ corrections:
   - {segment: 019-26a.163, old: 。, new: 。』, reason: Punctuation.}
   - {segment: 019-29a.30, old: 」, new: '', reason: Punctuation.}
   - {segment: 019-1a.210, old: 內天子，, new: 內，天子, reason: 天子 is the subject of 如此.}
+  - {segment: 019-26a.79, old: 墓：, new: 墓，, reason: Parallel clauses.}
 retained:
   - {segment: 019-1a.33, text: 感於物而后動, reason: 后 is a regular loan for 後 in this classic.}
   - {segment: 019-25a.79, text: 然後鍾, reason: 鍾 is an old spelling of 鐘; editions differ.}
@@ -25,6 +31,11 @@ translationCorrections:
   - {line: 22, old: In the lute's for, new: In the lutes for, reason: Transcription error.}
   - {line: 56, old: and-completeness, new: and completeness, reason: Transcription error.}
   - {line: 4, old: combination' of, new: combination of, reason: Transcription error.}
+  - {line: 132, old: music of Kang and Wei, new: music of Zheng and Wei, reason: Transcription error.}
+  - {line: 129, old: 'Guang Zhong, Da Lu', new: 'Huang Zhong, Da Lu', reason: Transcription error.}
+  - {line: 195, old: the .myriad, new: the myriad, reason: Transcription error.}
+  - {line: 198, old: re tiring, new: retiring, reason: Transcription error.}
+  - {line: 171, old: Bin-mao Jia, new: Bin-mou Jia, reason: Transcription error.}
 paragraphs:
   - first: 019-1a.3
     last: 019-1a.15
@@ -325,127 +336,284 @@ paragraphs:
     last: 019-18a.1
     opening: 樂其象然
     translation: '111'
+    vernacular: 所以《武》舞先擊鼓來警戒眾人，先走三步來表示將要起舞的方向；第二段開始，表明武王再次出征；到尾聲，表示整隊凱旋。舞蹈迅疾而不紊亂，歌聲極其幽深而不隱晦。它表現武王獨自為實現志向而快樂，又不厭棄仁義之道；充分地稱揚這個道，而不放縱個人的慾望。因此感情表現出來，道義也隨之確立；樂舞結束，德行更受尊崇。君子由此更加好善，小人由此察知自己的過錯。所以說：「養育人民的辦法，樂是最重大的。」
+    readings:
+      - {lemma: 見, context: 見方, pinyin: xiàn}
+      - {lemma: 樂, context: 獨樂, pinyin: lè}
+      - {lemma: 見, context: 見而, pinyin: xiàn}
+      - {lemma: 好, pinyin: hào}
   - first: 019-18a.2
     last: 019-19a.1
     opening: 樂也者施
     translation: '114'
+    vernacular: 樂，是施與；禮，是報答。樂，是歡慶自己所由產生的功業；禮，是追念自己所由開始的根源。樂彰明德行，禮報答恩情，追念起始。
+    readings:
+      - {lemma: 樂, context: 樂其, pinyin: lè}
   - first: 019-19a.2
     last: 019-20a.1
     opening: 所謂大輅
     translation: '117'
+    vernacular: 所謂大輅，是天子的車。有九條飄帶的龍旗，是天子的旌旗。甲邊青黑的龜，是天子的寶龜。再加上成群的牛羊，這些都是天子用來贈送諸侯的。
+    readings:
+      - {lemma: 緣, pinyin: yuàn}
   - first: 019-20a.2
     last: 019-21a.1
     opening: 樂也者情
     translation: '120'
+    vernacular: 樂，表達的是不可改變的感情。禮，體現的是不可更易的道理。樂統合相同的，禮辨別不同的，禮樂的學說，貫通了全部人情。
+    readings:
+      - {lemma: 說, pinyin: shuō}
   - first: 019-21a.2
     last: 019-22a.1
     opening: 窮本知變
     translation: '123'
+    vernacular: 探究人心的本源，了解它的變化，是樂的實質；彰顯真誠，去除虛偽，是禮的常道。禮樂依循天地的實情，通達神明的德性，使天神下降、地神上升，凝成萬物精細和粗大的形體，統理父子君臣的節度。
   - first: 019-22a.2
     last: 019-23a.1
     opening: 是故大人
     translation: '126'
+    vernacular: 所以聖人推行禮樂，天地都將因此而光明。天地之氣欣然交合，陰陽互相協調，溫暖覆育著萬物。於是草木茂盛，彎的直的嫩芽都破土而出，飛鳥振起翅膀，走獸長出犄角，蟄伏的蟲甦醒過來，鳥類孵卵，獸類懷胎生育，胎生的不會流產，卵生的不會破殼夭折。這些都要歸功於樂的道理。
+    readings:
+      - {lemma: 訢, pinyin: xī, reason: {zh: 通「熹」, en: 'For 熹: to steam'}}
+      - {lemma: 區, pinyin: gōu, reason: {zh: 通「句」, en: 'For 句: curled sprout'}}
+      - {lemma: 伏, pinyin: fù}
+      - {lemma: 鬻, pinyin: yù, reason: {zh: 通「育」, en: 'For 育: to bear young'}}
   - first: 019-23a.2
     last: 019-24a.1
     opening: 樂者非謂
     translation: '129'
+    vernacular: 樂，並不是指黃鐘大呂、彈琴唱歌、揮盾舉斧，這些是樂的細枝末節，所以由兒童來表演。鋪設筵席，陳列酒樽和俎，擺放籩豆，把登階下階當作禮，這些是禮的細枝末節，所以由執事的人來掌管。樂師只懂得聲律和詩句，所以面朝北彈琴；宗人和祝只懂得宗廟的儀節，所以站在尸的後面；熟習商禮的祝只懂得喪禮的儀節，所以站在喪主的後面。因此，德行有成就的居上，技藝有成就的居下；品行有成就的在前，事務有成就的在後。所以先王分出上下先後，然後才可以為天下制禮作樂。
+    readings:
+      - {lemma: 行, pinyin: xìng}
   - first: 019-24a.2
     last: 019-24a.9
     opening: 魏文侯問
     translation: '132'
+    vernacular: 魏文侯問子夏說：「我穿著禮服、戴著禮冠聽古樂，就只怕睡著了；聽鄭國、衛國的音樂，卻不知道疲倦。請問古樂使我那樣，是為什麼？新樂使我這樣，又是為什麼？」
   - first: 019-24a.10
     last: 019-25a.1
     opening: 子夏對曰
     translation: '135'
+    vernacular: 子夏回答說：「那古樂，舞蹈的人一齊前進，一齊後退，樂聲和平純正而寬廣。琴瑟笙簧各種樂器，都等著拊和鼓的指揮；開始時擊鼓，結束時敲鐃；用『相』來整理尾聲，用『雅』來節制急促的舞步。君子在這時發表議論，在這時稱道古事，由修養自身推及治家，以至使天下太平。這就是古樂所引發的。」
+    readings:
+      - {lemma: 相, pinyin: xiàng}
   - first: 019-25a.2
     last: 019-25a.15
     opening: 今夫新樂
     translation: '138'
+    vernacular: 「那新樂，舞蹈的人進也彎著身子，退也彎著身子，聲音奸邪而放蕩，使人沉溺而不能自止；還有俳優、侏儒，像獼猴一樣，男女混雜，不知道父子尊卑。樂曲終了，沒有什麼可以議論，也不能藉以稱道古事。這就是新樂所引發的。如今您問的是樂，所喜好的卻是音！樂和音，是相近而不相同的。」
+    readings:
+      - {lemma: 夫, context: 夫樂, pinyin: fú}
   - first: 019-25a.16
     last: 019-25a.47
     opening: 文侯曰敢
     translation: '141'
+    vernacular: 文侯說：「請問這是怎麼說？」子夏回答說：「古時候，天地和順，四季得當，人民有德，五穀豐盛，疾病不發生，也沒有怪異的徵兆，這叫做一切得當。然後聖人制定父子君臣的名分，作為綱紀。綱紀端正了，天下就十分安定。天下安定了，然後校正六律，調和五聲，用琴瑟伴奏，歌唱《詩》和《頌》，這叫做德音；德音才叫做樂。《詩》說：『他的德音淡泊清靜，他的德行能普照四方。能普照四方，能施惠於人，能做師長，能做君主，統治這個大國；能順應民心，能擇善而從，傳到文王，德行沒有可悔恨的地方。既已承受上帝的福佑，又延續到子子孫孫。』說的就是這個。如今您所喜好的，大概是使人沉溺的音吧？」
+    readings:
+      - {lemma: 夫, pinyin: fú}
+      - {lemma: 當, context: 當民, pinyin: dàng}
+      - {lemma: 當, context: 當然, pinyin: dàng}
+      - {lemma: 王, context: 王此, pinyin: wàng}
+      - {lemma: 施, pinyin: yì}
+    variants:
+      - lemma: 俾
+        context: 克俾
+        kind: textual
+        text: 比
+        witness: shijing-241
+        note:
+          zh: 今本《詩經·皇矣》作「克比」，鄭玄也說「俾」當作「比」，是擇善而從的意思。
+          en: The received Song “Huang Yi” has 比, which Zheng Xuan also reads here, explaining it as choosing and following the good.
   - first: 019-25a.48
     last: 019-25a.66
     opening: 文侯曰敢
     translation: '144'
+    vernacular: 文侯說：「請問使人沉溺的音是從哪裡來的？」子夏回答說：「鄭國的音輕佻放蕩，使人心志淫邪；宋國的音安逸柔媚，使人心志沉迷；衛國的音急促多變，使人心志煩亂；齊國的音傲慢邪僻，使人心志驕縱。這四種都過分沉湎於色而有害於德，所以祭祀不用它們。《詩》說：『肅穆雍和地齊鳴，先祖才來聆聽。』肅肅，是恭敬；雍雍，是和諧。既恭敬又和諧，什麼事辦不成呢？」
+    readings:
+      - {lemma: 好, pinyin: hào}
+      - {lemma: 趨, pinyin: cù, reason: {zh: 通「促」, en: 'For 促: hurried'}}
+      - {lemma: 數, pinyin: sù, reason: {zh: 通「速」, en: 'For 速: quick'}}
+      - {lemma: 敖, pinyin: ào, reason: {zh: 通「傲」, en: 'For 傲: arrogant'}}
+      - {lemma: 辟, pinyin: pì}
+      - {lemma: 喬, pinyin: jiāo, reason: {zh: 通「驕」, en: 'For 驕: proud'}}
+      - {lemma: 夫, context: 夫肅, pinyin: fú}
+      - {lemma: 夫, context: 夫敬, pinyin: fú}
+    variants:
+      - lemma: 喬
+        kind: textual
+        text: 驕
+        witness: jingdian-shiwen
+        note:
+          zh: 別本作「驕」，可見「喬志」是使心志驕縱。
+          en: Another copy has 驕, confirming that the music of Qi makes the mind arrogant.
   - first: 019-25a.67
     last: 019-25a.84
     opening: 為人君者
     translation: '147'
+    vernacular: 「做國君的，只要謹慎對待自己的好惡就是了。國君喜好什麼，臣子就做什麼。在上的怎樣做，人民就跟著怎樣做。《詩》說：『誘導人民是很容易的。』說的就是這個。然後聖人製作搖鼓、大鼓、柷、敔、壎、篪，這六種是發出德音的樂器。再用鐘、磬、竽、瑟來應和，拿著盾、斧、旄牛尾、野雞羽來舞蹈。這是用來在先王的廟裡祭祀的，是用來配合獻酒、勸酒、漱口、回敬的禮節的，是用來排列官位貴賤、使各得其宜的，是用來向後世顯示尊卑長幼的次序的。」
+    readings:
+      - {lemma: 惡, pinyin: wù}
+      - {lemma: 楬, pinyin: qià}
+      - {lemma: 和, pinyin: hè}
   - first: 019-25a.85
     last: 019-26a.1
     opening: 鍾聲鏗鏗
     translation: '150'
+    vernacular: 「鐘聲鏗鏘，鏗鏘就可以發出號令，號令使人氣勢充沛，氣勢充沛就能成就武功。君子聽到鐘聲，就想起武臣。磬聲堅定清脆，堅定清脆就使人明辨是非，明辨是非就能捨身赴死。君子聽到磬聲，就想起為守衛疆土而死的臣子。弦聲哀怨，哀怨使人廉正，廉正就能樹立志向。君子聽到琴瑟的聲音，就想起有志守義的臣子。竹管的聲音寬廣，寬廣就能會合，會合就能聚集民眾。君子聽到竽、笙、簫、管的聲音，就想起善於安撫聚集人民的臣子。大鼓小鼓的聲音喧騰，喧騰使人振奮，振奮就能率眾前進。君子聽到大鼓小鼓的聲音，就想起統兵的將帥。君子聽音樂，並不只是聽那鏗鏘的聲響，那聲音裡也有同他的心意相契合的地方。」
+    readings:
+      - {lemma: 橫, context: 立橫, pinyin: guàng}
+      - {lemma: 橫, context: 橫以, pinyin: guàng}
+      - {lemma: 濫, context: 聲濫, pinyin: lǎn, reason: {zh: 通「攬」, en: 'For 攬: to gather'}}
+      - {lemma: 濫, context: 濫以, pinyin: lǎn, reason: {zh: 通「攬」, en: 'For 攬: to gather'}}
   - first: 019-26a.2
     last: 019-26a.9
     opening: 賓牟賈侍
     translation: '153'
+    vernacular: 賓牟賈陪孔子坐著，孔子同他談話，談到了樂，問道：「那《武》舞開始以前，擊鼓警戒了很久，是為什麼？」他回答說：「是表現武王擔心得不到眾人的擁護。」
+    readings:
+      - {lemma: 夫, pinyin: fú}
   - first: 019-26a.10
     last: 019-26a.14
     opening: 詠歎之淫
     translation: '156'
+    vernacular: 孔子問：「歌聲長長地詠歎，連綿不斷，是為什麼？」他回答說：「是表現武王怕諸侯趕不上參加戰事。」
   - first: 019-26a.15
     last: 019-26a.18
     opening: 發揚蹈厲
     translation: '159'
+    vernacular: 孔子問：「很早就舉手頓足，威武猛厲，是為什麼？」他回答說：「是表現要抓住時機進行戰事。」
+    readings:
+      - {lemma: 蚤, pinyin: zǎo, reason: {zh: 通「早」, en: 'For 早: early'}}
   - first: 019-26a.19
     last: 019-26a.22
     opening: 武坐致右
     translation: '162'
+    vernacular: 孔子問：「《武》舞的跪法，右膝著地，左膝抬起，是為什麼？」他回答說：「那不是《武》舞的跪法。」
+    readings:
+      - {lemma: 憲, pinyin: xuān, reason: {zh: 通「軒」, en: 'For 軒: raised'}}
   - first: 019-26a.23
     last: 019-26a.26
     opening: 聲淫及商
     translation: '165'
+    vernacular: 孔子問：「歌聲中流露出貪圖商朝天下的意味，是為什麼？」他回答說：「那不是《武》樂的聲音。」
   - first: 019-26a.27
     last: 019-26a.37
     opening: 子曰若非
     translation: '168'
+    vernacular: 孔子說：「如果不是《武》樂的聲音，那是什麼聲音呢？」他回答說：「是樂官傳授錯了。如果不是樂官傳授錯了，那就是武王的心志迷亂了。」孔子說：「是的！我從萇弘那裡聽到的，也同您說的一樣。」
+    readings:
+      - {lemma: 唯, pinyin: wěi}
   - first: 019-26a.38
     last: 019-26a.44
     opening: 賓牟賈起
     translation: '171'
+    vernacular: 賓牟賈站起來，離開坐席請教說：「《武》舞開始以前警戒很久的道理，已經領教了。請問舞者在位置上久久地站著，等了又等，是為什麼？」
+    readings:
+      - {lemma: 夫, pinyin: fú}
   - first: 019-26a.45
     last: 019-26a.69
     opening: 子曰居吾
     translation: '174'
+    vernacular: 孔子說：「坐下！我告訴你。樂，是象徵已經完成的功業的。拿著盾牌像山一樣屹立，象徵武王等待諸侯的事；舉手頓足，威武猛厲，象徵太公的意志。《武》舞到尾聲全都跪下，象徵周公、召公的文治。再說那《武》舞，第一段向北行進，第二段象徵滅商，第三段轉向南方，第四段象徵南方各國歸入疆域，第五段分成兩列，象徵周公治理東方，召公治理西方，第六段回到原位，表示尊崇天子。兩人在隊伍兩旁搖鈴，舞者向四方擊刺，是向中原顯示強大的威力。分成兩隊夾著前進，表示戰事早早成功。久久地站在位置上，是表示等待諸侯到來。」
+    readings:
+      - {lemma: 夫, context: 夫樂, pinyin: fú}
+      - {lemma: 大, pinyin: tài}
+      - {lemma: 召, context: 召之, pinyin: shào}
+      - {lemma: 蚤, pinyin: zǎo, reason: {zh: 通「早」, en: 'For 早: early'}}
   - first: 019-26a.70
     last: 019-26a.113
     opening: 且女獨未
     translation: '177'
+    vernacular: 「況且你難道沒有聽說過牧野之戰的傳說嗎？武王戰勝殷紂，來到商都。還沒有下車，就把黃帝的後代封在薊，把帝堯的後代封在祝，把帝舜的後代封在陳。下車以後，把夏后氏的後代封在杞，把殷的後代遷到宋。給王子比干的墓培土，把箕子從囚禁中釋放出來，讓他去探望商容，恢復商容的官位。對平民廢除苛政，給眾士加倍的俸祿。然後渡過黃河西歸，把馬放到華山的南面，不再用來駕車；把牛放到桃林的原野，不再役使。兵車鎧甲塗上牲血，收藏在府庫裡，不再使用。把盾和戈倒著放，用虎皮包起來；把領兵的將帥封為諸侯；這叫做『鎖起兵甲』。從此天下都知道武王不再用兵了。解散軍隊，在郊外的學宮習射，東學射箭時奏《貍首》，西學射箭時奏《騶虞》，那種以射穿鎧甲為能的射法就停止了。人們穿上禮服，戴上禮冠，插著笏，勇士們就解下了佩劍。在明堂祭祀，人民就懂得了孝。舉行朝覲，諸侯就懂得怎樣做臣子；天子親耕藉田，諸侯就懂得怎樣敬奉神明。這五件事，是對天下的重大教化。」
+    readings:
+      - {lemma: 女, pinyin: rǔ}
+      - {lemma: 反, pinyin: jí, reason: {zh: 通「及」, en: 'For 及: to reach'}}
+      - {lemma: 倒, pinyin: dào}
+      - {lemma: 說, pinyin: tuō}
   - first: 019-26a.114
     last: 019-26a.124
     opening: 食三老五
     translation: '180'
+    vernacular: 「在大學裡宴請三老、五更，天子袒露手臂親自割牲，捧著醬請他們吃，端著酒請他們漱口，還戴著冕、拿著盾為他們起舞，這是用來教導諸侯敬重長者的。像這樣，周朝的教化通達四方，禮樂互相貫通。那麼《武》舞等待得那樣久，不也是應該的嗎？」
+    readings:
+      - {lemma: 食, pinyin: sì}
+      - {lemma: 大, pinyin: tài}
+      - {lemma: 弟, pinyin: tì}
+      - {lemma: 夫, pinyin: fú}
   - first: 019-26a.125
     last: 019-26a.143
     opening: 君子曰禮
     translation: '183'
+    vernacular: 君子說：「禮樂片刻也不可以離開身心。深研樂來調養內心，平易、正直、慈愛、誠信的心就自然而然地產生了。平易、正直、慈愛、誠信的心產生了，就會快樂；快樂就能安定，安定就能持久，持久就能像天一樣自然，像天一樣就能如神一般。像天一樣，不說話也使人信服；如神一般，不發怒也有威嚴。這就是深研樂來調養內心的結果。深研禮來修治自身，就會莊重恭敬，莊重恭敬就有威嚴。心中只要有片刻不平和、不快樂，卑鄙欺詐的念頭就會進來。外貌只要有片刻不莊重、不恭敬，輕忽怠慢的念頭就會進來。」
+    readings:
+      - {lemma: 樂, context: 則樂, pinyin: lè}
+      - {lemma: 樂, context: 樂則, pinyin: lè}
+      - {lemma: 樂, context: 樂而, pinyin: lè}
   - first: 019-26a.144
     last: 019-26a.163
     opening: 故樂也者
     translation: '186'
+    vernacular: 「所以樂，是在內心起作用的；禮，是在外表起作用的。樂的極致是平和，禮的極致是恭順。內心平和而外表恭順，人民看到他的臉色，就不會同他相爭；望見他的容貌，就不會產生輕忽怠慢的念頭。所以德性的光輝在內心發動，人民沒有不聽從的；合理的舉止表現在外面，人民沒有不順服的。所以說：『深研禮樂的道理，把它施行於天下，就沒有難事了。』」
   - first: 019-26a.164
     last: 019-26a.181
     opening: 樂也者動
     translation: '189'
+    vernacular: 樂，是在內心起作用的；禮，是在外表起作用的。所以禮以謙抑為主，樂以充盈為主。禮雖謙抑卻要勉力去做，以勉力為美；樂雖充盈卻要自我收斂，以收斂為美。禮只謙抑而不勉力，就會消沉；樂只充盈而不收斂，就會放縱。所以禮要有勉勵，樂要有收斂。禮得到勉勵就使人快樂，樂得到收斂就使人安寧。禮的勉勵，樂的收斂，道理是一樣的。
+    readings:
+      - {lemma: 報, context: 報而, pinyin: bāo, reason: {zh: 通「褒」, en: 'For 褒: to urge on'}}
+      - {lemma: 報, context: 報則, pinyin: bāo, reason: {zh: 通「褒」, en: 'For 褒: to urge on'}}
+      - {lemma: 樂, context: 則樂, pinyin: lè}
+      - {lemma: 報, context: 報樂, pinyin: bāo, reason: {zh: 通「褒」, en: 'For 褒: to urge on'}}
   - first: 019-26a.182
     last: 019-28a.1
     opening: 夫樂者樂
     translation: '192'
+    vernacular: 樂就是快樂，是人情所不能免的。快樂一定要發為聲音，表現為動作，這是人之常理。聲音和動作，把人性情的變化都表現盡了。所以人不能沒有快樂，快樂不能沒有表現，表現出來而不加引導，就不能不亂。先王以這種混亂為恥，所以制定《雅》《頌》的樂聲來引導它，使樂聲足以令人快樂而不放蕩，使歌辭足以耐人談論而不窮竭，使曲調的曲折與平直、繁複與簡淡、剛勁與圓潤以及節奏，足以感動人的善心就是了。不讓放縱的念頭和邪惡的習氣接觸到人，這是先王作樂的原則。
+    readings:
+      - {lemma: 夫, pinyin: fú}
+      - {lemma: 樂, context: 樂也, pinyin: lè}
+      - {lemma: 樂, context: 樂必, pinyin: lè}
+      - {lemma: 耐, context: 耐無樂, pinyin: néng, reason: {zh: 通「能」, en: 'For 能: able'}}
+      - {lemma: 樂, context: 無樂, pinyin: lè}
+      - {lemma: 樂, context: 樂不, pinyin: lè}
+      - {lemma: 耐, context: 耐無形, pinyin: néng, reason: {zh: 通「能」, en: 'For 能: able'}}
+      - {lemma: 道, context: 道不, pinyin: dǎo}
+      - {lemma: 耐, context: 耐無亂, pinyin: néng, reason: {zh: 通「能」, en: 'For 能: able'}}
+      - {lemma: 道, context: 道之, pinyin: dǎo}
+      - {lemma: 樂, context: 樂而, pinyin: lè}
+    famousLines:
+      - {lemma: 樂必發於聲音形於動靜, english: Joy must come out in the voice and take shape in movement.}
   - first: 019-28a.2
     last: 019-28a.17
     opening: 是故樂在
     translation: '195'
+    vernacular: 所以樂在宗廟裡演奏，君臣上下一同來聽，就沒有不和諧恭敬的；在宗族鄉里中演奏，長幼一同來聽，就沒有不和諧順從的；在家門之內演奏，父子兄弟一同來聽，就沒有不和睦親愛的。所以樂，是審定一個基準的音來確定和聲，配合各種樂器來修飾節拍，節奏合起來組成樂章。它是用來使父子君臣和合，使萬民親附的，這是先王作樂的原則。
   - first: 019-28a.18
     last: 019-29a.1
     opening: 故聽其雅
     translation: '198'
+    vernacular: 所以聽《雅》《頌》的樂聲，心胸就變得寬廣；拿著盾斧，練習俯仰屈伸的姿態，容貌就變得莊重；在舞位上行進，配合著節奏，行列就能端正，進退就能整齊。所以樂，是天地的教令，是中正和諧的綱紀，是人情所不能免的。樂，是先王用來表達喜悅的；軍隊和斧鉞，是先王用來表達憤怒的。所以先王的喜和怒都有相應的表達。他喜悅，天下人就應和他；他憤怒，暴亂的人就畏懼他。在先王治國的辦法中，禮樂可以說是最盛大的了。
+    readings:
+      - {lemma: 要, pinyin: yāo}
+      - {lemma: 夫, pinyin: fú}
+      - {lemma: 和, context: 下和, pinyin: hè}
   - first: 019-29a.2
     last: 019-29a.30
     opening: 子贛見師
     translation: '201'
+    vernacular: 子貢去見樂師乙，問他說：「我聽說唱歌各有適合自己性情的，像我這樣的人，適合唱什麼歌呢？」師乙說：「我是個卑賤的樂工，哪裡值得您來問適合唱什麼？請讓我說說我所聽到的，由您自己選擇。慈愛的人適合唱《商》；溫和善良而能決斷的人適合唱《齊》。唱歌，是直率地表白自己，陳述自己的德性。自己的真情一動，天地就來應和，四時就調和，星辰就有序，萬物就得到養育。《商》，是五帝遺留下來的歌。寬厚而沉靜、溫柔而正直的人適合唱《頌》。胸懷廣大而沉靜、開朗通達而誠信的人適合唱《大雅》。恭敬節儉而好禮的人適合唱《小雅》，正直而沉靜、廉潔而謙遜的人適合唱《風》。還有坦率而慈愛的人，這半句本應接在『適合唱《商》』的前面。」
+    readings:
+      - {lemma: 夫, pinyin: fú}
   - first: 019-29a.31
     last: 019-29a.67
     opening: 商之遺聲
     translation: '204'
+    vernacular: 「《商》這種遺留下來的歌，是商人記下來的，所以叫做《商》。《齊》，是三代遺留下來的歌，是齊人記下來的，所以叫做《齊》。通曉《商》的人，遇事總能決斷；通曉《齊》的人，見到利益能夠謙讓。遇事總能決斷，是勇；見到利益能夠謙讓，是義。有勇有義，不靠歌聲，誰能保持得住？所以唱歌，高昂時像往上舉，低沉時像往下墜，轉折時像折斷，休止時像枯木，小的轉折合乎曲尺，大的迴旋合乎彎鉤，連綿不斷，真像一串珠子。所以歌這種語言，是拉長了聲音的語言。心裡喜悅，所以要說出來；說出來還不夠，所以拉長了聲音說；拉長了聲音還不夠，所以詠歎起來；詠歎還不夠，所以不知不覺就手舞足蹈了。」以上是子貢問樂。
+    readings:
+      - {lemma: 識, context: 商人識, pinyin: zhì}
+      - {lemma: 識, context: 齊人識, pinyin: zhì}
+      - {lemma: 中, context: 中矩, pinyin: zhòng}
+      - {lemma: 中, context: 中鉤, pinyin: zhòng}
+      - {lemma: 長, context: 也長, pinyin: cháng}
+      - {lemma: 長, context: 故長, pinyin: cháng}
+      - {lemma: 長, context: 之長, pinyin: cháng}

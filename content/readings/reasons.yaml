@@ -366,3 +366,6 @@
 勁 jìng: { zh: 強勁有力, en: 'strong, firm' }
 頒 fén: { zh: 形容頭大。, en: Describes a large head. }
 愒 qì: { zh: 同「憩」，休息。, en: 'The same as 憩, “to rest.”' }
+伏 fù: { zh: 鳥孵卵, en: to brood eggs }
+橫 guàng: { zh: 氣勢充滿, en: full of vigor }
+倒 dào: { zh: 顛倒, en: upside down }
