@@ -328,13 +328,13 @@ paragraphs:
       - {lemma: 華, context: 華也, pinyin: huā}
       - {lemma: 華, context: 華發, pinyin: huā}
   - first: 019-16a.2
-    last: 019-17a.1
+    last: 019-17a.3
     opening: 樂者心之
     translation: '108'
-    vernacular: 樂，是內心的活動；聲音，是樂的表象。文采和節奏，是聲音的裝飾。君子先使內心這個根本有所感動。
-  - first: 019-17a.2
+    vernacular: 樂，是內心的活動；聲音，是樂的表象。文采和節奏，是聲音的裝飾。君子先使內心這個根本有所感動，再把它表現為樂聲，然後才講究那些裝飾。
+  - first: 019-17a.4
     last: 019-18a.1
-    opening: 樂其象然
+    opening: 是故先鼓
     translation: '111'
     vernacular: 所以《武》舞先擊鼓來警戒眾人，先走三步來表示將要起舞的方向；第二段開始，表明武王再次出征；到尾聲，表示整隊凱旋。舞蹈迅疾而不紊亂，歌聲極其幽深而不隱晦。它表現武王獨自為實現志向而快樂，又不厭棄仁義之道；充分地稱揚這個道，而不放縱個人的慾望。因此感情表現出來，道義也隨之確立；樂舞結束，德行更受尊崇。君子由此更加好善，小人由此察知自己的過錯。所以說：「養育人民的辦法，樂是最重大的。」
     readings:
@@ -581,8 +581,6 @@ paragraphs:
       - {lemma: 耐, context: 耐無亂, pinyin: néng, reason: {zh: 通「能」, en: 'For 能: able'}}
       - {lemma: 道, context: 道之, pinyin: dǎo}
       - {lemma: 樂, context: 樂而, pinyin: lè}
-    famousLines:
-      - {lemma: 樂必發於聲音形於動靜, english: Joy must come out in the voice and take shape in movement.}
   - first: 019-28a.2
     last: 019-28a.17
     opening: 是故樂在
