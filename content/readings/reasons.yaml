@@ -369,3 +369,6 @@
 伏 fù: { zh: 鳥孵卵, en: to brood eggs }
 橫 guàng: { zh: 氣勢充滿, en: full of vigor }
 倒 dào: { zh: 顛倒, en: upside down }
+妃 pèi: { zh: 通「配」，配偶、匹配。, en: 'Stands for 配, “mate, match.”' }
+覺 jiào: { zh: 睡醒。, en: Means “to wake from sleep.” }
+菑 zāi: { zh: 通「災」，災害。, en: 'Stands for 災, “disaster.”' }
