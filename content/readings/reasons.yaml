@@ -372,3 +372,4 @@
 妃 pèi: { zh: 通「配」，配偶、匹配。, en: 'Stands for 配, “mate, match.”' }
 覺 jiào: { zh: 睡醒。, en: Means “to wake from sleep.” }
 菑 zāi: { zh: 通「災」，災害。, en: 'Stands for 災, “disaster.”' }
+捄 jū: { zh: 把土裝進筐裡。, en: To scoop earth into a basket. }
