@@ -11,6 +11,16 @@ declare module '*.ttf' {
   export default assetModule;
 }
 
+declare module '*.wav' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.bin' {
+  const assetModule: number;
+  export default assetModule;
+}
+
 declare module '*.png' {
   const assetModule: number;
   export default assetModule;

@@ -4,11 +4,21 @@ const { defineConfig } = require('eslint/config');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 /** Each layer of src/ may import only from the layers after it. */
-const LAYERS = [['features'], ['components'], ['i18n'], ['user-data'], ['corpus'], ['services'], ['theme', 'text']];
+const LAYERS = [
+  ['features'],
+  ['components'],
+  ['i18n'],
+  ['user-data'],
+  ['corpus'],
+  ['services'],
+  ['theme', 'text'],
+];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer.map((name) => `./src/${name}`),
-  from: LAYERS.slice(0, index + 1).flat().map((name) => `./src/${name}`),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map((name) => `./src/${name}`),
 }));
 
 const NO_COLOR_LITERAL = {
@@ -22,7 +32,18 @@ const NO_SQL = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['assets/generated/', '**/.expo/', '.cache/', 'dist/', 'dev/public/', 'src/i18n/locales/', 'android/', 'ios/'] },
+  {
+    ignores: [
+      'assets/generated/',
+      '**/.expo/',
+      '.cache/',
+      'dist/',
+      'dev/public/',
+      'src/i18n/locales/',
+      'android/',
+      'ios/',
+    ],
+  },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
@@ -41,12 +62,24 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            { target: ['./index.tsx', './app', './src'], from: ['./dev', './test', './tools', './e2e', './bench'] },
+            {
+              target: ['./index.tsx', './app', './src'],
+              from: ['./dev', './test', './tools', './e2e', './bench'],
+            },
             ...layerZones,
           ],
         },
       ],
-      'no-restricted-globals': ['error', '__DEV__', 'fetch', 'XMLHttpRequest', 'WebSocket', 'document', 'window', 'localStorage'],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        'fetch',
+        'XMLHttpRequest',
+        'WebSocket',
+        'document',
+        'window',
+        'localStorage',
+      ],
       'no-console': 'error',
     },
   },

@@ -16,7 +16,10 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.(db|bin)$': 'jest-expo/src/preset/assetFileTransformer.js' },
     setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/set-up-screens.tsx', '<rootDir>/test/support/fail-on-console.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/set-up-screens.tsx',
+      '<rootDir>/test/support/fail-on-console.ts',
+    ],
   };
 }
 

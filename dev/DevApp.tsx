@@ -21,5 +21,11 @@ const colors = createColors('light', 'cinnabar');
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  banner: { padding: 6, fontSize: 11, textAlign: 'center', color: colors.onAccent, backgroundColor: colors.accent },
+  banner: {
+    padding: 6,
+    fontSize: 11,
+    textAlign: 'center',
+    color: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
 });

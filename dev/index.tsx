@@ -7,6 +7,10 @@ import { createFakeOnDeviceModel } from './fakes/on-device-model';
 import { createFakeSystem } from './fakes/system';
 
 // Expo Go lacks the native modules of the system surfaces and of the on-device model.
-const services = { ...createExpoServices(), system: createFakeSystem(), onDeviceModel: createFakeOnDeviceModel() };
+const services = {
+  ...createExpoServices(),
+  system: createFakeSystem(),
+  onDeviceModel: createFakeOnDeviceModel(),
+};
 
 registerRootComponent(() => <DevApp services={services} />);

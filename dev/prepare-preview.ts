@@ -23,5 +23,8 @@ export async function preparePreview(): Promise<void> {
   await buildAvailableCorpus();
   execSync('npm run --silent build:assets', { stdio: 'inherit' });
   fs.mkdirSync(PUBLIC_DIRECTORY, { recursive: true });
-  fs.copyFileSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), path.join(PUBLIC_DIRECTORY, 'canvaskit.wasm'));
+  fs.copyFileSync(
+    require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
+    path.join(PUBLIC_DIRECTORY, 'canvaskit.wasm'),
+  );
 }

@@ -7,7 +7,17 @@ const PASSAGE_COUNTS = { shijing: 305, shujing: 59, liji: 50, zhouyi: 69, zuo: 3
 const ALL_PASSAGE_IDS = Object.entries(PASSAGE_COUNTS).flatMap(([classicId, count]) =>
   Array.from({ length: count }, (_, index) => `${classicId}-${String(index + 1).padStart(3, '0')}`),
 );
-const WELL_KNOWN_IDS = ['zuo-001', 'shijing-001', 'shijing-006', 'shijing-129', 'zhouyi-001', 'shijing-091', 'shujing-001', 'shijing-002', 'shijing-003'];
+const WELL_KNOWN_IDS = [
+  'zuo-001',
+  'shijing-001',
+  'shijing-006',
+  'shijing-129',
+  'zhouyi-001',
+  'shijing-091',
+  'shujing-001',
+  'shijing-002',
+  'shijing-003',
+];
 const LIST_NAMES = ['Spring term', '晨讀', 'Poems to recite'];
 const NOTE_BODIES = [
   'Compare the opening with the one in the next passage.',
@@ -33,10 +43,22 @@ export function seedUserData(database: UserDatabase, size: keyof typeof SEED_SIZ
     const getPastTime = (index: number) => now - Math.floor((index * DAY_MS) / 2);
     const listIds = Array.from({ length: listCount }, (_, index) => `seed-list-${index}`);
 
-    await insertRows('favorite', passageIds.map((id, index) => [id, getPastTime(index), now]));
-    await insertRows('history_entry', passageIds.map((id, index) => [id, getPastTime(index), index === 0 ? 22 : 0, now]));
-    await insertRows('mastery', passageIds.map((id, index) => [id, -1, (index * 5) % 6, getPastTime(index * 3), 8, 10, now]));
-    await insertRows('list', listIds.map((id, index) => [id, LIST_NAMES[index] ?? `Week ${index}`, index, now, now]));
+    await insertRows(
+      'favorite',
+      passageIds.map((id, index) => [id, getPastTime(index), now]),
+    );
+    await insertRows(
+      'history_entry',
+      passageIds.map((id, index) => [id, getPastTime(index), index === 0 ? 22 : 0, now]),
+    );
+    await insertRows(
+      'mastery',
+      passageIds.map((id, index) => [id, -1, (index * 5) % 6, getPastTime(index * 3), 8, 10, now]),
+    );
+    await insertRows(
+      'list',
+      listIds.map((id, index) => [id, LIST_NAMES[index] ?? `Week ${index}`, index, now, now]),
+    );
     await insertRows(
       'list_item',
       listIds.flatMap((listId, listIndex) =>

@@ -1,1 +1,1 @@
-export { ClassicsScreen as default } from '@/features/browse/ClassicsScreen';
+export { HomeScreen as default } from '@/features/home/HomeScreen';

@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { Text } from 'react-native';
+import { Text, TextInput } from 'react-native';
 
 import { openUserData } from '@/user-data/open-user-data';
 import { saveSettings } from '@/user-data/settings';
@@ -8,29 +8,21 @@ import { DevApp } from '../DevApp';
 import { seedUserData } from '../seed-user-data';
 import { createBrowserServices } from './create-browser-services';
 import { readPreviewOptions } from './preview-options';
+import { hasTabLock } from './tab-lock';
 
-const LOCK_TIMEOUT_MS = 3000;
 const SEEDED_KEY = 'weibian-seeded';
+
+// The sheet library calls this React Native function, which react-native-web names differently.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 const options = readPreviewOptions();
 const services = createBrowserServices(options);
 
-/** Only one tab can open the user database. After a reload the previous page holds it briefly. */
-function acquireTabLock(): Promise<boolean> {
-  return new Promise((resolve) => {
-    navigator.locks
-      .request('weibian-user-database', { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
-        resolve(true);
-        return new Promise(() => undefined);
-      })
-      .catch(() => resolve(false));
-  });
-}
-
 async function preparePreview(): Promise<boolean> {
-  if (!(await acquireTabLock())) return false;
-  if ((options.seed || options.settings) && !localStorage.getItem(SEEDED_KEY)) {
-    const database = await openUserData(services);
+  if (!(await hasTabLock)) return false;
+  // Opened before the corpus: two overlapping first calls make the SQLite worker claim its files twice.
+  const database = await openUserData(services).catch(() => null);
+  if (database && (options.seed || options.settings) && !localStorage.getItem(SEEDED_KEY)) {
     if (options.seed) await seedUserData(database, options.seed);
     await saveSettings(database, options.settings ?? {});
     localStorage.setItem(SEEDED_KEY, 'true');
@@ -41,6 +33,7 @@ async function preparePreview(): Promise<boolean> {
 const isPreviewReady = preparePreview();
 
 export default function BrowserApp() {
-  if (!use(isPreviewReady)) return <Text>Weibian is open in another tab. Close that tab, then reload this one.</Text>;
+  if (!use(isPreviewReady))
+    return <Text>Weibian is open in another tab. Close that tab, then reload this one.</Text>;
   return <DevApp services={services} />;
 }

@@ -20,8 +20,15 @@ async function loadCorpusDatabase(): Promise<SqlDatabase> {
 }
 
 function createFaultyDatabase(fault: 'pending' | 'failing'): SqlDatabase {
-  const runQuery = () => new Promise<never>((_, reject) => fault === 'failing' && reject(new Error('disk I/O error')));
-  return { execAsync: runQuery, runAsync: runQuery, getAllAsync: runQuery, getFirstAsync: runQuery, closeAsync: runQuery };
+  const runQuery = () =>
+    new Promise<never>((_, reject) => fault === 'failing' && reject(new Error('disk I/O error')));
+  return {
+    execAsync: runQuery,
+    runAsync: runQuery,
+    getAllAsync: runQuery,
+    getFirstAsync: runQuery,
+    closeAsync: runQuery,
+  };
 }
 
 export function createBrowserServices(options: PreviewOptions): Services {
@@ -31,7 +38,8 @@ export function createBrowserServices(options: PreviewOptions): Services {
     clock: { now: () => new Date(Date.now() + clockOffsetMs) },
     flagStore: AsyncStorage,
     createId: randomUUID,
-    openCorpusDatabase: async () => (options.corpus ? createFaultyDatabase(options.corpus) : loadCorpusDatabase()),
+    openCorpusDatabase: async () =>
+      options.corpus ? createFaultyDatabase(options.corpus) : loadCorpusDatabase(),
     storage: createBrowserStorage(),
     audio: createBrowserAudio(),
     system: createFakeSystem(options.faults),

@@ -32,21 +32,35 @@ async function loadScenes(): Promise<Scene[]> {
 async function createTranslator(locale: string | undefined) {
   if (!locale?.startsWith('zh')) return (englishMessage: string) => englishMessage;
   const filename = path.join(__dirname, `../../src/i18n/locales/${locale}.po`);
-  const catalog = await formatter().parse(fs.readFileSync(filename, 'utf8'), { locale, sourceLocale: 'en', filename });
+  const catalog = await formatter().parse(fs.readFileSync(filename, 'utf8'), {
+    locale,
+    sourceLocale: 'en',
+    filename,
+  });
   return (englishMessage: string) =>
     Object.values(catalog).find(({ message }) => message === englishMessage)?.translation || englishMessage;
 }
 
 async function captureScene(preview: Preview, { name, prepare, ...options }: Scene, variantName: string) {
   const variant = VARIANTS[variantName];
-  if (!variant) throw new Error(`unknown variant=${variantName}; expected one of ${Object.keys(VARIANTS).join(', ')}`);
+  if (!variant)
+    throw new Error(`unknown variant=${variantName}; expected one of ${Object.keys(VARIANTS).join(', ')}`);
   const settings = { ...options.settings, ...variant.settings };
   const translate = await createTranslator(settings.uiLang);
-  const { page, problems, close } = await preview.openApp({ now: CAPTURE_TIME, ...variant, ...options, settings });
+  const { page, problems, close } = await preview.openApp({
+    now: CAPTURE_TIME,
+    ...variant,
+    ...options,
+    settings,
+  });
   const filePath = path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`);
   try {
     await page.locator('[role=button], [role=tab]').first().waitFor({ state: 'attached' });
-    await prepare?.({ page, translate, press: (label, role) => findControl(page, translate(label), role).click() });
+    await prepare?.({
+      page,
+      translate,
+      press: (label, role) => findControl(page, translate(label), role).click(),
+    });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
   } catch (error) {
     problems.push(String(error));
@@ -60,9 +74,16 @@ async function captureScene(preview: Preview, { name, prepare, ...options }: Sce
 
 /** Writes the captures side by side into one picture. */
 async function writeContactSheet(preview: Preview, filePaths: string[], sheetPath: string) {
-  const { page, close } = await preview.openApp({ url: 'about:blank', viewport: { width: 1240, height: 100 } });
-  const images = filePaths.map((filePath) => `<img height=500 src="data:image/png;base64,${fs.readFileSync(filePath, 'base64')}">`);
-  await page.setContent(`<body style="display:flex;flex-wrap:wrap;gap:8px;background:#999">${images.join('')}`);
+  const { page, close } = await preview.openApp({
+    url: 'about:blank',
+    viewport: { width: 1540, height: 100 },
+  });
+  const images = filePaths.map(
+    (filePath) => `<img height=640 src="data:image/png;base64,${fs.readFileSync(filePath, 'base64')}">`,
+  );
+  await page.setContent(
+    `<body style="display:flex;flex-wrap:wrap;gap:8px;background:#999">${images.join('')}`,
+  );
   await page.screenshot({ path: sheetPath, fullPage: true });
   await close();
 }
@@ -72,7 +93,9 @@ runCommand(async () => {
     options: { scene: { type: 'string' }, variant: { type: 'string' }, sheet: { type: 'boolean' } },
   });
   const scenePrefixes = values.scene?.split(',') ?? [''];
-  const scenes = (await loadScenes()).filter(({ name }) => scenePrefixes.some((prefix) => name.startsWith(prefix)));
+  const scenes = (await loadScenes()).filter(({ name }) =>
+    scenePrefixes.some((prefix) => name.startsWith(prefix)),
+  );
   const preview = await launchPreview();
   try {
     const filePaths: string[] = [];

@@ -15,7 +15,7 @@ export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
 const EXPORT_DIRECTORY = path.join(__dirname, '../../dev/dist');
-const TIMEOUT_MS = 60_000;
+const TIMEOUT_MS = 30_000;
 const LONG_PRESS_MS = 600;
 
 export interface AppOptions extends PreviewOptions {
@@ -30,12 +30,17 @@ async function servePreview() {
   if (process.env.PREVIEW_URL) return { origin: process.env.PREVIEW_URL, stop() {} };
   const server = http.createServer(sirv(EXPORT_DIRECTORY, { single: true, dotfiles: true, dev: true }));
   await once(server.listen(0, 'localhost'), 'listening');
-  return { origin: `http://localhost:${(server.address() as AddressInfo).port}`, stop: () => void server.close() };
+  return {
+    origin: `http://localhost:${(server.address() as AddressInfo).port}`,
+    stop: () => void server.close(),
+  };
 }
 
 export async function launchPreview() {
   const server = await servePreview();
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') });
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+  });
 
   /** Opens the app as a new installation. `problems` collects console errors and requests off localhost. */
   async function openApp({ url = '/', viewport = PHONE, isFirstLaunch, ...options }: AppOptions = {}) {
@@ -53,6 +58,8 @@ export async function launchPreview() {
       storageState: { cookies: [], origins: [{ origin: server.origin, localStorage }] },
     });
     context.setDefaultTimeout(TIMEOUT_MS);
+    // Keeps a development server from hot-reloading the app during a test.
+    await context.routeWebSocket(/\/(hot|message)/, () => undefined);
 
     const problems: string[] = [];
     const page = await context.newPage();
@@ -60,7 +67,8 @@ export async function launchPreview() {
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     context.on('request', (request) => {
       const { protocol, hostname } = new URL(request.url());
-      if (protocol.startsWith('http') && hostname !== 'localhost') problems.push(`request to ${request.url()}`);
+      if (protocol.startsWith('http') && hostname !== 'localhost')
+        problems.push(`request to ${request.url()}`);
     });
     await page.goto(url);
     return { page, problems, close: () => context.close() };
@@ -95,7 +103,11 @@ export function createAppTest() {
 }
 
 /** Returns the visible control with exactly this accessible name. */
-export function findControl(page: Page, name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
+export function findControl(
+  page: Page,
+  name: string | RegExp,
+  role: Parameters<Page['getByRole']>[0] = 'button',
+) {
   return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
 }
 

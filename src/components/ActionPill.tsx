@@ -20,7 +20,14 @@ export function ActionPill({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { position: 'absolute', left: 0, right: 0, bottom: 12, alignItems: 'center', pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 12,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

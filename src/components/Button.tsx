@@ -25,7 +25,15 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'filled', icon, trailingIcon, disabled, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  trailingIcon,
+  disabled,
+  style,
+}: ButtonProps) {
   const { colors } = useTheme();
   const { background, content } = BUTTON_COLORS[variant];
   return (

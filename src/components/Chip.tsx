@@ -57,7 +57,11 @@ export function ChipRow({ children, isCentered }: { children: ReactNode; isCente
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={[styles.rowContent, { paddingHorizontal: inset }, isCentered && styles.centeredRowContent]}
+      contentContainerStyle={[
+        styles.rowContent,
+        { paddingHorizontal: inset },
+        isCentered && styles.centeredRowContent,
+      ]}
     >
       {children}
     </ScrollView>

@@ -36,7 +36,11 @@ export function IconButton({
       aria-selected={isSelected}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.button, { width: size, height: size }, background && { backgroundColor: colors[background] }]}
+      style={[
+        styles.button,
+        { width: size, height: size },
+        background && { backgroundColor: colors[background] },
+      ]}
     >
       <Icon name={icon} color={color} size={Math.max(24, size / 2)} />
     </Touchable>

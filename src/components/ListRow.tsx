@@ -101,7 +101,10 @@ export function RadioRow({ isSelected, ...rowProps }: RadioRowProps) {
   );
 }
 
-export function CheckboxRow({ isSelected, ...rowProps }: RadioRowProps & Pick<ListRowProps, 'disabled' | 'icon'>) {
+export function CheckboxRow({
+  isSelected,
+  ...rowProps
+}: RadioRowProps & Pick<ListRowProps, 'disabled' | 'icon'>) {
   return (
     <ListRow
       {...rowProps}

@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 
 import { EmptyState } from './EmptyState';
-import { AppBar, Screen } from './Screen';
+import { AppBar, openTab, Screen } from './Screen';
 
 export function NotFoundScreen({ message }: { message?: string }) {
   const { t } = useLingui();
@@ -12,7 +11,7 @@ export function NotFoundScreen({ message }: { message?: string }) {
       <EmptyState
         character="迷"
         message={message ?? t`This link leads nowhere in Weibian.`}
-        action={{ label: t`Browse the classics`, icon: 'auto-stories', onPress: () => router.dismissTo('/browse') }}
+        action={{ label: t`Browse the classics`, icon: 'auto-stories', onPress: () => openTab('/browse') }}
       />
     </Screen>
   );

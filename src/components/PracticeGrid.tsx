@@ -24,10 +24,20 @@ export function PracticeGrid({ size, width = size, character, color, children }:
   return (
     <View style={[styles.grid, { width, height: size }]}>
       <Svg width={width} height={size} style={StyleSheet.absoluteFill}>
-        <Path d={`M${width / 2} 0V${size}M0 ${size / 2}H${width}`} stroke={colors.outline} strokeDasharray="4 3" />
+        <Path
+          d={`M${width / 2} 0V${size}M0 ${size / 2}H${width}`}
+          stroke={colors.outline}
+          strokeDasharray="4 3"
+        />
       </Svg>
       {character && (
-        <AppText variant="screenTitle" color={color} fontSize={size * 0.7} isFixedSize accessibilityLanguage="zh">
+        <AppText
+          variant="screenTitle"
+          color={color}
+          fontSize={size * 0.7}
+          isFixedSize
+          accessibilityLanguage="zh"
+        >
           {character}
         </AppText>
       )}

@@ -18,11 +18,16 @@ export function ErrorState({ onRetry }: { onRetry(): void }) {
 
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; isError: boolean; refetch(): unknown };
+  skeletonGroupCount?: number;
   children(data: Data): ReactNode;
 }
 
 /** Renders a skeleton, an error with a retry, or `children` with the query's data. */
-export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
+export function QueryState<Data>({ query, skeletonGroupCount, children }: QueryStateProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  return query.isError ? <ErrorState onRetry={() => void query.refetch()} /> : <Skeleton />;
+  return query.isError ? (
+    <ErrorState onRetry={() => void query.refetch()} />
+  ) : (
+    <Skeleton groupCount={skeletonGroupCount} />
+  );
 }

@@ -17,6 +17,12 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
+/** Shows a tab, closing any screens above the tabs instead of stacking a second set of tabs on them. */
+export function openTab(route: '/browse' | '/favorites' | '/search'): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(route);
+}
+
 interface ScreenProps {
   children: ReactNode;
   /** A screen above the tab bar leaves the bottom inset to the bar. */
@@ -27,7 +33,12 @@ interface ScreenProps {
 export function Screen({ children, isInTabs }: ScreenProps) {
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
-  const padding = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: isInTabs ? 0 : bottom };
+  const padding = {
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: isInTabs ? 0 : bottom,
+  };
   return <View style={[styles.screen, padding]}>{children}</View>;
 }
 
@@ -40,7 +51,13 @@ interface AppBarProps {
   actions?: ReactNode;
 }
 
-export function AppBar({ backIcon = 'arrow-back', backLabel, onBack = navigateBack, children, actions }: AppBarProps) {
+export function AppBar({
+  backIcon = 'arrow-back',
+  backLabel,
+  onBack = navigateBack,
+  children,
+  actions,
+}: AppBarProps) {
   const styles = useStyles();
   const { t } = useLingui();
   return (
@@ -68,7 +85,12 @@ export function ScreenHeading({ overline, title, actions, isFirstElement }: Scre
         <AppText variant="overline" color="accent">
           {overline}
         </AppText>
-        <AppText variant="screenTitle" role="heading" numberOfLines={3} fontSize={title.length > 20 ? 24 : undefined}>
+        <AppText
+          variant="screenTitle"
+          role="heading"
+          numberOfLines={3}
+          fontSize={title.length > 20 ? 24 : undefined}
+        >
           {title}
         </AppText>
       </View>

@@ -22,7 +22,13 @@ interface SegmentedControlProps<Value> {
   isCompact?: boolean;
 }
 
-export function SegmentedControl<Value>({ label, options, value, onChange, isCompact }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isCompact,
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const playHaptic = useHaptics();
   return (

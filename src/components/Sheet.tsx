@@ -64,19 +64,35 @@ export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = t
     setContent({ title, overline, children });
   }
 
+  // The modal reports every dismissal, after its animation; onClose is only for those the learner made.
+  const isPresented = useRef(false);
+  function handleDismiss() {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
   useEffect(() => {
     if (!isShown) return;
     const modal = modalRef.current;
+    isPresented.current = true;
     modal?.present();
-    return () => modal?.dismiss();
+    return () => {
+      if (isPresented.current) modal?.dismiss();
+      isPresented.current = false;
+    };
   }, [isShown]);
+
+  useEffect(() => {
+    if (isOpen && !isFocused) onClose();
+  }, [isOpen, isFocused, onClose]);
 
   useBackHandler(isShown, onClose);
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={() => isOpen && onClose()}
+      onDismiss={handleDismiss}
       stackBehavior="push"
       accessible={false}
       animationConfigs={SPRING}

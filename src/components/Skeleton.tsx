@@ -19,7 +19,12 @@ export function Skeleton({ groupCount = 3 }: { groupCount?: number }) {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t`Loading`} style={[styles.skeleton, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t`Loading`}
+      style={[styles.skeleton, pulseStyle]}
+    >
       {Array.from({ length: groupCount }, (_, groupIndex) => (
         <View key={groupIndex} style={styles.group}>
           {BAR_WIDTHS.map((width) => (

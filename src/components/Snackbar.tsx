@@ -35,7 +35,10 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!message) return;
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timeout = setTimeout(() => setMessage(null), message.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    const timeout = setTimeout(
+      () => setMessage(null),
+      message.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    );
     return () => clearTimeout(timeout);
   }, [message]);
 

@@ -120,3 +120,29 @@ export async function getPassage(corpus: Corpus, passageId: string): Promise<Pas
     nextPassageId: row.nextPassageId,
   };
 }
+
+/** Returns the passage ids of one classic, or of all five, sorted. It reads only the primary key's index. */
+export async function getPassagePool(corpus: Corpus, classicId: ClassicId | null): Promise<string[]> {
+  const row = await corpus.database.getFirstAsync<{ passageIds: string }>(
+    'SELECT json_group_array(id ORDER BY id) AS passageIds FROM passage WHERE id GLOB ?',
+    [`${classicId ?? ''}*`],
+  );
+  return JSON.parse(row?.passageIds ?? '[]') as string[];
+}
+
+/** Returns each passage's anthology card, in reading order. */
+export function getAnthologies(corpus: Corpus, classicId: ClassicId) {
+  return corpus.database.getAllAsync<{ passageId: string; text: string }>(
+    `SELECT id AS passageId, ${getScriptColumn(corpus, 'anthology')} AS text FROM passage
+     WHERE classic_id = ? AND anthology IS NOT NULL ORDER BY sort_order`,
+    [classicId],
+  );
+}
+
+/** Adds its passage to each record, skipping records whose passage this corpus lacks. */
+export function attachPassages<Item extends { passageId: string }>(catalog: Catalog, items: readonly Item[]) {
+  return items.flatMap((item) => {
+    const passage = catalog.passagesById.get(item.passageId);
+    return passage ? { ...item, passage } : [];
+  });
+}

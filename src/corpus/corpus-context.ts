@@ -14,11 +14,13 @@ export function useCorpus(): Corpus {
 
 /**
  * Reads from the corpus in the learner's script. `key` names the query and holds all its arguments.
- * When only the script changes, the previous result stays on screen until the new one arrives.
+ * When only the script changes, the previous result stays on screen until the new one arrives;
+ * `keepsPreviousData` extends that to a change of `key`.
  */
 export function useCorpusQuery<Result>(
   key: readonly unknown[],
   read: (corpus: Corpus) => Promise<Result>,
+  { keepsPreviousData = false } = {},
 ): UseQueryResult<Result> {
   const corpus = useCorpus();
   const keyHash = JSON.stringify(key);
@@ -26,7 +28,7 @@ export function useCorpusQuery<Result>(
     queryKey: ['corpus', keyHash, corpus.script],
     queryFn: () => read(corpus),
     placeholderData: (previousData, previousQuery) =>
-      previousQuery?.queryKey[1] === keyHash ? previousData : undefined,
+      keepsPreviousData || previousQuery?.queryKey[1] === keyHash ? previousData : undefined,
   });
 }
 

@@ -25,7 +25,11 @@ export async function getLine(corpus: Corpus, { passageId, lineIndex }: LineRefe
 }
 
 /** Returns the paragraphs that have at least one line in `range`. */
-export async function getParagraphs(corpus: Corpus, passageId: string, range = ALL_LINES): Promise<Paragraph[]> {
+export async function getParagraphs(
+  corpus: Corpus,
+  passageId: string,
+  range = ALL_LINES,
+): Promise<Paragraph[]> {
   const rows = await corpus.database.getAllAsync<
     Omit<Paragraph, 'hasSuppliedEnglish'> & { hasSuppliedEnglish: number }
   >(

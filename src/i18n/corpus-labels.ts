@@ -16,7 +16,8 @@ export function createCorpusLabels(locale: string) {
     /** "詩經 Book of Songs" in English, "詩經" in Chinese. */
     formatName: (name: BilingualText) => (isEnglish ? `${name.zh} ${name.en}` : name.zh),
     /** "關雎 · The Ospreys Cry" in English, "關雎" in Chinese. */
-    formatTitle: ({ title }: Pick<PassageSummary, 'title'>) => (isEnglish ? `${title.zh} · ${title.en}` : title.zh),
+    formatTitle: ({ title }: Pick<PassageSummary, 'title'>) =>
+      isEnglish ? `${title.zh} · ${title.en}` : title.zh,
     /** "Book of Songs · Zhou and South"; a Zuo passage names its year instead of its section. */
     formatSource: (passage: PassageSummary) =>
       `${localize(passage.classicName)} · ${localize(passage.subtitle ?? passage.sectionName)}`,

@@ -11,7 +11,10 @@ interface SystemLocale {
 const TRADITIONAL_REGION_CODES = ['TW', 'HK', 'MO'];
 
 /** Resolves the language setting; `system` takes the first supported language of `systemLocales`. */
-export function resolveUiLocale(uiLang: UiLocale | 'system', systemLocales: readonly SystemLocale[]): UiLocale {
+export function resolveUiLocale(
+  uiLang: UiLocale | 'system',
+  systemLocales: readonly SystemLocale[],
+): UiLocale {
   if (uiLang !== 'system') return uiLang;
   const locale = systemLocales.find(({ languageCode }) => languageCode === 'zh' || languageCode === 'en');
   if (locale?.languageCode !== 'zh') return 'en';

@@ -51,7 +51,10 @@ export const settingsSchema = z.object({
   /** The list that the favorites widget shows, or null for all hearts. */
   widgetListId: z.string().nullable().default(null),
   syncOn: z.boolean().default(false),
-  quickActions: z.array(z.string()).max(MAX_QUICK_ACTION_COUNT).default(['today', 'random', 'search', 'study']),
+  quickActions: z
+    .array(z.string())
+    .max(MAX_QUICK_ACTION_COUNT)
+    .default(['today', 'random', 'search', 'study']),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -59,7 +62,10 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 function isValidSetting(key: string, value: unknown): boolean {
-  return key in settingsSchema.shape && settingsSchema.shape[key as keyof Settings].safeParse(value).success;
+  return (
+    Object.hasOwn(settingsSchema.shape, key) &&
+    settingsSchema.shape[key as keyof Settings].safeParse(value).success
+  );
 }
 
 /** A stored value that this build does not accept reads as its default and stays stored. */

@@ -10,5 +10,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  if (unexpectedMessages.length > 0) throw new Error(`Unexpected console output:\n${unexpectedMessages.join('\n')}`);
+  if (unexpectedMessages.length > 0)
+    throw new Error(`Unexpected console output:\n${unexpectedMessages.join('\n')}`);
 });

@@ -18,7 +18,11 @@ jest.mock('@gorhom/bottom-sheet', () => {
     BottomSheetTextInput: TextInput,
     BottomSheetModal({ ref, children }) {
       const [isPresented, setIsPresented] = useState(false);
-      useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss: () => setIsPresented(false) }), []);
+      useImperativeHandle(
+        ref,
+        () => ({ present: () => setIsPresented(true), dismiss: () => setIsPresented(false) }),
+        [],
+      );
       return isPresented ? children : null;
     },
   };

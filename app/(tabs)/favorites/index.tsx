@@ -1,1 +1,1 @@
-export { ClassicsScreen as default } from '@/features/browse/ClassicsScreen';
+export { FavoritesScreen as default } from '@/features/library/FavoritesScreen';

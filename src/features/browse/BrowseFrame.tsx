@@ -1,25 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { AppBar, Screen, ScreenHeading } from '@/components/Screen';
-import { QueryState } from '@/components/QueryState';
-import type { Catalog } from '@/corpus/catalog';
-import { useCatalog } from '@/corpus/corpus-context';
 import type { PassageSummary } from '@/corpus/types';
 import { GroupActionButtons } from '@/features/navigation/GroupActions';
 
 import { FilterChips, NoFilterMatches } from './FilterChips';
-
-/** Renders `children` once the catalog has loaded, and a screen with a back button until then. */
-export function WithCatalog({ children }: { children(catalog: Catalog): ReactNode }) {
-  const query = useCatalog();
-  if (query.data) return children(query.data);
-  return (
-    <Screen isInTabs>
-      <AppBar />
-      <QueryState query={query}>{children}</QueryState>
-    </Screen>
-  );
-}
 
 interface BrowseFrameProps {
   overline: string;

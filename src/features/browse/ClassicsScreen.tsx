@@ -20,7 +20,11 @@ function ClassicCard({ classic, passages }: { classic: Classic; passages: Passag
   const name = useCorpusLabels().formatName(classic.name);
   const { label, progress } = useProgressSummary(passages);
   return (
-    <Card aria-label={`${name}, ${label}`} onPress={() => router.push(`/browse/${classic.id}`)} style={styles.card}>
+    <Card
+      aria-label={`${name}, ${label}`}
+      onPress={() => router.push(`/browse/${classic.id}`)}
+      style={styles.card}
+    >
       <ClassicBadge classicId={classic.id} size={62} />
       <View style={styles.text}>
         <AppText variant="cardTitle">{name}</AppText>

@@ -21,14 +21,21 @@ export function FilterChips() {
   ];
 
   function toggleFilter(name: FilterName) {
-    const nextFilters = filters.includes(name) ? filters.filter((other) => other !== name) : [...filters, name];
+    const nextFilters = filters.includes(name)
+      ? filters.filter((other) => other !== name)
+      : [...filters, name];
     router.setParams({ filters: nextFilters.join(',') });
   }
 
   return (
     <ChipRow>
       {options.map(([name, label]) => (
-        <Chip key={name} label={label} isSelected={filters.includes(name)} onPress={() => toggleFilter(name)} />
+        <Chip
+          key={name}
+          label={label}
+          isSelected={filters.includes(name)}
+          onPress={() => toggleFilter(name)}
+        />
       ))}
     </ChipRow>
   );
@@ -40,7 +47,11 @@ export function NoFilterMatches() {
     <EmptyState
       character="空"
       message={t`No passage here matches these filters.`}
-      action={{ label: t`Clear filters`, icon: 'filter-alt-off', onPress: () => router.setParams({ filters: '' }) }}
+      action={{
+        label: t`Clear filters`,
+        icon: 'filter-alt-off',
+        onPress: () => router.setParams({ filters: '' }),
+      }}
     />
   );
 }

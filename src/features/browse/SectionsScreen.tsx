@@ -6,19 +6,29 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { NotFoundScreen } from '@/components/NotFoundScreen';
+import { PendingScreen } from '@/components/PendingScreen';
 import { ProgressBar } from '@/components/ProgressBar';
 import type { Catalog } from '@/corpus/catalog';
+import { useCatalog } from '@/corpus/corpus-context';
 import type { Classic, PassageSummary } from '@/corpus/types';
 import { useCorpusLabels } from '@/i18n/corpus-labels';
 import { PAGE_COLUMN } from '@/theme/tokens';
 
-import { BrowseFrame, WithCatalog } from './BrowseFrame';
+import { BrowseFrame } from './BrowseFrame';
 import { useFilters } from './FilterChips';
 import { filterPassages } from './filters';
 import { ALL_SECTIONS } from './PassageListScreen';
 import { useProgressSummary } from './use-progress-summary';
 
-function SectionCard({ name, passages, onPress }: { name: string; passages: PassageSummary[]; onPress(): void }) {
+function SectionCard({
+  name,
+  passages,
+  onPress,
+}: {
+  name: string;
+  passages: PassageSummary[];
+  onPress(): void;
+}) {
   const { label, progress } = useProgressSummary(passages);
   if (passages.length === 0) return null;
   return (
@@ -71,14 +81,10 @@ function ClassicSections({ catalog, classic }: { catalog: Catalog; classic: Clas
 
 export function SectionsScreen() {
   const { classicId } = useLocalSearchParams<{ classicId: string }>();
-  return (
-    <WithCatalog>
-      {(catalog) => {
-        const classic = catalog.classics.find(({ id }) => id === classicId);
-        return classic ? <ClassicSections catalog={catalog} classic={classic} /> : <NotFoundScreen />;
-      }}
-    </WithCatalog>
-  );
+  const query = useCatalog();
+  if (!query.data) return <PendingScreen isInTabs query={query} />;
+  const classic = query.data.classics.find(({ id }) => id === classicId);
+  return classic ? <ClassicSections catalog={query.data} classic={classic} /> : <NotFoundScreen />;
 }
 
 const styles = StyleSheet.create({

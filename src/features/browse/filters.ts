@@ -10,7 +10,9 @@ export type FilterName = keyof typeof FILTER_PREDICATES;
 
 /** Reads the comma-separated `filters` route parameter, ignoring unknown names. */
 export function parseFilters(parameter: string | undefined): FilterName[] {
-  return (parameter ?? '').split(',').filter((name): name is FilterName => Object.hasOwn(FILTER_PREDICATES, name));
+  return (parameter ?? '')
+    .split(',')
+    .filter((name): name is FilterName => Object.hasOwn(FILTER_PREDICATES, name));
 }
 
 /** Returns the passages that satisfy every filter. */

@@ -34,8 +34,26 @@ export function openPassage(passageId: string, lineIndex?: number): void {
   router.push({ pathname: '/passage/[id]', params: { id: passageId, ...encodeIndex('line', lineIndex) } });
 }
 
+/** Opens a passage at its saved line; with `isInQueue`, as part of the reading queue. */
+export function resumePassage(
+  entry: { passageId: string; scrollLine: number },
+  { isInQueue = false } = {},
+): void {
+  router.push({
+    pathname: '/passage/[id]',
+    params: {
+      id: entry.passageId,
+      ...encodeIndex('line', entry.scrollLine || undefined),
+      ...(isInQueue && { queue: 1 }),
+    },
+  });
+}
+
 export function openStudy(group: PassageGroup, paragraphIndex?: number): void {
-  router.push({ pathname: '/study', params: { ...encodeGroup(group), ...encodeIndex('paragraph', paragraphIndex) } });
+  router.push({
+    pathname: '/study',
+    params: { ...encodeGroup(group), ...encodeIndex('paragraph', paragraphIndex) },
+  });
 }
 
 export function openRecitation(group: PassageGroup, lineIndex?: number): void {

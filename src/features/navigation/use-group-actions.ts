@@ -1,11 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 
 import type { MenuItem } from '@/components/MenuSheet';
 import { useUserWrite } from '@/components/use-user-write';
 import { saveQueue } from '@/user-data/queues';
 
-import { openCardExport, openRecitation, openStudy, type PassageGroup } from './routes';
+import { openCardExport, openRecitation, openStudy, resumePassage, type PassageGroup } from './routes';
 
 export type GroupActionName = 'read' | 'study' | 'recite' | 'card';
 
@@ -17,9 +16,11 @@ export function useGroupActions(
   const runWrite = useUserWrite();
 
   async function openReadingQueue({ passageIds }: PassageGroup) {
+    const [passageId] = passageIds;
     const queue = { passageIds: [...passageIds], position: 0 };
-    if (!(await runWrite((database) => saveQueue(database, 'reading', queue)))) return;
-    router.push({ pathname: '/passage/[id]', params: { id: passageIds[0], queue: 1 } });
+    if (passageId && (await runWrite((database) => saveQueue(database, 'reading', queue)))) {
+      resumePassage({ passageId, scrollLine: 0 }, { isInQueue: true });
+    }
   }
 
   function createHandler(open: (group: PassageGroup) => unknown) {

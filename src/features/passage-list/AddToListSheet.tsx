@@ -8,7 +8,13 @@ import { Sheet } from '@/components/Sheet';
 import { useUserWrite } from '@/components/use-user-write';
 import type { PassageSummary } from '@/corpus/types';
 import { useServices } from '@/services/services';
-import { addListItem, createList, getListIdsContaining, getListSummaries, removeListItem } from '@/user-data/lists';
+import {
+  addListItem,
+  createList,
+  getListIdsContaining,
+  getListSummaries,
+  removeListItem,
+} from '@/user-data/lists';
 import { useUserQuery } from '@/user-data/user-data-context';
 
 import { ListNameForm } from './ListNameForm';
@@ -24,7 +30,9 @@ function ListChoices({ passageId }: { passageId: string }) {
   }));
 
   async function createListWithPassage(name: string) {
-    const isSaved = await runWrite((database) => createList(database, { id: createId(), name, passageIds: [passageId] }));
+    const isSaved = await runWrite((database) =>
+      createList(database, { id: createId(), name, passageIds: [passageId] }),
+    );
     if (isSaved) setIsCreating(false);
   }
 

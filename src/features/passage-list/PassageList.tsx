@@ -33,7 +33,11 @@ export function PassageList({ passages, showsSource, getExtraMenuItems, renderTr
           />
         )}
       />
-      <PassageMenu passage={menuPassage} onClose={() => setMenuPassage(null)} getExtraItems={getExtraMenuItems} />
+      <PassageMenu
+        passage={menuPassage}
+        onClose={() => setMenuPassage(null)}
+        getExtraItems={getExtraMenuItems}
+      />
     </>
   );
 }

@@ -30,14 +30,18 @@ export function PassageRow({ passage, onOpenMenu, showsSource, trailing }: Passa
   const { t } = useLingui();
   const labels = useCorpusLabels();
   const level = useMasteryLevels().data?.get(passage.id) ?? 0;
-  const caption = showsSource ? labels.formatSource(passage) : passage.subtitle && labels.localize(passage.subtitle);
+  const caption = showsSource
+    ? labels.formatSource(passage)
+    : passage.subtitle && labels.localize(passage.subtitle);
   const levelLabel = level === MAX_MASTERY_LEVEL ? t`Mastered` : level > 0 && t`Level ${level}`;
 
   return (
     <View style={styles.column}>
       <View style={styles.row}>
         <Touchable
-          aria-label={[labels.formatTitle(passage), caption, passage.firstLine, levelLabel].filter(Boolean).join(', ')}
+          aria-label={[labels.formatTitle(passage), caption, passage.firstLine, levelLabel]
+            .filter(Boolean)
+            .join(', ')}
           accessibilityActions={[{ name: 'longpress', label: t`More actions` }]}
           onAccessibilityAction={() => onOpenMenu(passage)}
           onPress={() => openPassage(passage.id)}
@@ -58,7 +62,9 @@ export function PassageRow({ passage, onOpenMenu, showsSource, trailing }: Passa
           </View>
           {passage.hexagram && <Hexagram digits={passage.hexagram} size={26} color="textSecondary" />}
         </Touchable>
-        <View style={styles.trailing}>{trailing ?? <HeartButton passageId={passage.id} idleColor="textSecondary" />}</View>
+        <View style={styles.trailing}>
+          {trailing ?? <HeartButton passageId={passage.id} idleColor="textSecondary" />}
+        </View>
       </View>
     </View>
   );
@@ -66,8 +72,21 @@ export function PassageRow({ passage, onOpenMenu, showsSource, trailing }: Passa
 
 const useStyles = createStylesHook((colors) => ({
   column: PAGE_COLUMN,
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, borderBottomWidth: 1, borderColor: colors.outline },
-  target: { flex: 1, minHeight: 72, flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 11 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
+  target: {
+    flex: 1,
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: 11,
+  },
   text: { flex: 1 },
   trailing: { flexDirection: 'row', marginRight: -10 },
 }));

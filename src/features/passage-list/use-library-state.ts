@@ -6,7 +6,11 @@ import { useUserQuery } from '@/user-data/user-data-context';
 
 /** The hearted passage ids, newest first. */
 export function useFavoriteIds() {
-  return useUserQuery(['favorite'], ['favoriteIds'], async (database) => new Set(await getFavoriteIds(database)));
+  return useUserQuery(
+    ['favorite'],
+    ['favoriteIds'],
+    async (database) => new Set(await getFavoriteIds(database)),
+  );
 }
 
 export function useMasteryLevels() {

@@ -12,10 +12,19 @@ import { ThemeContext, type Theme } from '@/theme/theme-context';
 import { calculateTextScales } from '@/theme/typography';
 import type { Settings } from '@/user-data/settings';
 
-export type AppearanceSettings = Pick<Settings, 'uiLang' | 'theme' | 'accent' | 'fontScale' | 'systemTextScaling'>;
+export type AppearanceSettings = Pick<
+  Settings,
+  'uiLang' | 'theme' | 'accent' | 'fontScale' | 'systemTextScaling'
+>;
 
 /** Provides the theme and the interface language. */
-export function AppearanceProvider({ settings, children }: { settings: AppearanceSettings; children: ReactNode }) {
+export function AppearanceProvider({
+  settings,
+  children,
+}: {
+  settings: AppearanceSettings;
+  children: ReactNode;
+}) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = settings.theme === 'system' ? systemScheme : settings.theme;
   const { fontScale: deviceFontScale } = useWindowDimensions();

@@ -35,7 +35,14 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     }
 
     return (
-      <Touchable key={route.key} role="tab" aria-label={label} aria-selected={isSelected} onPress={handlePress} style={styles.tab}>
+      <Touchable
+        key={route.key}
+        role="tab"
+        aria-label={label}
+        aria-selected={isSelected}
+        onPress={handlePress}
+        style={styles.tab}
+      >
         {icon ? (
           <>
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { Tabs } from 'expo-router/js-tabs';
 
+import { useLateLaunchUrl } from '@/features/deep-links/system-links';
 import { useTheme } from '@/theme/theme-context';
 
 import { TabBar } from './TabBar';
@@ -8,6 +9,7 @@ import { TabBar } from './TabBar';
 export function TabsLayout() {
   const { t } = useLingui();
   const { colors } = useTheme();
+  useLateLaunchUrl();
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}

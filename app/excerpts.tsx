@@ -1,0 +1,1 @@
+export { ExcerptsScreen as default } from '@/features/passage-cards/ExcerptsScreen';

@@ -1,0 +1,1 @@
+export { FamousLinesScreen as default } from '@/features/famous-lines/FamousLinesScreen';
