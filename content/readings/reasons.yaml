@@ -373,3 +373,6 @@
 覺 jiào: { zh: 睡醒。, en: Means “to wake from sleep.” }
 菑 zāi: { zh: 通「災」，災害。, en: 'Stands for 災, “disaster.”' }
 捄 jū: { zh: 把土裝進筐裡。, en: To scoop earth into a basket. }
+揄 yáo: { zh: 通「鷂」，指畫在衣物上的雉鳥。, en: 'Stands for 鷂, the pheasant painted on robes and hangings.' }
+迎 yìng: { zh: 「親迎」指新郎親往迎娶，舊讀去聲。, en: Traditionally read yìng when a groom goes in person to fetch his bride. }
+拾 jié: { zh: 輪流、交替。, en: Means “by turns.” }
