@@ -376,3 +376,4 @@
 揄 yáo: { zh: 通「鷂」，指畫在衣物上的雉鳥。, en: 'Stands for 鷂, the pheasant painted on robes and hangings.' }
 迎 yìng: { zh: 「親迎」指新郎親往迎娶，舊讀去聲。, en: Traditionally read yìng when a groom goes in person to fetch his bride. }
 拾 jié: { zh: 輪流、交替。, en: Means “by turns.” }
+汙 yū: { zh: 通「紆」，曲折、歪曲。, en: 'Stands for 紆, “bent, distorted.”' }
