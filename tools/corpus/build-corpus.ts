@@ -25,7 +25,9 @@ function listToolPaths(): string[] {
   const directories = ['tools/corpus', 'tools/fonts'].map((name) => path.join(PROJECT_ROOT, name));
   return [
     ...directories.flatMap((directory) => listFiles(directory, /(?<!\.test)\.(ts|sql|yaml)$/)),
-    path.join(PROJECT_ROOT, 'src/text/han.ts'),
+    ...['text/han', 'text/pinyin-spelling', 'text/search-folding', 'corpus/search-index'].map((name) =>
+      path.join(PROJECT_ROOT, `src/${name}.ts`),
+    ),
     path.join(PROJECT_ROOT, 'package-lock.json'),
   ];
 }

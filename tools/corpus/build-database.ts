@@ -5,6 +5,7 @@ import { createFindingList, throwOnFindings } from './findings';
 import { loadGlossary } from './glossary';
 import { insertPassages } from './insert-passages';
 import { insertGlossary, insertOccasions, insertQuotations, insertWitnesses } from './insert-references';
+import { insertSearchIndex } from './insert-search-index';
 import { loadCorpus, type LoadOptions } from './load-corpus';
 import { loadOccasions, loadSimplifier, loadWitnesses } from './load-references';
 import { findQuotations } from './quotations';
@@ -39,6 +40,7 @@ export async function buildCorpusDatabase(options: DatabaseOptions): Promise<{ h
     insertGlossary(insertRow, glossary, simplifier);
     insertOccasions(insertRow, occasions, simplifier);
     insertQuotations(insertRow, findQuotations(corpus.passages, simplifier));
+    insertSearchIndex(insertRow, corpus.passages, glossary, simplifier);
   });
   writeFileAtomically(options.outputPath, databaseFile);
   return { hash: computeSha256(databaseFile).slice(0, HASH_LENGTH) };

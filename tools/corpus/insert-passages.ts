@@ -94,15 +94,18 @@ function insertPassage(context: InsertContext, passage: Passage, sortOrder: numb
   const { simplifier } = context;
   const { file, paragraphs, lines } = passage;
   const [firstLine] = lines;
+  const titleSyllables = passage.titlePinyin.split(' ');
+  const simplifiedTitle = simplifier.simplifyClassical(file.title.zh, titleSyllables);
   context.insertRow('passage', {
     id: passage.id,
     classic_id: passage.classicId,
     section_id: file.section,
     sort_order: sortOrder,
     title_zh: file.title.zh,
-    title_zh_simplified: simplifier.simplifyClassical(file.title.zh, passage.titlePinyin.split(' ')),
+    title_zh_simplified: simplifiedTitle,
     title_en: file.title.en,
     title_pinyin: passage.titlePinyin,
+    title_speech: context.convertToSpeechText(simplifiedTitle, titleSyllables),
     ...createBilingualColumns(simplifier, 'subtitle', file.subtitle),
     english_kind: passage.englishKind,
     hexagram: file.hexagram,

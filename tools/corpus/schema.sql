@@ -22,6 +22,8 @@ CREATE TABLE passage (
   sort_order INTEGER NOT NULL UNIQUE,
   title_zh TEXT NOT NULL, title_zh_simplified TEXT NOT NULL, title_en TEXT,
   title_pinyin TEXT NOT NULL,
+  -- Like line.text_speech.
+  title_speech TEXT,
   subtitle_zh TEXT, subtitle_zh_simplified TEXT, subtitle_en TEXT,
   english_kind TEXT NOT NULL CHECK (english_kind IN ('verse', 'study', 'none')),
   hexagram TEXT,
@@ -152,4 +154,37 @@ CREATE TABLE calendar_hint (
   kind TEXT NOT NULL CHECK (kind IN ('solarTerm', 'festival', 'season')),
   occasion_id TEXT NOT NULL REFERENCES occasion,
   PRIMARY KEY (kind, date, occasion_id)
+) WITHOUT ROWID;
+
+-- The search index; docs/search.md describes it.
+
+-- folded is the code unit that stands for the character in search_layer.folded_text.
+CREATE TABLE search_character (
+  character TEXT PRIMARY KEY,
+  folded TEXT NOT NULL,
+  sounds TEXT NOT NULL,
+  -- 1 where the classical text has the character in either script.
+  is_classical INTEGER NOT NULL
+) WITHOUT ROWID;
+
+CREATE TABLE search_syllable (spelling TEXT PRIMARY KEY, sound TEXT NOT NULL) WITHOUT ROWID;
+
+CREATE TABLE search_layer (
+  id INTEGER PRIMARY KEY,
+  field TEXT NOT NULL,
+  language TEXT NOT NULL CHECK (language IN ('zh', 'en')),
+  -- JSON of SearchUnits (src/corpus/search-index.ts).
+  units TEXT NOT NULL,
+  sounds TEXT NOT NULL,
+  folded_text TEXT NOT NULL
+);
+
+-- The displayed text of the units that are neither lines nor paragraphs.
+CREATE TABLE search_label (
+  layer_id INTEGER NOT NULL REFERENCES search_layer,
+  unit_index INTEGER NOT NULL,
+  text_traditional TEXT NOT NULL, text_simplified TEXT NOT NULL,
+  pinyin TEXT,
+  meaning_zh TEXT, meaning_zh_simplified TEXT, meaning_en TEXT,
+  PRIMARY KEY (layer_id, unit_index)
 ) WITHOUT ROWID;
