@@ -377,3 +377,5 @@
 迎 yìng: { zh: 「親迎」指新郎親往迎娶，舊讀去聲。, en: Traditionally read yìng when a groom goes in person to fetch his bride. }
 拾 jié: { zh: 輪流、交替。, en: Means “by turns.” }
 汙 yū: { zh: 通「紆」，曲折、歪曲。, en: 'Stands for 紆, “bent, distorted.”' }
+嶷 nì: { zh: 形容幼小而聰慧。, en: Describes a precocious child. }
+亹 mén: { zh: 指兩山夾水如門的地方。, en: A gorge where hills flank the water like a gate. }
