@@ -379,3 +379,4 @@
 汙 yū: { zh: 通「紆」，曲折、歪曲。, en: 'Stands for 紆, “bent, distorted.”' }
 嶷 nì: { zh: 形容幼小而聰慧。, en: Describes a precocious child. }
 亹 mén: { zh: 指兩山夾水如門的地方。, en: A gorge where hills flank the water like a gate. }
+泄 yì: { zh: 舊讀，義為消散，疊用時形容舒緩或多言。, en: 'An old reading: “to disperse”; doubled, “leisurely” or “garrulous.”' }
