@@ -3,6 +3,33 @@ import type { SqlDatabase } from '@/services/sql-database';
 import { runTransaction } from './transaction';
 
 /**
+ * Part of migration 1. Returns the triggers that queue each change to `table` in `sync_entry`, under
+ * `keyPrefix` and the JSON array of `keyColumns`. ROW in `condition` stands for the changed row.
+ *
+ * A version is normally the record's `updated_at`. It always exceeds the entry's previous version,
+ * so an edit wins over what this device has seen even if its clock is behind. A deletion, and the
+ * return of a deleted record, take the time of the write.
+ */
+function createSyncTriggers(table: string, keyPrefix: string, keyColumns: string[], condition = 'true') {
+  const key = `'${keyPrefix}' || json_array(${keyColumns.map((column) => `ROW.${column}`).join(', ')})`;
+  const writeTime = '(SELECT timestamp FROM write_clock)';
+  const events = [
+    { event: 'insert', row: 'NEW', version: 'NEW.updated_at', isDeleted: 0 },
+    { event: 'update', row: 'NEW', version: 'NEW.updated_at', isDeleted: 0 },
+    { event: 'delete', row: 'OLD', version: writeTime, isDeleted: 1 },
+  ];
+  const triggers = events.map(({ event, row, version, isDeleted }) =>
+    `CREATE TRIGGER ${table}_after_${event} AFTER ${event} ON ${table} WHEN ${condition} BEGIN
+       INSERT INTO sync_entry (key, version, is_deleted, is_queued) VALUES (${key}, ${version}, ${isDeleted}, 1)
+       ON CONFLICT DO UPDATE SET
+         version = max(excluded.version, version + 1, iif(is_deleted, ${writeTime}, 0)),
+         is_deleted = excluded.is_deleted, is_queued = 1;
+     END;`.replaceAll('ROW', row),
+  );
+  return triggers.join('\n');
+}
+
+/**
  * Entry N upgrades a database from `user_version` N to N + 1. A released entry is never edited.
  * Timestamps are milliseconds since the epoch. `passage_id` has no foreign key, so a record outlives
  * a corpus that lacks its passage.
@@ -49,6 +76,20 @@ export const MIGRATIONS = [
     passage_ids TEXT NOT NULL, position INTEGER NOT NULL, updated_at INTEGER NOT NULL
   );
   CREATE TABLE recent_query (query TEXT PRIMARY KEY, updated_at INTEGER NOT NULL);
+
+  -- The app's clock at the start of the current write, for triggers.
+  CREATE TABLE write_clock (timestamp INTEGER NOT NULL);
+  INSERT INTO write_clock VALUES (0);
+  -- One row for each synced record, present or deleted.
+  CREATE TABLE sync_entry (
+    key TEXT PRIMARY KEY, version INTEGER NOT NULL, is_deleted INTEGER NOT NULL, is_queued INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  ${createSyncTriggers('setting', 's', ['key'], "ROW.key NOT IN ('voiceId', 'icon', 'syncOn')")}
+  ${createSyncTriggers('favorite', 'f', ['passage_id'])}
+  ${createSyncTriggers('list', 'l', ['id'])}
+  ${createSyncTriggers('list_item', 'i', ['list_id', 'passage_id'])}
+  ${createSyncTriggers('note', 'n', ['id'])}
+  ${createSyncTriggers('mastery', 'm', ['passage_id', 'paragraph_index'])}
   `,
 ];
 

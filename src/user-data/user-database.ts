@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Clock } from '@/services/services';
 import type { SqlDatabase } from '@/services/sql-database';
 
-import { migrateDatabase } from './migrations';
+import { migrateDatabase, MIGRATIONS } from './migrations';
 import { runTransaction } from './transaction';
 
 export type UserTable =
@@ -35,9 +35,9 @@ export class UserDatabase {
     private readonly clock: Clock,
   ) {}
 
-  static async open(sql: SqlDatabase, clock: Clock): Promise<UserDatabase> {
+  static async open(sql: SqlDatabase, clock: Clock, migrations = MIGRATIONS): Promise<UserDatabase> {
     await sql.execAsync('PRAGMA foreign_keys = ON');
-    await migrateDatabase(sql);
+    await migrateDatabase(sql, migrations);
     return new UserDatabase(sql, clock);
   }
 
@@ -51,7 +51,11 @@ export class UserDatabase {
     task: (sql: SqlDatabase, timestamp: number) => Promise<Result>,
   ): Promise<Result> {
     const result = await this.mutex.runExclusive(() =>
-      runTransaction(this.sql, () => task(this.sql, this.clock.now().getTime())),
+      runTransaction(this.sql, async () => {
+        const timestamp = this.clock.now().getTime();
+        await this.sql.runAsync('UPDATE write_clock SET timestamp = ?', [timestamp]);
+        return task(this.sql, timestamp);
+      }),
     );
     this.listeners.forEach((listener) => listener(changedTables));
     return result;
