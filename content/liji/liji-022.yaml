@@ -408,6 +408,12 @@ paragraphs:
     translation: '178'
     vernacular: 孔子說：「管仲用雕花的簋，繫朱紅的冕帶，在門內立屏風，在堂上設放回酒杯的土臺，斗拱上刻著山形，梁上短柱畫著水藻。他是賢能的大夫，可是做他的君上就為難了。晏平仲祭祀他的祖先。所用的小豬肘連豆都蓋不滿。他是賢能的大夫，可是做他的下屬就為難了。君子對上不僭越上級，對下不逼得下級無所適從。」
     variants:
+      - lemma: 揜
+        kind: graphic
+        text: 弇
+        note:
+          zh: 「揜」也寫作「弇」，都是遮蓋的意思，說豬肘小得蓋不滿食器。
+          en: '揜 is also written 弇, “cover”: the shoulder of pork was too small to cover the dish.'
       - lemma: 偪
         kind: textual
         text: 損
