@@ -380,3 +380,5 @@
 嶷 nì: { zh: 形容幼小而聰慧。, en: Describes a precocious child. }
 亹 mén: { zh: 指兩山夾水如門的地方。, en: A gorge where hills flank the water like a gate. }
 泄 yì: { zh: 舊讀，義為消散，疊用時形容舒緩或多言。, en: 'An old reading: “to disperse”; doubled, “leisurely” or “garrulous.”' }
+捲 juǎn: { zh: 把東西捲起來。, en: Means “to roll up.” }
+鬲 lì: { zh: 三足中空的炊器。, en: A cooking pot with three hollow legs. }
