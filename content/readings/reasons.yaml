@@ -382,3 +382,4 @@
 泄 yì: { zh: 舊讀，義為消散，疊用時形容舒緩或多言。, en: 'An old reading: “to disperse”; doubled, “leisurely” or “garrulous.”' }
 捲 juǎn: { zh: 把東西捲起來。, en: Means “to roll up.” }
 鬲 lì: { zh: 三足中空的炊器。, en: A cooking pot with three hollow legs. }
+藉 jí: { zh: 通「籍」，指天子、諸侯親耕的藉田。, en: 'Stands for 籍, the field that a ruler plowed in person to grow grain for sacrifice.' }
