@@ -383,3 +383,5 @@
 捲 juǎn: { zh: 把東西捲起來。, en: Means “to roll up.” }
 鬲 lì: { zh: 三足中空的炊器。, en: A cooking pot with three hollow legs. }
 藉 jí: { zh: 通「籍」，指天子、諸侯親耕的藉田。, en: 'Stands for 籍, the field that a ruler plowed in person to grow grain for sacrifice.' }
+闞 hǎn: { zh: 形容老虎怒吼。, en: Describes a tiger’s roar. }
+苴 chá: { zh: 指枯草或水中的浮草。, en: Withered or floating weeds. }
