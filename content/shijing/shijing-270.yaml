@@ -18,3 +18,10 @@ paragraphs:
     vernacular: 上天造就了這座高山，太王開墾了它。太王開創了基業，文王使它安定。人們都前來歸附，岐山有了平坦的道路。子孫要永遠保住它。
     readings:
       - {lemma: 行, pinyin: háng}
+    variants:
+      - lemma: 徂
+        kind: loan
+        text: 岨
+        note:
+          zh: 「徂」舊解為前往；朱熹讀作「岨」，指山勢險峻，理雅各的譯文從之。
+          en: 徂 is traditionally “to go there.” Zhu Xi reads it as 岨, “rugged,” and Legge follows him.
