@@ -385,3 +385,4 @@
 藉 jí: { zh: 通「籍」，指天子、諸侯親耕的藉田。, en: 'Stands for 籍, the field that a ruler plowed in person to grow grain for sacrifice.' }
 闞 hǎn: { zh: 形容老虎怒吼。, en: Describes a tiger’s roar. }
 苴 chá: { zh: 指枯草或水中的浮草。, en: Withered or floating weeds. }
+祝 zhòu: { zh: 通「咒」，詛咒、祝禱。, en: 'Stands for 咒, “to curse, to pronounce a spell.”' }
