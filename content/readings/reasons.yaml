@@ -386,3 +386,4 @@
 闞 hǎn: { zh: 形容老虎怒吼。, en: Describes a tiger’s roar. }
 苴 chá: { zh: 指枯草或水中的浮草。, en: Withered or floating weeds. }
 祝 zhòu: { zh: 通「咒」，詛咒、祝禱。, en: 'Stands for 咒, “to curse, to pronounce a spell.”' }
+棺 guàn: { zh: 動詞，裝殮入棺。, en: 'As a verb, to lay in a coffin.' }
