@@ -387,3 +387,4 @@
 苴 chá: { zh: 指枯草或水中的浮草。, en: Withered or floating weeds. }
 祝 zhòu: { zh: 通「咒」，詛咒、祝禱。, en: 'Stands for 咒, “to curse, to pronounce a spell.”' }
 棺 guàn: { zh: 動詞，裝殮入棺。, en: 'As a verb, to lay in a coffin.' }
+純 zī: { zh: 通「緇」，指黑色的絲織祭服。, en: 'Stands for 緇, the dark silk of ceremonial dress.' }
