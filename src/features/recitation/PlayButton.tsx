@@ -5,7 +5,7 @@ import { IconButton } from '@/components/IconButton';
 
 import { useRecitationEngine, useRecitationState } from './recitation-context';
 
-export function PlayButton(props: Pick<ComponentProps<typeof IconButton>, 'size' | 'color' | 'background'>) {
+export function PlayButton(props: Pick<ComponentProps<typeof IconButton>, 'size' | 'color'>) {
   const { t } = useLingui();
   const engine = useRecitationEngine();
   const status = useRecitationState((state) => state.status);

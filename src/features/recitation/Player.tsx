@@ -125,5 +125,5 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   sideBySide: { flexDirection: 'row' },
-  sidePanel: { width: 330, justifyContent: 'space-between' },
+  sidePanel: { width: '48%', maxWidth: 400, justifyContent: 'space-between' },
 });

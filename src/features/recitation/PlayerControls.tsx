@@ -1,13 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { RadioRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
-import { PAGE_COLUMN } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/theme-context';
+import { PAGE_COLUMN, RADIUS } from '@/theme/tokens';
 import { useSetting } from '@/user-data/settings-store';
 
 import { PlaybackOptionsSheet } from './PlaybackOptionsSheet';
@@ -23,6 +24,7 @@ const MAX_SKIP_BACK_SEGMENT_INDEX = 1;
 
 /** `isCompact` leaves room for the text on a short screen. */
 export function PlayerControls({ isCompact }: { isCompact: boolean }) {
+  const styles = useStyles();
   const { t } = useLingui();
   const engine = useRecitationEngine();
   const state = useRecitationState((currentState) => currentState);
@@ -62,7 +64,9 @@ export function PlayerControls({ isCompact }: { isCompact: boolean }) {
             size={60}
             onPress={() => engine.playPassage(skipsBack ? queue.position - 1 : queue.position)}
           />
-          <PlayButton size={isCompact ? 60 : 76} color="onAccent" background="accent" />
+          <View style={styles.playButton}>
+            <PlayButton size={isCompact ? 60 : 76} color="onAccent" />
+          </View>
           <IconButton
             icon="skip-next"
             label={t`Next passage`}
@@ -73,12 +77,12 @@ export function PlayerControls({ isCompact }: { isCompact: boolean }) {
           <IconButton icon="tune" label={t`Recitation options`} color="textSecondary" onPress={openOptions} />
         </View>
       </View>
-      <ChipRow isCentered>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
         <Chip label={formatRate(useSetting('speechRate'))} onPress={openOptions} />
         <Chip label={contentLabel} onPress={openOptions} />
         <Chip label={voiceLabel} onPress={() => setOpenSheet('voice')} />
         <Chip label={t`${pauseSeconds} s pause`} onPress={openOptions} />
-      </ChipRow>
+      </ScrollView>
 
       <PlaybackOptionsSheet isOpen={openSheet === 'options'} onClose={closeSheet} />
       <VoiceSheet isOpen={openSheet === 'voice'} onClose={closeSheet} />
@@ -99,7 +103,7 @@ export function PlayerControls({ isCompact }: { isCompact: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   controls: { paddingTop: 8, paddingBottom: 12 },
   column: { ...PAGE_COLUMN, maxWidth: 480 },
   transport: {
@@ -109,4 +113,6 @@ const styles = StyleSheet.create({
     paddingVertical: 20,
   },
   compactTransport: { paddingVertical: 8 },
-});
+  playButton: { borderRadius: RADIUS.sheet, backgroundColor: colors.accent },
+  chips: { flexGrow: 1, justifyContent: 'center', gap: 8, paddingHorizontal: 12 },
+}));

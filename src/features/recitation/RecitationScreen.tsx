@@ -1,14 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffectEvent, useLayoutEffect } from 'react';
 
 import { combineQueries } from '@/components/combine-queries';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
-import { AppBar, Screen } from '@/components/Screen';
+import { AppBar, openTab, Screen } from '@/components/Screen';
 import { findPassages, type Catalog } from '@/corpus/catalog';
 import { useCatalog } from '@/corpus/corpus-context';
 import { parseIndex, parsePassageIds } from '@/features/navigation/routes';
+import { useDailyPick } from '@/features/today/daily-schedule';
 import { getQueue, type Queue } from '@/user-data/queues';
 import { useUserQuery } from '@/user-data/user-data-context';
 
@@ -51,7 +52,7 @@ export function RecitationScreen() {
   const savedQueueQuery = useUserQuery(['queue'], ['recitationQueue'], (database) =>
     getQueue(database, 'recitation'),
   );
-  const dailyQuery = { data: { passageId: 'shijing-001' }, isError: false, refetch() {} }; // DAILY
+  const dailyQuery = useDailyPick();
   const query = combineQueries(useCatalog(), combineQueries(savedQueueQuery, dailyQuery));
 
   function renderPlayer(catalog: Catalog, savedQueue: Queue | null, dailyPassageId: string) {
@@ -81,7 +82,7 @@ export function RecitationScreen() {
           action={{
             label: t`Browse the classics`,
             icon: 'auto-stories',
-            onPress: () => router.dismissTo('/browse'),
+            onPress: () => openTab('/browse'),
           }}
         />
       </>

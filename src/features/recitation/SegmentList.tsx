@@ -14,7 +14,8 @@ import type { RecitationScript, Segment } from './recitation-script';
 
 /** After the learner scrolls, the list stays where it is for this long. */
 const MANUAL_SCROLL_HOLD_MS = 4000;
-const CURRENT_ROW_POSITION = 0.3;
+/** The current row starts this far down the list, so that the start of a tall one is in view too. */
+const CURRENT_ROW_TOP_FRACTION = 0.22;
 
 const TEXT_STYLES = {
   original: { variant: 'prose', fontSize: 23 },
@@ -67,6 +68,7 @@ export function SegmentList({ script }: { script: RecitationScript }) {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Segment>>(null);
   const manualScrollTimeRef = useRef(-Infinity);
+  const hasScrolledRef = useRef(false);
   const isMotionReduced = useReducedMotion();
   const [isLoaded, setIsLoaded] = useState(false);
   const [height, setHeight] = useState(0);
@@ -77,13 +79,14 @@ export function SegmentList({ script }: { script: RecitationScript }) {
     if (performance.now() - manualScrollTimeRef.current < MANUAL_SCROLL_HOLD_MS) return;
     void listRef.current?.scrollToIndex({
       index,
-      viewPosition: CURRENT_ROW_POSITION,
-      animated: !isMotionReduced,
+      viewOffset: -height * CURRENT_ROW_TOP_FRACTION,
+      animated: hasScrolledRef.current && !isMotionReduced,
     });
+    hasScrolledRef.current = true;
   });
 
   useEffect(() => {
-    if (isLoaded && segmentIndex !== null) scrollToSegment(segmentIndex);
+    if (isLoaded && height > 0 && segmentIndex !== null) scrollToSegment(segmentIndex);
   }, [isLoaded, segmentIndex, height]);
 
   return (

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RadioRow } from '@/components/ListRow';
@@ -40,7 +40,7 @@ function VoiceList() {
           ))}
         </View>
       )}
-      <AppText variant="supporting" color="textSecondary">{`${note} ${steps}`}</AppText>
+      <AppText variant="caption" color="textSecondary" style={styles.note}>{`${note} ${steps}`}</AppText>
     </>
   );
 }
@@ -53,3 +53,5 @@ export function VoiceSheet(sheetProps: { isOpen: boolean; onClose(): void }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingTop: 12 } });

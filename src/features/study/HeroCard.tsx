@@ -1,11 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { HeroSurface } from '@/components/HeroSurface';
 import type { ClassicId } from '@/corpus/types';
-import { CLASSIC_GRADIENTS } from '@/theme/colors';
-import { RADIUS } from '@/theme/tokens';
 
 interface HeroCardProps {
   classicId: ClassicId;
@@ -16,18 +14,13 @@ interface HeroCardProps {
 
 export function HeroCard({ classicId, overline, children }: HeroCardProps) {
   return (
-    <LinearGradient
-      colors={CLASSIC_GRADIENTS[classicId]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <HeroSurface classicId={classicId} style={styles.card}>
       <AppText variant="overline" color="onHeroSecondary">
         {overline}
       </AppText>
       {children}
-    </LinearGradient>
+    </HeroSurface>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 6, padding: 22, borderRadius: RADIUS.sheet } });
+const styles = StyleSheet.create({ card: { gap: 6 } });

@@ -5,13 +5,13 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { MasteryDot } from '@/components/MasteryDot';
 import type { PassageSummary } from '@/corpus/types';
-import { WHOLE_PASSAGE } from '@/user-data/mastery';
 
 import { useStudyLabels } from './use-study-labels';
 
 interface LevelRowProps {
   passage: PassageSummary;
-  paragraphIndex: number;
+  /** Omitted in a list of whole passages, whose rows give the English title instead. */
+  paragraphIndex?: number;
   level: number;
   /** The level before the session that has just ended. */
   previousLevel?: number;
@@ -20,9 +20,9 @@ interface LevelRowProps {
 /** The mastery of a passage or of one section. */
 export function LevelRow({ passage, paragraphIndex, level, previousLevel = level }: LevelRowProps) {
   const { t } = useLingui();
-  const { formatLevel, formatSection } = useStudyLabels();
+  const { formatLevel, formatPart } = useStudyLabels();
   const title = passage.title.zh;
-  const part = paragraphIndex === WHOLE_PASSAGE ? t`Whole passage` : formatSection(paragraphIndex);
+  const part = paragraphIndex === undefined ? passage.title.en : formatPart(paragraphIndex);
   const levelLabel = formatLevel(level);
   const hasRisen = level > previousLevel;
   const change =

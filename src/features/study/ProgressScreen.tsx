@@ -12,16 +12,16 @@ import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { QueryState } from '@/components/QueryState';
-import { AppBar, Screen, ScreenHeading } from '@/components/Screen';
 import { Touchable } from '@/components/Touchable';
 import type { Catalog } from '@/corpus/catalog';
 import { useCatalog } from '@/corpus/corpus-context';
 import type { Classic, ClassicId, PassageSummary } from '@/corpus/types';
-import { openStudy } from '@/features/navigation/routes';
+import { createPassageGroup, openStudy } from '@/features/navigation/routes';
 import { useMasteryLevels } from '@/features/passage-list/use-library-state';
+import { StackScreen } from '@/features/screen-frame/StackScreen';
 import { useCorpusLabels } from '@/i18n/corpus-labels';
 import { PAGE_COLUMN } from '@/theme/tokens';
-import { MAX_MASTERY_LEVEL, WHOLE_PASSAGE } from '@/user-data/mastery';
+import { MAX_MASTERY_LEVEL } from '@/user-data/mastery';
 
 import { DueReviewCard } from './DueReviewCard';
 import { HeroCard } from './HeroCard';
@@ -108,10 +108,10 @@ function ProgressList({ catalog, levels }: { catalog: Catalog; levels: Levels })
     return (
       <Touchable
         accessibilityHint={t`Studies this passage`}
-        onPress={() => openStudy({ title: item.title.zh, passageIds: [item.id] })}
+        onPress={() => openStudy(createPassageGroup(item))}
         style={styles.passage}
       >
-        <LevelRow passage={item} paragraphIndex={WHOLE_PASSAGE} level={levels.get(item.id) ?? 0} />
+        <LevelRow passage={item} level={levels.get(item.id) ?? 0} />
       </Touchable>
     );
   }
@@ -144,13 +144,11 @@ export function ProgressScreen() {
   const { t } = useLingui();
   const query = combineQueries(useCatalog(), useMasteryLevels());
   return (
-    <Screen>
-      <AppBar />
-      <ScreenHeading overline={t`Learn it by heart`} title={t`Progress`} />
+    <StackScreen overline={t`Learn it by heart`} title={t`Progress`}>
       <QueryState query={query}>
         {([catalog, levels]) => <ProgressList catalog={catalog} levels={levels} />}
       </QueryState>
-    </Screen>
+    </StackScreen>
   );
 }
 

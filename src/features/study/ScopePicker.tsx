@@ -10,12 +10,13 @@ import { combineQueries } from '@/components/combine-queries';
 import { Icon, type IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { QueryState } from '@/components/QueryState';
-import { AppBar, Screen, ScreenHeading, SectionLabel } from '@/components/Screen';
+import { SectionLabel } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { findPassages, type Catalog } from '@/corpus/catalog';
 import { useCatalog } from '@/corpus/corpus-context';
 import type { Classic, PassageSummary } from '@/corpus/types';
 import { openStudy } from '@/features/navigation/routes';
+import { StackScreen } from '@/features/screen-frame/StackScreen';
 import { useCorpusLabels } from '@/i18n/corpus-labels';
 import { PAGE_COLUMN } from '@/theme/tokens';
 import { getFavoriteIds } from '@/user-data/favorites';
@@ -158,13 +159,11 @@ export function ScopePicker() {
     loadLibrary,
   );
   return (
-    <Screen>
-      <AppBar actions={<ProgressButton />} />
-      <ScreenHeading overline={t`Learn it by heart`} title={t`Study`} />
+    <StackScreen overline={t`Learn it by heart`} title={t`Study`} actions={<ProgressButton />}>
       <QueryState query={combineQueries(catalog, library)}>
         {([catalogData, libraryData]) => <ScopeList catalog={catalogData} library={libraryData} />}
       </QueryState>
-    </Screen>
+    </StackScreen>
   );
 }
 

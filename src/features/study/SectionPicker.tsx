@@ -23,10 +23,10 @@ interface SectionPickerProps {
 
 export function SectionPicker({ lines, ranges, mastery, paragraphIndex, onChange }: SectionPickerProps) {
   const { t } = useLingui();
-  const { formatLevel, formatSection } = useStudyLabels();
+  const { formatLevel, formatPart } = useStudyLabels();
   const [isOpen, setIsOpen] = useState(false);
   const wholeLabel =
-    lines.length > MAX_WHOLE_PASSAGE_LINE_COUNT ? t`Weakest sections first` : t`Whole passage`;
+    lines.length > MAX_WHOLE_PASSAGE_LINE_COUNT ? t`Weakest sections first` : formatPart(WHOLE_PASSAGE);
   const options = [
     {
       index: undefined,
@@ -35,7 +35,7 @@ export function SectionPicker({ lines, ranges, mastery, paragraphIndex, onChange
     },
     ...ranges.map(({ start }, index) => ({
       index,
-      label: formatSection(index),
+      label: formatPart(index),
       description: `${formatLevel(getMasteryLevel(mastery, index))} · ${lines[start]?.text}`,
     })),
   ];

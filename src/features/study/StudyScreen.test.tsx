@@ -78,7 +78,7 @@ describe('practice', () => {
     expect(screen.getAllByRole('button', { name: /, (wrong|right) answer$/ })).toHaveLength(2);
   });
 
-  test('a written stroke can be undone', async () => {
+  test('writing a stroke enables Undo', async () => {
     await renderApp({ url: POEM_URL });
     await startSession('Write');
     await drawStroke([

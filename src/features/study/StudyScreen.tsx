@@ -11,6 +11,7 @@ import { findPassages, type Catalog } from '@/corpus/catalog';
 import { useCatalog, useCorpusQuery } from '@/corpus/corpus-context';
 import { getParagraphRanges } from '@/corpus/study-text';
 import { parseIndex, parsePassageIds } from '@/features/navigation/routes';
+import { MiniPlayer } from '@/features/recitation/MiniPlayer';
 
 import { listDuePassageIds, type PassageMastery } from './mastery-rules';
 import { ScopePicker } from './ScopePicker';
@@ -91,6 +92,7 @@ export function StudyScreen() {
           />
         )}
       </QueryState>
+      <MiniPlayer />
     </Screen>
   );
 }

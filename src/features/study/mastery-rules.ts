@@ -44,7 +44,7 @@ export function getMasteryLevel(mastery: PassageMastery | undefined, paragraphIn
 }
 
 /** Returns 1, 2, 4, 8, 16 and 32 for levels 0 to 5. */
-export function getReviewIntervalDays(level: number): number {
+function getReviewIntervalDays(level: number): number {
   return 2 ** level;
 }
 

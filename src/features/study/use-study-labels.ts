@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { MAX_MASTERY_LEVEL } from '@/user-data/mastery';
+import { MAX_MASTERY_LEVEL, WHOLE_PASSAGE } from '@/user-data/mastery';
 
 import type { StudyMode } from './exercises/exercise';
 
@@ -15,9 +15,9 @@ export function useStudyLabels() {
   return {
     modeLabels,
     formatLevel: (level: number) => (level === MAX_MASTERY_LEVEL ? t`Mastered` : t`Level ${level}`),
-    formatSection(paragraphIndex: number) {
+    formatPart(paragraphIndex: number) {
       const sectionNumber = paragraphIndex + 1;
-      return t`Section ${sectionNumber}`;
+      return paragraphIndex === WHOLE_PASSAGE ? t`Whole passage` : t`Section ${sectionNumber}`;
     },
   };
 }

@@ -9,6 +9,7 @@ import { getPassage } from '@/corpus/catalog';
 import { useCorpusQuery } from '@/corpus/corpus-context';
 import { getLines } from '@/corpus/passage-text';
 import type { Corpus } from '@/corpus/types';
+import { MiniPlayer } from '@/features/recitation/MiniPlayer';
 import { useServices } from '@/services/services';
 import { splitLineCells } from '@/text/line-cells';
 import { getTraceDraft } from '@/user-data/trace-drafts';
@@ -41,6 +42,7 @@ export function TraceScreen() {
           textData && <TraceEditor key={id} {...textData} savedStrokes={savedStrokes} />
         }
       </QueryState>
+      <MiniPlayer />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { RADIUS, SHADOW } from '@/theme/tokens';
 import type { Choices } from '../exercises/exercise';
 import { FOOTER_BUTTON_STYLE } from '../FooterLayout';
 import type { ChoiceState } from './use-choice';
+import { useDisplayFontSize } from './use-display-font-size';
 
 const FEEDBACK_ICONS = { success: 'check-circle', error: 'cancel' } as const;
 
@@ -22,6 +23,8 @@ interface ChoiceListProps extends ChoiceState, Choices {
 export function ChoiceList({ choices, answer, result, choose, isGrid }: ChoiceListProps) {
   const styles = useStyles();
   const { t } = useLingui();
+
+  const tileFontSize = useDisplayFontSize(38);
 
   function getFeedback(choice: string) {
     if (result && choice === answer) return { color: 'success', label: t`${choice}, right answer` } as const;
@@ -44,7 +47,7 @@ export function ChoiceList({ choices, answer, result, choose, isGrid }: ChoiceLi
           >
             <AppText
               variant="verse"
-              fontSize={isGrid ? 38 : 19}
+              fontSize={isGrid ? tileFontSize : 19}
               color={feedback?.color}
               style={!isGrid && styles.rowText}
             >

@@ -77,12 +77,7 @@ export function SessionResult({ session, answers, save, onRetryMissed, onStudyMo
           <>
             <Button variant="tonal" label={t`Study more`} onPress={onStudyMore} style={FOOTER_BUTTON_STYLE} />
             {missedLines.length > 0 ? (
-              <Button
-                icon="replay"
-                label={t`Retry missed`}
-                onPress={onRetryMissed}
-                style={FOOTER_BUTTON_STYLE}
-              />
+              <Button label={t`Retry missed`} onPress={onRetryMissed} style={FOOTER_BUTTON_STYLE} />
             ) : (
               <Button label={t`Finish`} onPress={navigateBack} style={FOOTER_BUTTON_STYLE} />
             )}
