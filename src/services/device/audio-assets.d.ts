@@ -1,4 +1,0 @@
-declare module '*.wav' {
-  const assetModule: number;
-  export default assetModule;
-}
