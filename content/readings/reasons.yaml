@@ -388,3 +388,5 @@
 祝 zhòu: { zh: 通「咒」，詛咒、祝禱。, en: 'Stands for 咒, “to curse, to pronounce a spell.”' }
 棺 guàn: { zh: 動詞，裝殮入棺。, en: 'As a verb, to lay in a coffin.' }
 純 zī: { zh: 通「緇」，指黑色的絲織祭服。, en: 'Stands for 緇, the dark silk of ceremonial dress.' }
+錢 jiǎn: { zh: 古代的農具，類似鐵鏟。, en: An ancient farm tool like a spade. }
+耆 zhǐ: { zh: 義為致使、達成。, en: Means “to bring about.” }
