@@ -391,3 +391,4 @@
 錢 jiǎn: { zh: 古代的農具，類似鐵鏟。, en: An ancient farm tool like a spade. }
 耆 zhǐ: { zh: 義為致使、達成。, en: Means “to bring about.” }
 扃 jiǒng: { zh: 「扃扃」通「炯炯」，明察的樣子。, en: 'In 扃扃, the same as 炯炯, “clear-sighted.”' }
+慊 qiǎn: { zh: 怨恨、不滿足。, en: Means “resentful” or “dissatisfied.” }
