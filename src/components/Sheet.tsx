@@ -3,10 +3,11 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +21,9 @@ import { useBackHandler } from './use-back-handler';
 const MAX_SHEET_WIDTH = 600;
 const MAX_HEIGHT_FRACTION = 0.86;
 const SPRING = { stiffness: 700, damping: 47.6, mass: 1, overshootClamping: true };
+
+/** Whether the enclosing sheet's opening animation has ended. */
+export const SheetSettledContext = createContext(false);
 
 interface SheetProps {
   isOpen: boolean;
@@ -48,6 +52,15 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+// The library's own background and handle are screen-reader stops, labelled in English only.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
 /** A modal bottom sheet, sized to its content. The content mounts only while the sheet is shown. */
 export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = true, children }: SheetProps) {
   const styles = useStyles();
@@ -56,6 +69,7 @@ export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = t
   const { width, height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isFocused = useIsFocused();
+  const [isSettled, setIsSettled] = useState(false);
   const isShown = isOpen && isFocused;
 
   // The last content stays rendered during the exit animation, after the caller has cleared it.
@@ -67,6 +81,7 @@ export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = t
   // The modal reports every dismissal, after its animation; onClose is only for those the learner made.
   const isPresented = useRef(false);
   function handleDismiss() {
+    setIsSettled(false);
     if (!isPresented.current) return;
     isPresented.current = false;
     onClose();
@@ -93,16 +108,19 @@ export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = t
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
+      onChange={(index) => setIsSettled(index === 0)}
       stackBehavior="push"
       accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
       animationConfigs={SPRING}
       topInset={insets.top}
       maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
       enableContentPanningGesture={isContentDraggable}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -126,7 +144,7 @@ export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = t
               <IconButton icon="close" label={t`Close`} color="textSecondary" onPress={onClose} />
             </View>
           )}
-          {content.children}
+          <SheetSettledContext value={isSettled}>{content.children}</SheetSettledContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -135,8 +153,16 @@ export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = t
 
 const useStyles = createStylesHook((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  background: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet },
-  handle: { width: 32, height: 4, backgroundColor: colors.outlineStrong, opacity: 0.5 },
+  background: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet, pointerEvents: 'none' },
+  handle: {
+    width: 32,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outlineStrong,
+    opacity: 0.5,
+  },
   content: { paddingHorizontal: GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -10, paddingBottom: 10 },
   titles: { flex: 1 },

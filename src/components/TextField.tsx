@@ -1,11 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useContext, useEffect, useRef, type ComponentRef } from 'react';
+import { View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/theme/theme-context';
 import { RADIUS } from '@/theme/tokens';
 import { createTextStyle } from '@/theme/typography';
 
 import { AppText } from './AppText';
+import { SheetSettledContext } from './Sheet';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -13,21 +15,28 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   /** Shows a counter. Longer text is kept and marked, never cut; the caller refuses to save it. */
   lengthLimit?: number;
   errorMessage?: string;
-  /** Inside a `Sheet`, the input must report its focus so that the sheet rises above the keyboard. */
-  isInSheet?: boolean;
 }
 
-export function TextField({ label, lengthLimit, errorMessage, isInSheet, ...inputProps }: TextFieldProps) {
+/** A labelled input inside a `Sheet`, which rises above the keyboard while the input has focus. */
+export function TextField({ label, lengthLimit, errorMessage, autoFocus, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
   const { colors, scheme, textScales } = useTheme();
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const isSheetSettled = useContext(SheetSettledContext);
+  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
   const length = Array.from(inputProps.value).length;
+
+  // A keyboard that opens during the sheet's own animation leaves the sheet at the wrong height.
+  useEffect(() => {
+    if (autoFocus && isSheetSettled) inputRef.current?.focus();
+  }, [autoFocus, isSheetSettled]);
+
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="label" color="textSecondary">
         {label}
       </AppText>
-      <Input
+      <BottomSheetTextInput
+        ref={inputRef}
         aria-label={label}
         allowFontScaling={false}
         keyboardAppearance={scheme}

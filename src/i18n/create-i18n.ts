@@ -14,5 +14,7 @@ import { messages as traditionalMessages } from './locales/zh-Hant';
 const MESSAGES = { en: englishMessages, 'zh-Hans': simplifiedMessages, 'zh-Hant': traditionalMessages };
 
 export function createI18n(locale: UiLocale): I18n {
-  return setupI18n({ locale, messages: { [locale]: MESSAGES[locale] } });
+  // The polyfill has plural rules for zh only, and would match zh-Hant to English.
+  const locales = locale === 'en' ? [locale] : [locale, 'zh'];
+  return setupI18n({ locale, locales, messages: { [locale]: MESSAGES[locale] } });
 }

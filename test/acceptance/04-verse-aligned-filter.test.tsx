@@ -8,7 +8,9 @@ import { openSampleCorpus } from '../support/sample-corpus';
 test.each(['shijing', 'shujing', 'liji', 'zhouyi', 'zuo'])(
   'the Verse-aligned filter lists exactly the verse passages of %s',
   async (classicId) => {
-    const passages = (await getCatalog(openSampleCorpus())).passages.filter((passage) => passage.classicId === classicId);
+    const passages = (await getCatalog(openSampleCorpus())).passages.filter(
+      (passage) => passage.classicId === classicId,
+    );
     await renderApp({ url: `/browse/${classicId}/all` });
 
     await press('Verse-aligned English', 'checkbox');

@@ -6,6 +6,7 @@ import { ServicesContext } from '@/services/services';
 import { openUserData } from '@/user-data/open-user-data';
 import { saveSettings } from '@/user-data/settings';
 
+import { redirectSystemPath } from '../../app/+native-intent';
 import { createTestServices } from './test-services';
 
 /** An ordinary day: no solar term or festival falls on it. */
@@ -22,7 +23,8 @@ export async function advanceTime(durationMs = 0) {
 }
 
 /**
- * Renders the real routes on the sample corpus, with fake timers. `seed(database)` stores user data
+ * Renders the real routes on the sample corpus, with fake timers. `url` is a route or an app:// link.
+ * `seed(database)` stores user data
  * before launch. Passing the returned `services` to a second call restarts the app on the same data.
  */
 export async function renderApp({
@@ -40,7 +42,7 @@ export async function renderApp({
   await seed?.(database);
 
   const view = renderRouter('./app', {
-    initialUrl: url,
+    initialUrl: redirectSystemPath({ path: url }),
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await advanceTime();

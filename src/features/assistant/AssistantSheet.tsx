@@ -103,7 +103,6 @@ function Assistant({ passage, firstLineIndex }: AssistantProps) {
       </View>
 
       <TextField
-        isInSheet
         label={t`Ask about this passage`}
         value={question}
         onChangeText={setQuestion}

@@ -52,7 +52,7 @@ function StartCard() {
       <ClassicBadge classicId="shijing" />
       <View style={styles.text}>
         <AppText variant="caption" color="textSecondary">{t`New to the classics?`}</AppText>
-        <AppText variant="serifBody" fontSize={16}>{t`Begin with the first of the Songs`}</AppText>
+        <AppText variant="serifBody" fontSize={16}>{t`Begin with the first Song`}</AppText>
       </View>
       <Icon name="chevron-right" color="textSecondary" />
     </Card>

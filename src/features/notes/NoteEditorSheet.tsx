@@ -65,7 +65,6 @@ function NoteForm({ target, initialBody, onDone }: NoteFormProps) {
   return (
     <View style={styles.form}>
       <TextField
-        isInSheet
         multiline
         autoFocus
         label={t`Your note`}

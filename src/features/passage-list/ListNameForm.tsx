@@ -32,7 +32,6 @@ export function ListNameForm({ initialName = '', submitLabel, onSubmit }: ListNa
   return (
     <View style={styles.form}>
       <TextField
-        isInSheet
         autoFocus
         label={t`List name`}
         value={name}

@@ -46,7 +46,7 @@ export function GlossHint({ children }: { children: ReactNode }) {
             {t`Press and hold any character to see what it means. Tap a line to note, copy or hear it.`}
           </AppText>
           <Touchable onPress={markHintSeen} style={styles.button}>
-            <AppText variant="button" color="accentContainer">{t`Got it`}</AppText>
+            <AppText variant="button" color="accentContainer">{t`I see`}</AppText>
           </Touchable>
         </View>
       }

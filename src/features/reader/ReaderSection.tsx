@@ -76,7 +76,12 @@ export const ReaderSection = memo(function ReaderSection(props: ReaderSectionPro
           />
         );
         return (
-          <View key={line.lineIndex} ref={(view) => registerAnchor(line.lineIndex, view)} collapsable={false}>
+          <View
+            key={line.lineIndex}
+            testID={`line-${line.lineIndex}`}
+            ref={(view) => registerAnchor(line.lineIndex, view)}
+            collapsable={false}
+          >
             {props.hasGlossHint && line.lineIndex === 0 ? <GlossHint>{readerLine}</GlossHint> : readerLine}
             {renderNotes(line.lineIndex)}
           </View>

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from 'react-native';
 
 const SCROLL_IDLE_MS = 150;
@@ -60,17 +60,19 @@ export function useLineScroll({
     [measureAnchor],
   );
 
-  const restorePosition = useCallback(() => {
-    const isRelayout = Date.now() < relayoutDeadline.current;
-    if (isRelayout && currentLineIndex.current > pageFirstLineIndex)
-      void scrollToLine(currentLineIndex.current);
-  }, [pageFirstLineIndex, scrollToLine]);
+  function restorePosition() {
+    if (Date.now() < relayoutDeadline.current) void scrollToLine(currentLineIndex.current);
+  }
 
   useLayoutEffect(() => {
+    // At the top of the page there is no position to restore.
+    if (currentLineIndex.current === pageFirstLineIndex) return;
+    clearTimeout(idleTimeout.current);
     relayoutDeadline.current = Date.now() + RELAYOUT_DURATION_MS;
-    restorePosition();
-    return () => clearTimeout(idleTimeout.current);
-  }, [layoutKey, restorePosition]);
+    void scrollToLine(currentLineIndex.current);
+  }, [layoutKey, pageFirstLineIndex, scrollToLine]);
+
+  useEffect(() => () => clearTimeout(idleTimeout.current), []);
 
   async function updateCurrentLine(scrollY: number) {
     const sortedAnchors = [...anchors.current].sort(([a], [b]) => a - b);

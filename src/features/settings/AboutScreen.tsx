@@ -1,11 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import Constants from 'expo-constants';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { ListRow } from '@/components/ListRow';
 import { SettingsSection } from '@/components/SettingsSection';
+import { Sheet } from '@/components/Sheet';
 import { StackScreen } from '@/features/screen-frame/StackScreen';
 import { PAGE_COLUMN } from '@/theme/tokens';
+
+import handwritingLicense from '../../../assets/generated/handwriting-license.json';
 
 function Entry({ title, children }: { title: string; children: string }) {
   return (
@@ -20,6 +25,7 @@ function Entry({ title, children }: { title: string; children: string }) {
 
 export function AboutScreen() {
   const { t } = useLingui();
+  const [isLicenseOpen, setIsLicenseOpen] = useState(false);
   const version = Constants.expoConfig?.version;
   return (
     <StackScreen overline={version ? t`Version ${version}` : t`Weibian`} title={t`About`}>
@@ -62,8 +68,17 @@ export function AboutScreen() {
           <Entry title={t`Fonts and icons`}>
             {t`Noto Serif SC, Lora and Inter are under the SIL Open Font License 1.1. Material Icons are under the Apache License 2.0.`}
           </Entry>
+          <Entry title={t`Handwriting recognition`}>
+            {t`Its templates are derived from hanzi-writer-data and Make Me a Hanzi, which come from fonts by Arphic Technology.`}
+          </Entry>
+          <ListRow hasChevron label={t`Arphic Public License`} onPress={() => setIsLicenseOpen(true)} />
         </SettingsSection>
       </ScrollView>
+      <Sheet isOpen={isLicenseOpen} onClose={() => setIsLicenseOpen(false)} title={t`Arphic Public License`}>
+        <AppText variant="supporting" accessibilityLanguage="en">
+          {`${handwritingLicense.notice}\n\n${handwritingLicense.text}`}
+        </AppText>
+      </Sheet>
     </StackScreen>
   );
 }

@@ -6,19 +6,27 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { getPassage } from '@/corpus/catalog';
+import { useCorpusQuery } from '@/corpus/corpus-context';
 import { createStylesHook } from '@/theme/theme-context';
 import { RADIUS } from '@/theme/tokens';
 
-import { useDuePassages } from './use-mastery';
+import { useDuePassageIds } from './use-mastery';
 
-const MAX_TITLE_COUNT = 8;
+const MAX_TITLE_COUNT = 4;
 
 /** Opens a review of what is due today. It renders nothing when nothing is. */
 export function DueReviewCard() {
   const styles = useStyles();
   const { t } = useLingui();
-  const passages = useDuePassages();
-  const count = passages.length;
+  const passageIds = useDuePassageIds();
+  const titledIds = passageIds.slice(0, MAX_TITLE_COUNT);
+  // Home is the launch screen, so it reads these few passages instead of the whole catalog.
+  const titles = useCorpusQuery(['titles', titledIds], async (corpus) => {
+    const passages = await Promise.all(titledIds.map((passageId) => getPassage(corpus, passageId)));
+    return passages.flatMap((passage) => passage?.title.zh ?? []);
+  }).data;
+  const count = passageIds.length;
   if (count === 0) return null;
 
   const title = t`Due for review`;
@@ -35,7 +43,7 @@ export function DueReviewCard() {
       <View style={styles.text}>
         <AppText variant="cardTitle">{title}</AppText>
         <AppText variant="supporting" color="textSecondary" numberOfLines={1}>
-          {[countLabel, ...passages.slice(0, MAX_TITLE_COUNT).map((passage) => passage.title.zh)].join(' · ')}
+          {[countLabel, ...(titles ?? [])].join(' · ')}
         </AppText>
       </View>
       <Icon name="chevron-right" color="textSecondary" />

@@ -1,7 +1,6 @@
+import { useMemo } from 'react';
+
 import { useLocalDate } from '@/components/use-local-date';
-import { findPassages } from '@/corpus/catalog';
-import { useCatalog } from '@/corpus/corpus-context';
-import type { PassageSummary } from '@/corpus/types';
 import { getMasteryRecords } from '@/user-data/mastery';
 import { useUserQuery } from '@/user-data/user-data-context';
 
@@ -13,10 +12,9 @@ export function useMasteryById() {
   );
 }
 
-/** Returns the passages that are due for review today; none while they load. */
-export function useDuePassages(): PassageSummary[] {
+/** Returns the ids of the passages that are due for review today; none while they load. */
+export function useDuePassageIds(): string[] {
   const today = useLocalDate();
   const masteryById = useMasteryById().data;
-  const catalog = useCatalog().data;
-  return catalog && masteryById ? findPassages(catalog, listDuePassageIds(masteryById, today)) : [];
+  return useMemo(() => (masteryById ? listDuePassageIds(masteryById, today) : []), [masteryById, today]);
 }

@@ -18,7 +18,7 @@ function useTourPages() {
     {
       art: <BambooArt />,
       overline: t`Weibian · 韋編`,
-      title: t`Five classics, read until you`,
+      title: t`Five classics,\nread until you`,
       emphasis: t`know them by heart.`,
       body: t`819 passages with modern Chinese and English. All on this phone.`,
     },
@@ -32,7 +32,7 @@ function useTourPages() {
     {
       art: <StudyArt />,
       overline: t`Memorize`,
-      title: t`Hear it, fill it in, write it,`,
+      title: t`Hear it and write it,`,
       emphasis: t`a little each day.`,
       body: t`Four ways to practice, recitation for your pocket, and a nudge when a passage is due for review.`,
     },
