@@ -25,3 +25,26 @@ paragraphs:
     vernacular: 可憐我這年幼的孩子，遭逢家門不幸，孤孤單單地處在哀痛之中。啊，偉大的先父，您終身都能盡孝。您思念著偉大的祖父，彷彿見他的神靈在庭中上下往來。我這年幼的孩子，一定從早到晚恭敬謹慎。啊，偉大的先王，我要繼承你們的事業，時刻不忘。
     readings:
       - {lemma: 嬛嬛, pinyin: qióng qióng, reason: {zh: 通「煢」, en: 'For 煢: solitary'}}
+    variants:
+      - lemma: 嬛
+        context: 造嬛
+        kind: textual
+        text: 煢
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記崔靈恩本作「煢」，是表示孤獨無依的常用字，可知「嬛」在此應讀如「煢」。
+          en: The Shiwen reports 煢 in Cui Ling’en’s text. This is the usual character for “solitary,” and shows how 嬛 is to be read here.
+      - lemma: 疚
+        kind: textual
+        text: 㝌
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「㝌」，訓為病；「在疚」指身在居喪的憂苦之中。
+          en: 'The Shiwen records 㝌 in another copy and glosses it “affliction”: the speaker is in the distress of mourning.'
+      - lemma: 庭
+        kind: textual
+        text: 廷
+        witness: shi-kao
+        note:
+          zh: 《詩攷》所錄漢人引文作「陟降廷止」。毛傳把「庭」解作正直，作「廷」則容易理解為神靈降臨朝廷。
+          en: A Han quotation in the Shikao has 廷, “court.” Mao glosses 庭 as “upright”; 廷 suggests instead a spirit visiting the court.

@@ -31,3 +31,10 @@ paragraphs:
         note:
           zh: 「猶」通「猷」，指謀略；「繼猶」即繼承先王的謀劃。
           en: '猶 stands for 猷, “plans”: the king is trying to carry on his father’s designs.'
+      - lemma: 休
+        kind: textual
+        text: 烋
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「烋」，是「休」表示美善時的另一寫法，不作休息解。
+          en: The Kaowen’s old copy has 烋, a spelling of 休 in its sense “excellent” rather than “to rest.”

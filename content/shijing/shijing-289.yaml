@@ -26,5 +26,12 @@ paragraphs:
         note:
           zh: 《釋文》記《爾雅》作「甹」。毛傳據此類古訓把「荓蜂」解作牽引拖曳，照那樣讀，句中便沒有蜂。
           en: The Shiwen notes 甹 in the Erya. Mao takes 荓蜂 as one word meaning “to drag astray,” a reading with no wasp in it.
+      - lemma: 螫
+        kind: textual
+        text: 赦
+        witness: shi-kao
+        note:
+          zh: 《詩攷》錄《韓詩》作「辛赦」，訓「赦」為事，意思成了自找辛苦的事。
+          en: 'The Shikao reports 赦, glossed “affair,” in the Han version: the king brings bitter trouble on himself, rather than a sting.'
     famousLines:
       - {lemma: 予其懲而毖後患, english: I will learn from the past and guard against troubles to come.}

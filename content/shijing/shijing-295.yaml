@@ -23,3 +23,11 @@ paragraphs:
     readings:
       - {lemma: 應, pinyin: yīng}
       - {lemma: 於, pinyin: wū}
+    variants:
+      - lemma: 維
+        kind: textual
+        text: 惟
+        witness: zuo-143
+        note:
+          zh: 《左傳》宣公十二年楚莊王引作「我徂惟求定」，上句「敷」也作「鋪」，並說這是《武》的第三章。
+          en: King Zhuang of Chu quotes the line with 惟, and with 鋪 for 敷, in the Zuo Tradition, calling it the third part of the Martial suite.

@@ -17,3 +17,26 @@ paragraphs:
       - {last: 028-43a.5, translation: 8-11}
       - {last: 028-44a.1, translation: 12-14}
     vernacular: 啊，壯美的周邦！登上它的高山，望見狹長的小山和高峻的大嶽，眾水順著地勢匯入黃河。普天之下的山川神靈，都聚集在這裡配享祭祀，這就是周所承受的天命。
+    variants:
+      - lemma: 時
+        context: 皇時
+        kind: textual
+        text: 明
+        witness: shi-kao
+        note:
+          zh: 《詩攷》據《白虎通》錄作「於皇明周」，把「這個周邦」變成了「光明的周邦」。
+          en: The Shikao cites 明 from the Baihu tong, turning “this Zhou” into “radiant Zhou.”
+      - lemma: 嶞
+        kind: textual
+        text: 堕
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記此字又作「墮」的俗體；這裡指狹長的山，與墜落無關。
+          en: The Shiwen records a form of 墮 in another copy. The word here means a long, narrow hill and has nothing to do with falling.
+      - lemma: 敷
+        kind: textual
+        text: 溥
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「溥天之下」，與《北山》的名句相同；「敷」「溥」都是普遍的意思。
+          en: The Kaowen’s old copy has 溥, matching the famous phrase in Song 205. Both characters mean “everywhere.”

@@ -38,6 +38,21 @@ paragraphs:
       - {last: 029-3a.9}
     vernacular: 高大肥壯的公馬，放牧在遠郊的原野上。說起這些肥壯的馬，有黑身白胯的，有黃白相間的，有純黑的，有黃中帶赤的，用來駕車，強壯又威風。國君的思慮深遠無邊，想到養馬，馬就這樣優良。
     english: Sturdy are the stallions on the far pastures. Among those sturdy ones are blacks with white thighs and pale duns, pure blacks and golden bays, mighty before the chariot. His thoughts have no bounds; he thinks of the horses, and they are fine.
+    variants:
+      - lemma: 牡
+        kind: textual
+        text: 牧
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「牧馬」，那就成了放牧的馬，不限於公馬。顏之推曾記下南北傳本的這一分歧。
+          en: The Shiwen records 牧, making these “pastured horses” rather than stallions. Yan Zhitui noted that northern and southern copies differed here.
+      - lemma: 皇
+        kind: textual
+        text: 騜
+        witness: shi-kao
+        note:
+          zh: 《詩攷》據《說文》錄作「騜」，加馬旁，表明「皇」是黃白色的馬。
+          en: The Shikao cites 騜 from the Shuowen. The horse radical makes clear that 皇 names a yellow-and-white horse.
   - first: 029-4a.2
     last: 029-5a.1
     opening: 駉駉牡馬
@@ -58,6 +73,14 @@ paragraphs:
       - {last: 029-6a.1}
     vernacular: 高大肥壯的公馬，放牧在遠郊的原野上。說起這些肥壯的馬，有青色帶鱗紋的，有白身黑鬣的，有赤身黑鬣的，有黑身白鬣的，用來駕車，跑個不停。國君的思慮從不厭倦，想到養馬，馬就這樣振奮。
     english: Sturdy are the stallions on the far pastures. Among those sturdy ones are scale-dappled grays and whites with black manes, bays with black manes and blacks with white manes, running on and on before the chariot. His thoughts never weary; he thinks of the horses, and they are spirited.
+    variants:
+      - lemma: 雒
+        kind: textual
+        text: 駱
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「駱」。「雒」是黑身白鬣，「駱」是白身黑鬣，毛色正相反，而且上句已有「駱」。
+          en: The Shiwen records 駱 in some copies. A 雒 is black with a white mane and a 駱 the reverse; the latter has already appeared in the preceding line.
   - first: 029-6a.2
     last: 029-7a.1
     opening: 駉駉牡馬

@@ -109,6 +109,14 @@ paragraphs:
     vernacular: 眾多的賢士濟濟一堂，都能推廣仁德之心。他們威武地出征，掃平那東南方的敵人。軍容盛大雄壯，卻不喧嘩，不張揚。沒有人為爭功去告狀，都在泮宮獻上自己的戰果。
     readings:
       - {lemma: 狄, pinyin: tì, reason: {zh: 通「剔」, en: 'For 剔: to clear away'}}
+    variants:
+      - lemma: 狄
+        kind: textual
+        text: 剔
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄讀作「剔」，意為整治；可見「狄」在此是動詞，不是北方的狄人。
+          en: The Shiwen notes that Zheng Xuan read 剔, “to put in order.” 狄 is a verb here, not the Di people of the north.
   - first: 029-22a.2
     last: 029-22a.9
     opening: 角弓其觩
@@ -118,6 +126,14 @@ paragraphs:
       - {last: 029-22a.7, translation: {lines: 2512-2513, startsAt: They have, endsBefore: Only lay}}
       - {last: 029-22a.9, translation: {lines: 2513-2514, startsAt: Only lay}}
     vernacular: 鑲角的弓彎曲強勁，成束的箭嗖嗖射出。兵車十分寬大，步兵和駕車的人都不知疲倦。已經戰勝了淮夷，他們十分馴順，不再違抗。只要堅持您的謀略，淮夷終究會全部歸服。
+    variants:
+      - lemma: 博
+        kind: textual
+        text: 傅
+        witness: jingdian-shiwen
+        note:
+          zh: 鄭玄把「博」改讀為「傅」，解作兵車堅固合用；依毛說則是兵車寬大。
+          en: Zheng Xuan read 傅, understanding chariots that are well fitted and serviceable; on Mao’s reading they are large.
   - first: 029-23a.2
     last: 029-23a.9
     opening: 翩彼飛鴞
@@ -127,3 +143,11 @@ paragraphs:
       - {last: 029-23a.7, translation: {lines: 2518-2519, startsAt: So awakened, endsBefore: Their large}}
       - {last: 029-23a.9, translation: {lines: 2519-2521, startsAt: Their large}}
     vernacular: 那翩翩飛來的貓頭鷹，停在泮水邊的樹林裡。牠吃了我們的桑葚，回報我們好聽的叫聲。那覺悟過來的淮夷，前來進獻他們的珍寶：有大龜，有象牙，還大量送上南方出產的銅。
+    variants:
+      - lemma: 憬
+        kind: textual
+        text: 懬
+        witness: jingdian-shiwen
+        note:
+          zh: 《說文》引作「懬」，解作闊遠，說的是淮夷住得遠；朱熹則把「憬」解作覺悟。
+          en: The Shuowen has 懬, “far-flung,” describing how distant the Huai Yi are. Zhu Xi takes the received 憬 as “awakened.”

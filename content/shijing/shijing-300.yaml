@@ -99,6 +99,14 @@ paragraphs:
     readings:
       - {lemma: 女, pinyin: rǔ}
       - {lemma: 敦, pinyin: duī, reason: {zh: 《釋文》記鄭玄音都回反，意為整治、攻伐。, en: 'The Shiwen gives Zheng Xuan’s reading duī, “to deal with, subdue.”'}}
+    variants:
+      - lemma: 翦
+        kind: textual
+        text: 戩
+        witness: shi-kao
+        note:
+          zh: 《詩攷》據《說文》錄作「戩商」，《說文》訓「戩」為滅，語氣比剪削更重。
+          en: The Shikao cites 戩 from the Shuowen, which defines it as “to destroy,” a stronger word than “to clip.”
   - first: 029-29a.2
     last: 029-29a.18
     opening: 乃命魯公
@@ -152,6 +160,14 @@ paragraphs:
       - {last: 029-32a.7, translation: {lines: 2690-2691, startsAt: Even the, endsBefore: All will}}
       - {last: 029-33a.1, translation: {lines: 2691-2692, startsAt: All will}}
     vernacular: 泰山高大險峻，是魯國所仰望的。我們擁有龜山和蒙山，又把疆土擴展到極東的地方，一直到達海邊的邦國，淮夷也前來會盟。沒有誰不相率服從，這都是魯侯的功勞。
+    variants:
+      - lemma: 詹
+        kind: textual
+        text: 瞻
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「瞻」，可知「詹」是仰望的意思；毛傳則解作「至」。
+          en: The Kaowen’s old copy has 瞻, “to look up to.” Mao instead glosses 詹 as “to reach.”
   - first: 029-33a.2
     last: 029-34a.1
     opening: 保有鳧繹
@@ -161,6 +177,14 @@ paragraphs:
       - {last: 029-33a.7, translation: {lines: 2696-2697, startsAt: And those, endsBefore: Not one}}
       - {last: 029-34a.1, translation: {lines: 2697-2699, startsAt: Not one}}
     vernacular: 我們保有鳧山和嶧山，又把疆土擴展到徐人居住的地方，一直到達海邊的邦國，以及淮夷和蠻貊各族。還有那南方的夷人，沒有誰不相率服從。沒有誰敢不應命，全都順從魯侯。
+    variants:
+      - lemma: 繹
+        kind: textual
+        text: 嶧
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記此字又作「嶧」，從山，即魯國南面的嶧山。
+          en: 'The Shiwen records 嶧, with the mountain radical: Mount Yi, south of the Lu capital.'
   - first: 029-34a.2
     last: 029-35a.1
     opening: 天錫公純
@@ -174,6 +198,14 @@ paragraphs:
     readings:
       - {lemma: 錫, pinyin: cì}
       - {lemma: 兒, pinyin: ní, reason: {zh: 通「齯」, en: 'For 齯: teeth regrown in old age'}}
+    variants:
+      - lemma: 兒
+        kind: textual
+        text: 齯
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記字書作「齯」，專指老人牙齒落後再生的細齒；若照「兒」字讀，則是孩童般的牙齒。
+          en: The Shiwen notes 齯, a word for small teeth regrown in old age. Read as written, 兒 gives “a child’s teeth.”
   - first: 029-35a.2
     last: 029-36a.1
     opening: 徂來之松
