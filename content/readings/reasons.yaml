@@ -393,3 +393,4 @@
 扃 jiǒng: { zh: 「扃扃」通「炯炯」，明察的樣子。, en: 'In 扃扃, the same as 炯炯, “clear-sighted.”' }
 慊 qiǎn: { zh: 怨恨、不滿足。, en: Means “resentful” or “dissatisfied.” }
 儳 chàn: { zh: 輕浮隨便、不莊重。, en: Means “careless” or “undignified.” }
+挑 tiǎo: { zh: 挑動、挑戰。, en: To provoke or challenge. }
