@@ -394,3 +394,6 @@
 慊 qiǎn: { zh: 怨恨、不滿足。, en: Means “resentful” or “dissatisfied.” }
 儳 chàn: { zh: 輕浮隨便、不莊重。, en: Means “careless” or “undignified.” }
 挑 tiǎo: { zh: 挑動、挑戰。, en: To provoke or challenge. }
+芐 xià: { zh: 蒲草的一種，可以編席。, en: A kind of rush used for mats. }
+蹢 zhí: { zh: 「蹢躅」同「躑躅」，徘徊不前。, en: 'In 蹢躅, the same as 躑躅, “to pace back and forth.”' }
+噍 jiū: { zh: 「啁噍」是鳥叫的聲音。, en: 'In 啁噍, the twittering of birds.' }
