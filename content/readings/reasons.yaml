@@ -397,3 +397,4 @@
 芐 xià: { zh: 蒲草的一種，可以編席。, en: A kind of rush used for mats. }
 蹢 zhí: { zh: 「蹢躅」同「躑躅」，徘徊不前。, en: 'In 蹢躅, the same as 躑躅, “to pace back and forth.”' }
 噍 jiū: { zh: 「啁噍」是鳥叫的聲音。, en: 'In 啁噍, the twittering of birds.' }
+縫 fèng: { zh: 作名詞，指縫合的地方。, en: 'As a noun, a seam.' }
