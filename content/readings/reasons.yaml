@@ -398,3 +398,4 @@
 蹢 zhí: { zh: 「蹢躅」同「躑躅」，徘徊不前。, en: 'In 蹢躅, the same as 躑躅, “to pace back and forth.”' }
 噍 jiū: { zh: 「啁噍」是鳥叫的聲音。, en: 'In 啁噍, the twittering of birds.' }
 縫 fèng: { zh: 作名詞，指縫合的地方。, en: 'As a noun, a seam.' }
+絜 xié: { zh: 用繩子量物體的周長，引申為衡量。, en: 'To measure around with a cord, and so to gauge.' }
