@@ -15,7 +15,9 @@ function downloadFile({ name, bytes }: OutgoingFile) {
 export const browserFiles: FileExchange = {
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file ? { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) } : null;
+    return file
+      ? { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) }
+      : null;
   },
   takeSharedFile: () => null,
   async saveFiles(files) {

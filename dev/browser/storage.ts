@@ -1,4 +1,9 @@
-import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 
 import type { StorageServices } from '@/services/storage';
 
@@ -8,10 +13,12 @@ import { browserFiles, createBrowserImages } from './storage-exchange';
 
 const USER_DATABASE_NAME = 'user.db';
 const SLOW_LATENCY_MS = 3000;
-const SMALL_CAP_BYTES = 3500;
+const SMALL_CAP_BYTES = 2800;
 
 function createSyncStore(faults: string[]) {
-  const store = createFakeSyncStore(createFakeSyncServer(faults.includes('sync-over-cap') ? SMALL_CAP_BYTES : undefined));
+  const store = createFakeSyncStore(
+    createFakeSyncServer(faults.includes('sync-over-cap') ? SMALL_CAP_BYTES : undefined),
+  );
   if (faults.includes('sync-slow')) store.latencyMs = SLOW_LATENCY_MS;
   if (faults.includes('sync-unreachable')) store.remainingCallCount = 0;
   return store;

@@ -46,7 +46,13 @@ export const COLLECTIONS = {
   lists: {
     table: 'list',
     keyFields: ['id'],
-    schema: z.object({ id, name: text.pipe(listNameSchema), sortOrder: z.int(), createdAt: timestampSchema, updatedAt }),
+    schema: z.object({
+      id,
+      name: text.pipe(listNameSchema),
+      sortOrder: z.int(),
+      createdAt: timestampSchema,
+      updatedAt,
+    }),
   },
   listItems: {
     table: 'list_item',
@@ -61,7 +67,13 @@ export const COLLECTIONS = {
   notes: {
     table: 'note',
     keyFields: ['id'],
-    schema: z.object({ id, passageId: id, lineIndex: count.nullable(), body: text.pipe(noteBodySchema), updatedAt }),
+    schema: z.object({
+      id,
+      passageId: id,
+      lineIndex: count.nullable(),
+      body: text.pipe(noteBodySchema),
+      updatedAt,
+    }),
   },
   noteDrafts: {
     table: 'note_draft',
@@ -96,7 +108,12 @@ export const COLLECTIONS = {
     table: 'queue',
     keyFields: ['kind'],
     jsonField: 'passageIds',
-    schema: z.object({ kind: z.enum(['reading', 'recitation']), passageIds: z.array(id), position: count, updatedAt }),
+    schema: z.object({
+      kind: z.enum(['reading', 'recitation']),
+      passageIds: z.array(id),
+      position: count,
+      updatedAt,
+    }),
   },
   recentQueries: {
     table: 'recent_query',

@@ -11,8 +11,10 @@ export class DamagedDatabaseError extends Error {
 
 /** Throws `DamagedDatabaseError` if the file is corrupt. Any other error, such as a lock, passes through. */
 export async function checkIntegrity(sql: SqlDatabase): Promise<void> {
-  const row = await sql.getFirstAsync<{ quick_check: string }>('PRAGMA quick_check(1)', []).catch((error: Error) => {
-    throw CORRUPTION_MESSAGE.test(error.message) ? new DamagedDatabaseError(error.message) : error;
-  });
+  const row = await sql
+    .getFirstAsync<{ quick_check: string }>('PRAGMA quick_check(1)', [])
+    .catch((error: Error) => {
+      throw CORRUPTION_MESSAGE.test(error.message) ? new DamagedDatabaseError(error.message) : error;
+    });
   if (row?.quick_check !== 'ok') throw new DamagedDatabaseError(row?.quick_check);
 }

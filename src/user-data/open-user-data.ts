@@ -9,7 +9,8 @@ import { UserDatabase } from './user-database';
 async function takeDailySnapshot(services: SnapshotServices) {
   const today = formatLocalDate(services.clock.now());
   const snapshots = await getSnapshots(services);
-  if (!snapshots.some(({ createdAt }) => formatLocalDate(createdAt) === today)) await takeSnapshot(services, 'daily');
+  if (!snapshots.some(({ createdAt }) => formatLocalDate(createdAt) === today))
+    await takeSnapshot(services, 'daily');
 }
 
 /**

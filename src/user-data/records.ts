@@ -46,7 +46,11 @@ async function getDeletedListIds(sql: SqlDatabase): Promise<Set<string>> {
  * Joins `records` by key in one transaction; the newer `updatedAt` wins and a tie keeps the stored
  * record. A list that was deleted here returns with a new `updatedAt`. Returns how many records changed.
  */
-export function mergeRecords(database: UserDatabase, records: UserRecords, onProgress?: ProgressListener): Promise<number> {
+export function mergeRecords(
+  database: UserDatabase,
+  records: UserRecords,
+  onProgress?: ProgressListener,
+): Promise<number> {
   return database.write(ALL_TABLES, async (sql, timestamp) => {
     const deletedListIds = await getDeletedListIds(sql);
     const lists = records.lists.map((list) =>
@@ -57,7 +61,11 @@ export function mergeRecords(database: UserDatabase, records: UserRecords, onPro
 }
 
 /** Makes `records` the only user data, in one transaction. Returns how many records were written. */
-export function replaceRecords(database: UserDatabase, records: UserRecords, onProgress?: ProgressListener): Promise<number> {
+export function replaceRecords(
+  database: UserDatabase,
+  records: UserRecords,
+  onProgress?: ProgressListener,
+): Promise<number> {
   return database.write(ALL_TABLES, async (sql) => {
     for (const table of ALL_TABLES) await sql.runAsync(`DELETE FROM ${table}`, []);
     return writeRecords(sql, records, onProgress);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getColumn, getJsonArgument } from './collection-sql';
-import { COLLECTIONS, getFields, timestampSchema, type Collection } from './collections';
+import { COLLECTIONS, getFields, type Collection } from './collections';
 
 // A key is a prefix and the JSON array of the record's key fields: f["zuo-001"]. A value is the JSON
 // array of the entry's version and the record's other fields. A version alone marks a deletion.
@@ -33,7 +33,7 @@ export interface DecodedEntry {
 }
 
 const keySchema = z.array(z.union([z.string(), z.int()]));
-const valueSchema = z.tuple([timestampSchema], z.unknown());
+const valueSchema = z.tuple([z.int().nonnegative()], z.unknown());
 
 function getValueFields(collection: Collection): string[] {
   return getFields(collection).filter((field) => !collection.keyFields.includes(field));
@@ -53,8 +53,8 @@ const valueCases = Object.entries(SYNCED_COLLECTIONS).map(
 );
 
 /** The SQL expression of the encoded value of a `sync_entry` row. */
-export const ENTRY_VALUE = `iif(sync_entry.is_deleted, json_array(sync_entry.version),
-  CASE substr(sync_entry.key, 1, 1) ${valueCases.join(' ')} END)`;
+export const ENTRY_VALUE = `coalesce(
+  CASE substr(sync_entry.key, 1, 1) ${valueCases.join(' ')} END, json_array(sync_entry.version))`;
 
 function parseJson<Value>(schema: z.ZodType<Value>, text: string): Value | undefined {
   try {
@@ -90,6 +90,9 @@ export function decodeEntry({ key, value }: SyncEntry): DecodedEntry | null {
   const [version, ...values] = parsedValue;
   const keyRecord = zipFields(collection.keyFields, keyValues);
   if (values.length === 0) return { key, version, collection, isDeleted: true, record: keyRecord };
-  const record = collection.schema.safeParse({ ...keyRecord, ...zipFields(getValueFields(collection), values) }).data;
+  const record = collection.schema.safeParse({
+    ...keyRecord,
+    ...zipFields(getValueFields(collection), values),
+  }).data;
   return record ? { key, version, collection, isDeleted: false, record } : null;
 }

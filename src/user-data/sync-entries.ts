@@ -83,7 +83,11 @@ export function reconcileQueue(database: UserDatabase, remoteValues: RemoteValue
 }
 
 /** Returns up to `limit` queued entries, either of notes or of everything else, deletions first. */
-export function getQueuedEntries(database: UserDatabase, scope: 'notes' | 'others', limit: number): Promise<SyncEntry[]> {
+export function getQueuedEntries(
+  database: UserDatabase,
+  scope: 'notes' | 'others',
+  limit: number,
+): Promise<SyncEntry[]> {
   return database.read((sql) =>
     sql.getAllAsync<SyncEntry>(
       `SELECT key, ${ENTRY_VALUE} AS value FROM sync_entry
@@ -107,7 +111,10 @@ export async function dequeueEntries(database: UserDatabase, entries: SyncEntry[
 
 export async function countQueuedEntries(database: UserDatabase): Promise<number> {
   const row = await database.read((sql) =>
-    sql.getFirstAsync<{ entryCount: number }>('SELECT count(*) AS entryCount FROM sync_entry WHERE is_queued', []),
+    sql.getFirstAsync<{ entryCount: number }>(
+      'SELECT count(*) AS entryCount FROM sync_entry WHERE is_queued',
+      [],
+    ),
   );
   return row?.entryCount ?? 0;
 }

@@ -31,7 +31,9 @@ async function checkBackup([filePath, ...otherArguments]: string[]) {
 
 function describeError(error: Error): string {
   if (!(error instanceof BackupRejectedError)) return error.message;
-  return ['File not recognized', CAUSE_DESCRIPTIONS[error.rejection.cause], error.detail].filter(Boolean).join('\n');
+  return ['File not recognized', CAUSE_DESCRIPTIONS[error.rejection.cause], error.detail]
+    .filter(Boolean)
+    .join('\n');
 }
 
 checkBackup(process.argv.slice(2)).catch((error: Error) => {

@@ -27,7 +27,10 @@ function SnapshotImport({ name }: { name: string }) {
   return (
     <QueryState query={query}>
       {({ reason, createdAt, records }) => (
-        <ImportFlow overline={i18n._(SNAPSHOT_REASON_LABELS[reason])} backup={{ exportedAt: createdAt, records }} />
+        <ImportFlow
+          overline={i18n._(SNAPSHOT_REASON_LABELS[reason])}
+          backup={{ exportedAt: createdAt, records }}
+        />
       )}
     </QueryState>
   );
@@ -39,7 +42,11 @@ export function BackupScreen() {
   return (
     <Screen>
       <AppBar />
-      {snapshot ? <SnapshotImport key={snapshot} name={snapshot} /> : <FileImport isShared={shared !== undefined} />}
+      {snapshot ? (
+        <SnapshotImport key={snapshot} name={snapshot} />
+      ) : (
+        <FileImport isShared={shared !== undefined} />
+      )}
     </Screen>
   );
 }

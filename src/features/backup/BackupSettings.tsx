@@ -49,7 +49,11 @@ export function BackupSettings() {
         onClose={closeSheet}
         title={t`Export a backup`}
         items={[
-          { icon: 'folder-open', label: t`Save to a folder`, onPress: () => exportBackup.mutate('directory') },
+          {
+            icon: 'folder-open',
+            label: t`Save to a folder`,
+            onPress: () => exportBackup.mutate('directory'),
+          },
           { icon: 'ios-share', label: t`Share`, onPress: () => exportBackup.mutate('shareSheet') },
         ]}
       >

@@ -39,7 +39,11 @@ export function FileImport({ isShared }: { isShared: boolean }) {
 
   if (load.isPending) {
     return (
-      <Outcome character="存" title={t`Checking the file…`} message={t`Nothing changes until you choose Merge or Replace.`}>
+      <Outcome
+        character="存"
+        title={t`Checking the file…`}
+        message={t`Nothing changes until you choose Merge or Replace.`}
+      >
         <ActivityIndicator color={colors.accent} />
       </Outcome>
     );
@@ -50,7 +54,11 @@ export function FileImport({ isShared }: { isShared: boolean }) {
       <Outcome
         character="疑"
         title={rejection ? t`File not recognized` : t`The file could not be read`}
-        message={rejection ? describeRejection(i18n, rejection) : t`Download it to this device, then choose it again.`}
+        message={
+          rejection
+            ? describeRejection(i18n, rejection)
+            : t`Download it to this device, then choose it again.`
+        }
       >
         <Button icon="folder-open" label={t`Choose another file`} onPress={pickFile} />
         <AppText variant="supporting" color="textSecondary" align="center">
@@ -61,7 +69,11 @@ export function FileImport({ isShared }: { isShared: boolean }) {
   }
   if (load.data) return <ImportFlow key={load.submittedAt} overline={t`Backup`} backup={load.data} />;
   return (
-    <Outcome character="存" title={t`Import a backup`} message={t`Choose a file that Weibian exported. You will see what it holds before anything changes.`}>
+    <Outcome
+      character="存"
+      title={t`Import a backup`}
+      message={t`Choose a file that Weibian exported. You will see what it holds before anything changes.`}
+    >
       <Button icon="folder-open" label={t`Choose a file`} onPress={pickFile} />
     </Outcome>
   );

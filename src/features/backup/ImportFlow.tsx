@@ -21,7 +21,11 @@ function ImportSuccess({ result }: { result: ImportResult }) {
   const doneButton = <Button label={t`Done`} onPress={navigateBack} />;
   if (result.mode === 'replace') {
     return (
-      <Outcome character="成" title={t`Your data was replaced`} message={t`What you had before is kept as a snapshot.`}>
+      <Outcome
+        character="成"
+        title={t`Your data was replaced`}
+        message={t`What you had before is kept as a snapshot.`}
+      >
         {doneButton}
         <Button
           variant="text"
@@ -51,7 +55,8 @@ export function ImportFlow({ overline, backup }: { overline: string; backup: Bac
   const playHaptic = useHaptics();
   const [progress, setProgress] = useState(0);
   const importMutation = useMutation({
-    mutationFn: (mode: ImportMode) => importRecords(services, database, { mode, records: backup.records, onProgress: setProgress }),
+    mutationFn: (mode: ImportMode) =>
+      importRecords(services, database, { mode, records: backup.records, onProgress: setProgress }),
     onMutate: () => setProgress(0),
     onSuccess: () => playHaptic('success'),
     gcTime: 0,
@@ -62,13 +67,21 @@ export function ImportFlow({ overline, backup }: { overline: string; backup: Bac
       return <ImportReview overline={overline} backup={backup} onImport={importMutation.mutate} />;
     case 'pending':
       return (
-        <Outcome character="入" title={t`Importing…`} message={t`If this is interrupted, your data stays as it was.`}>
+        <Outcome
+          character="入"
+          title={t`Importing…`}
+          message={t`If this is interrupted, your data stays as it was.`}
+        >
           <ProgressBar progress={progress} label={t`Import progress`} height={8} />
         </Outcome>
       );
     case 'error':
       return (
-        <Outcome character="阻" title={t`The import did not finish`} message={t`Nothing was changed. Free some storage space and try again.`}>
+        <Outcome
+          character="阻"
+          title={t`The import did not finish`}
+          message={t`Nothing was changed. Free some storage space and try again.`}
+        >
           <Button icon="refresh" label={t`Try again`} onPress={importMutation.reset} />
         </Outcome>
       );

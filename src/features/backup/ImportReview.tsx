@@ -45,14 +45,25 @@ export function ImportReview({ overline, backup, onImport }: ImportReviewProps) 
           <AppText variant="supporting" color="textSecondary">
             {t`Nothing is removed. Where both have the same item, the newer one is kept.`}
           </AppText>
-          <Button icon="merge-type" label={t`Merge`} onPress={() => onImport('merge')} style={styles.button} />
+          <Button
+            icon="merge-type"
+            label={t`Merge`}
+            onPress={() => onImport('merge')}
+            style={styles.button}
+          />
         </Card>
         <Card style={styles.choice}>
           <AppText variant="cardTitle">{t`Use it instead of what is here`}</AppText>
           <AppText variant="supporting" color="textSecondary">
             {t`Your data and settings become exactly what it holds.`}
           </AppText>
-          <Button variant="tonal" icon="swap-horiz" label={t`Replace`} onPress={() => setIsConfirming(true)} style={styles.button} />
+          <Button
+            variant="tonal"
+            icon="swap-horiz"
+            label={t`Replace`}
+            onPress={() => setIsConfirming(true)}
+            style={styles.button}
+          />
         </Card>
       </ScrollView>
       <ConfirmDialog

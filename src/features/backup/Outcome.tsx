@@ -35,7 +35,14 @@ export function Outcome({ character, title, message, children }: OutcomeProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...PAGE_COLUMN, maxWidth: 440, flexGrow: 1, justifyContent: 'center', gap: 24, paddingVertical: 24 },
+  content: {
+    ...PAGE_COLUMN,
+    maxWidth: 440,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 24,
+    paddingVertical: 24,
+  },
   character: { alignSelf: 'center' },
   stack: { gap: 10 },
 });

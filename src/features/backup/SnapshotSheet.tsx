@@ -15,7 +15,12 @@ import { formatDateTime, SNAPSHOT_REASON_LABELS } from './backup-messages';
 function SnapshotList({ onClose }: { onClose(): void }) {
   const { t, i18n } = useLingui();
   const services = useServices();
-  const query = useQuery({ queryKey: ['snapshots'], queryFn: () => getSnapshots(services), staleTime: 0, gcTime: 0 });
+  const query = useQuery({
+    queryKey: ['snapshots'],
+    queryFn: () => getSnapshots(services),
+    staleTime: 0,
+    gcTime: 0,
+  });
 
   function openSnapshot({ name }: Snapshot) {
     onClose();

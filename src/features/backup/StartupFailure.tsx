@@ -47,7 +47,12 @@ function Recovery({ onRecovered }: { onRecovered(): void }) {
       {recoveryPoint && (
         <>
           <RecordSummary records={recoveryPoint.records} />
-          <Button icon="history" label={t`Restore the snapshot`} disabled={isRecovering} onPress={() => startRecovery(recoveryPoint.records)} />
+          <Button
+            icon="history"
+            label={t`Restore the snapshot`}
+            disabled={isRecovering}
+            onPress={() => startRecovery(recoveryPoint.records)}
+          />
         </>
       )}
       <Button

@@ -21,13 +21,21 @@ function splitBackup(backup: Backup, count: number): Backup[] {
     return {
       exportedAt: backup.exportedAt,
       part: { number: partIndex + 1, count },
-      records: { ...backup.records, notes: notes.filter(isInPart), traceDrafts: traceDrafts.filter(isInPart) },
+      records: {
+        ...backup.records,
+        notes: notes.filter(isInPart),
+        traceDrafts: traceDrafts.filter(isInPart),
+      },
     };
   });
 }
 
 /** Returns one file, or several if one would exceed `maxByteCount`, so that every export can be imported. */
-export function createBackupFiles(records: UserRecords, exportTime: Date, maxByteCount = MAX_EXPORT_BYTES): OutgoingFile[] {
+export function createBackupFiles(
+  records: UserRecords,
+  exportTime: Date,
+  maxByteCount = MAX_EXPORT_BYTES,
+): OutgoingFile[] {
   const baseName = `weibian-${lightFormat(exportTime, 'yyyy-MM-dd-HHmmss')}`;
   const backup = { exportedAt: exportTime.getTime(), records };
   const bytes = encodeBackup(backup);
@@ -41,5 +49,7 @@ export function createBackupFiles(records: UserRecords, exportTime: Date, maxByt
     }));
     if (files.every((file) => file.bytes.length <= maxByteCount)) return files;
   }
-  throw new Error(`cannot split a backup of byteCount=${bytes.length} into parts of maxByteCount=${maxByteCount}`);
+  throw new Error(
+    `cannot split a backup of byteCount=${bytes.length} into parts of maxByteCount=${maxByteCount}`,
+  );
 }

@@ -63,9 +63,11 @@ function describeIssue(parentPath: PropertyKey[], { issues: [issue] }: z.ZodErro
 
 function parseHeader(content: unknown) {
   const identity = identitySchema.safeParse(content);
-  if (!identity.success) throw new BackupRejectedError({ cause: 'notBackup' }, describeIssue([], identity.error));
+  if (!identity.success)
+    throw new BackupRejectedError({ cause: 'notBackup' }, describeIssue([], identity.error));
   const { version } = identity.data;
-  if (version > BACKUP_VERSION) throw new BackupRejectedError({ cause: 'newerVersion' }, `version=${version}`);
+  if (version > BACKUP_VERSION)
+    throw new BackupRejectedError({ cause: 'newerVersion' }, `version=${version}`);
   const header = headerSchema.safeParse(content);
   if (!header.success) throw new BackupRejectedError({ cause: 'notBackup' }, describeIssue([], header.error));
   return header.data;
@@ -73,7 +75,10 @@ function parseHeader(content: unknown) {
 
 function parseCollection(collection: CollectionName, values: unknown): unknown[] {
   if (!Array.isArray(values)) {
-    throw new BackupRejectedError({ cause: 'missingCollection', collection }, `${collection}: expected an array`);
+    throw new BackupRejectedError(
+      { cause: 'missingCollection', collection },
+      `${collection}: expected an array`,
+    );
   }
   const { schema, keyFields } = COLLECTIONS[collection];
   const seenKeys = new Set<string>();
@@ -86,7 +91,10 @@ function parseCollection(collection: CollectionName, values: unknown): unknown[]
     const record: Record<string, unknown> = result.data;
     const key = JSON.stringify(keyFields.map((field) => record[field]));
     if (seenKeys.has(key)) {
-      throw new BackupRejectedError({ cause: 'duplicateRecord', collection, index }, `${collection}[${index}]: key=${key}`);
+      throw new BackupRejectedError(
+        { cause: 'duplicateRecord', collection, index },
+        `${collection}[${index}]: key=${key}`,
+      );
     }
     seenKeys.add(key);
     return record;

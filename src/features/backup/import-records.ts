@@ -5,7 +5,8 @@ import type { UserDatabase } from '@/user-data/user-database';
 
 export type ImportMode = 'merge' | 'replace';
 
-export type ImportResult = { mode: 'merge'; changedCount: number } | { mode: 'replace'; snapshotName: string };
+export type ImportResult =
+  { mode: 'merge'; changedCount: number } | { mode: 'replace'; snapshotName: string };
 
 interface ImportRequest {
   mode: ImportMode;

@@ -25,10 +25,16 @@ export function useExportBackup() {
       } else if ((await storage.files.saveFiles(files)) === 'saved') {
         const fileCount = files.length;
         showSnackbar({
-          text: fileCount === 1 ? t`Backup saved.` : t`${plural(fileCount, { other: 'Backup saved as # files. Keep them all.' })}`,
+          text:
+            fileCount === 1
+              ? t`Backup saved.`
+              : t`${plural(fileCount, { other: 'Backup saved as # files. Keep them all.' })}`,
         });
       }
     },
-    onError: () => showSnackbar({ text: t`The backup could not be written. Free some storage space or choose another place.` }),
+    onError: () =>
+      showSnackbar({
+        text: t`The backup could not be written. Free some storage space or choose another place.`,
+      }),
   });
 }

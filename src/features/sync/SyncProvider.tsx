@@ -18,7 +18,10 @@ export function SyncProvider({ children }: { children: ReactNode }) {
   const showSnackbar = useSnackbar();
   const isSyncOn = useSetting('syncOn');
   const isForeground = useIsForeground();
-  const engine = useMemo(() => createSyncEngine(database, storage.syncStore, clock), [database, storage, clock]);
+  const engine = useMemo(
+    () => createSyncEngine(database, storage.syncStore, clock),
+    [database, storage, clock],
+  );
 
   useEffect(() => (isSyncOn && isForeground ? engine.start() : undefined), [engine, isSyncOn, isForeground]);
 

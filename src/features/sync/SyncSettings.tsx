@@ -17,7 +17,11 @@ function StatusNote({ icon, text, isWarning }: { icon: IconName; text: string; i
   const styles = useStyles();
   const color = isWarning ? 'error' : 'textSecondary';
   return (
-    <View accessible role={isWarning ? 'alert' : undefined} style={[styles.note, isWarning && styles.warning]}>
+    <View
+      accessible
+      role={isWarning ? 'alert' : undefined}
+      style={[styles.note, isWarning && styles.warning]}
+    >
       <Icon name={icon} color={color} size={20} />
       <AppText variant="supporting" color={color} fontSize={13} style={styles.text}>
         {text}
@@ -53,6 +57,7 @@ function SyncStatus() {
 }
 
 export function SyncSettings() {
+  const styles = useStyles();
   const { t } = useLingui();
   const isSyncOn = useSetting('syncOn');
   return (
@@ -61,9 +66,12 @@ export function SyncSettings() {
         name="syncOn"
         icon="sync"
         label={t`Sync`}
-        description={t`Copies favorites, lists, notes, mastery and settings. In this version the copy stays on this device. To move to another, export a backup.`}
+        description={t`Favorites, lists, notes, mastery and settings`}
       />
       {isSyncOn && <SyncStatus />}
+      <AppText variant="caption" color="textSecondary" style={styles.footnote}>
+        {t`In this version the sync copy stays on this device and is sent nowhere. To move to another device, export a backup.`}
+      </AppText>
     </>
   );
 }
@@ -79,4 +87,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   warning: { backgroundColor: colors.errorContainer },
   text: { flex: 1 },
+  footnote: { paddingBottom: 12 },
 }));

@@ -26,16 +26,23 @@ export interface SyncEngine {
 
 function rejectAfterTimeout<Result>(call: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timeout = setTimeout(() => reject(new Error(`sync call exceeded timeoutMs=${CALL_TIMEOUT_MS}`)), CALL_TIMEOUT_MS);
+    const timeout = setTimeout(
+      () => reject(new Error(`sync call exceeded timeoutMs=${CALL_TIMEOUT_MS}`)),
+      CALL_TIMEOUT_MS,
+    );
     call.then(resolve, reject).finally(() => clearTimeout(timeout));
   });
 }
 
 export function createSyncEngine(database: UserDatabase, store: SyncStore, clock: Clock): SyncEngine {
-  const state = createStore<SyncState>(() => ({ status: 'syncing', coverage: 'everything', lastSyncedAt: null }));
+  const state = createStore<SyncState>(() => ({
+    status: 'syncing',
+    coverage: 'everything',
+    lastSyncedAt: null,
+  }));
   let isStarted = false;
   let isRoundRunning = false;
-  let isRoundOutdated = false;
+  let isRoundRequested = false;
   let failureCount = 0;
   let roundTimeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -59,13 +66,13 @@ export function createSyncEngine(database: UserDatabase, store: SyncStore, clock
 
   async function runRound() {
     isRoundRunning = true;
-    isRoundOutdated = false;
+    isRoundRequested = false;
     if (failureCount === 0) state.setState({ status: 'syncing' });
     try {
       const coverage = await runSyncRound(database, guardedStore);
       failureCount = 0;
       state.setState({ status: 'synced', coverage, lastSyncedAt: clock.now().getTime() });
-      scheduleRound(isRoundOutdated ? CHANGE_DELAY_MS : POLL_INTERVAL_MS);
+      scheduleRound(isRoundRequested ? CHANGE_DELAY_MS : POLL_INTERVAL_MS);
     } catch {
       // The queue is in the database, so a failed round loses nothing and needs no message.
       state.setState({ status: 'retrying' });
@@ -75,15 +82,17 @@ export function createSyncEngine(database: UserDatabase, store: SyncStore, clock
     isRoundRunning = false;
   }
 
+  /** Neither postpones a round that is already requested nor shortens a backoff. */
   function requestRound(delayMs: number) {
-    if (isRoundRunning) isRoundOutdated = true;
-    else if (failureCount === 0) scheduleRound(delayMs);
+    if (!isRoundRequested && !isRoundRunning && failureCount === 0) scheduleRound(delayMs);
+    isRoundRequested = true;
   }
 
   return {
     state,
     start() {
       isStarted = true;
+      isRoundRequested = false;
       failureCount = 0;
       requestRound(0);
       const unsubscribe = database.subscribe((changedTables) => {

@@ -18,7 +18,11 @@ const DELETION_MAX_AGE_MS = 180 * 24 * 60 * 60 * 1000;
 export type SyncCoverage = 'everything' | 'withoutNotes' | 'incomplete';
 
 /** Uploads the queue of `scope`. Returns false if the store refused an entry for its cap. */
-async function uploadQueue(database: UserDatabase, store: SyncStore, scope: 'notes' | 'others'): Promise<boolean> {
+async function uploadQueue(
+  database: UserDatabase,
+  store: SyncStore,
+  scope: 'notes' | 'others',
+): Promise<boolean> {
   for (;;) {
     const entries = await getQueuedEntries(database, scope, BATCH_SIZE);
     if (entries.length === 0) return true;

@@ -1,0 +1,1 @@
+export { CardExportScreen as default } from '@/features/card-export/CardExportScreen';
