@@ -401,3 +401,4 @@
 絜 xié: { zh: 用繩子量物體的周長，引申為衡量。, en: 'To measure around with a cord, and so to gauge.' }
 委 wèi: { zh: 「委積」指儲積的糧食財物，舊讀去聲。, en: 'Traditionally read wèi in 委積, stores of grain and goods.' }
 期 qí: { zh: 指百歲，即「期頤」；《釋文》音「其」。, en: 'A hundred years of age, as in 期頤; the Shiwen reads it like 其.' }
+訾 zǐ: { zh: 詆毀、非議。, en: Means “to disparage.” }
