@@ -33,7 +33,7 @@ async function openNewerDatabase(): Promise<SQLiteDatabase> {
 /**
  * Snapshots and the sync copy last until the page is reloaded. The faults are `sync-slow`,
  * `sync-unreachable`, `sync-over-cap`, `photos-denied`, `database-newer` and `database-damaged`.
- * The last two need a `seed`: they begin with the launch that follows the seeding.
+ * The last two spare the first open, with which the preview seeds the database before launch.
  */
 export function createBrowserStorage(): StorageServices {
   const { faults = [] } = readPreviewOptions();

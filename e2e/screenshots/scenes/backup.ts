@@ -39,10 +39,20 @@ function createSyncScene(name: string, faults: string[]): Scene {
 export const scenes: Scene[] = [
   { name: 'backup-export', url: '/settings', prepare: (context) => findRow(context, 'Export').click() },
   {
-    name: 'backup-snapshots',
+    name: 'backup-no-snapshots',
     url: '/settings',
     seed: 'typical',
     prepare: (context) => findRow(context, 'Snapshots').click(),
+  },
+  {
+    name: 'backup-snapshots',
+    url: '/settings',
+    async prepare(context) {
+      await findRow(context, 'Import').click();
+      await chooseFile(context);
+      for (const buttonName of ['Replace', 'Replace all', 'Done']) await context.press(buttonName);
+      await findRow(context, 'Snapshots').click();
+    },
   },
   { name: 'backup-choose-file', url: '/backup' },
   {

@@ -187,8 +187,10 @@ describe('Settings', () => {
     expect(screen.getByText(/The backup could not be written/)).toBeOnTheScreen();
   });
 
-  test('opens a snapshot at its review', async () => {
+  test('offers the snapshot that was taken on leaving the app', async () => {
     await renderApp({ url: '/settings', seed });
+    await setAppState('background');
+    await setAppState('active');
 
     await press(/^Snapshots,/);
     await press(/Daily snapshot/);

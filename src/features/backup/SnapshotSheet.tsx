@@ -34,7 +34,7 @@ function SnapshotList({ onClose }: { onClose(): void }) {
           <EmptyState
             character="存"
             message={t`No snapshots yet.`}
-            detail={t`Weibian takes one each day that you open it, and before your data is replaced.`}
+            detail={t`Weibian takes one each day that you use it, and before your data is replaced.`}
           />
         ) : (
           <>

@@ -4,7 +4,7 @@ import { openUserData } from '@/user-data/open-user-data';
 import { replaceRecords } from '@/user-data/records';
 import { getSnapshots, readSnapshot } from '@/user-data/snapshots';
 
-type RecoveryServices = Pick<Services, 'storage' | 'clock'>;
+type RecoveryServices = Pick<Services, 'storage' | 'clock' | 'flagStore'>;
 
 export interface RecoveryPoint {
   createdAt: number;

@@ -3,27 +3,26 @@ import { saveHistoryEntry } from '@/user-data/history';
 import { openUserData } from '@/user-data/open-user-data';
 
 import { createFakeSyncServer, createFakeSyncStore } from '../../../dev/fakes/sync-store';
-import { createTestStorage } from '../../../test/support/storage';
+import { createTestServices } from '../../../test/support/test-services';
 import { createSyncEngine } from './sync-engine';
 
 const FAVORITE_KEY = 'f["zuo-001"]';
-const clock = { now: () => new Date() };
 
 let server;
 let store;
-let storage;
+let services;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
   server = createFakeSyncServer();
   store = createFakeSyncStore(server);
-  storage = createTestStorage();
+  services = createTestServices();
 });
 afterEach(() => jest.useRealTimers());
 
 async function launchEngine() {
-  const database = await openUserData({ storage, clock });
-  const engine = createSyncEngine(database, store, clock);
+  const database = await openUserData(services);
+  const engine = createSyncEngine(database, store, services.clock);
   const stopEngine = engine.start();
   await jest.advanceTimersByTimeAsync(0);
   return { database, stopEngine, getState: engine.state.getState };
