@@ -70,15 +70,6 @@ paragraphs:
       - {lemma: 妻, pinyin: qì}
       - {lemma: 從, pinyin: zòng}
       - {lemma: 喪, pinyin: sàng}
-    variants:
-      - lemma: 憂
-        context: 憂矣
-        kind: textual
-        text: 悲
-        witness: shijing-264
-        note:
-          zh: 今本《詩經·瞻卬》既有「心之憂矣」，也有「心之悲矣」，兩句都接在「人之云亡」之後。
-          en: The received Song follows “When the men are gone” once with 憂, “grieved,” and once with 悲, “saddened.”
   - first: 010-597a.2
     last: 010-598a.32
     opening: 夏會于黃
