@@ -402,3 +402,5 @@
 委 wèi: { zh: 「委積」指儲積的糧食財物，舊讀去聲。, en: 'Traditionally read wèi in 委積, stores of grain and goods.' }
 期 qí: { zh: 指百歲，即「期頤」；《釋文》音「其」。, en: 'A hundred years of age, as in 期頤; the Shiwen reads it like 其.' }
 訾 zǐ: { zh: 詆毀、非議。, en: Means “to disparage.” }
+蹶 jué: { zh: 表示顛仆、拔倒時讀 jué。, en: 'Read jué in the senses “fall” and “topple, uproot.”' }
+麗 lí: { zh: 通「罹」，落入、遭遇，如《魚麗》。, en: 'Read lí in the sense “be caught in,” as in the Song title 魚麗.' }
