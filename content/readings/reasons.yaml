@@ -404,3 +404,4 @@
 訾 zǐ: { zh: 詆毀、非議。, en: Means “to disparage.” }
 蹶 jué: { zh: 表示顛仆、拔倒時讀 jué。, en: 'Read jué in the senses “fall” and “topple, uproot.”' }
 麗 lí: { zh: 通「罹」，落入、遭遇，如《魚麗》。, en: 'Read lí in the sense “be caught in,” as in the Song title 魚麗.' }
+祇 zhǐ: { zh: 作副詞，意為只、恰恰，不是地神的「祇」。, en: 'As an adverb meaning “only,” it is read zhǐ, unlike qí, “earth spirit.”' }
