@@ -405,3 +405,4 @@
 蹶 jué: { zh: 表示顛仆、拔倒時讀 jué。, en: 'Read jué in the senses “fall” and “topple, uproot.”' }
 麗 lí: { zh: 通「罹」，落入、遭遇，如《魚麗》。, en: 'Read lí in the sense “be caught in,” as in the Song title 魚麗.' }
 祇 zhǐ: { zh: 作副詞，意為只、恰恰，不是地神的「祇」。, en: 'As an adverb meaning “only,” it is read zhǐ, unlike qí, “earth spirit.”' }
+車 jū: { zh: 舊讀，用於人名和古代的車乘。, en: 'The traditional reading, kept in names and for ancient chariots.' }
