@@ -43,7 +43,7 @@ export function createBrowserServices(options: PreviewOptions): Services {
     storage: createBrowserStorage(),
     audio: createBrowserAudio(),
     system: createFakeSystem(options.faults),
-    handwritingRecognizer: createHandwritingRecognizer(),
+    handwritingRecognizer: createHandwritingRecognizer(async (uri) => (await fetch(uri)).arrayBuffer()),
     onDeviceModel: createFakeOnDeviceModel(options.model),
   };
 }

@@ -42,6 +42,8 @@ export interface SearchCharacter {
 export interface Syllabary {
   soundsBySpelling: ReadonlyMap<string, string>;
   spellingsBySound: ReadonlyMap<string, string>;
+  /** The folded characters of the corpus that have the sound in any of their readings. */
+  homophonesBySound: ReadonlyMap<string, string>;
 }
 
 /** Keeps what `read` returns for as long as its database lives. A failed read is not kept. */
@@ -72,13 +74,14 @@ export const getChineseLayers = cacheByDatabase((database) => readLayers(databas
 export const getEnglishLayers = cacheByDatabase((database) => readLayers(database, 'en'));
 
 export const getSyllabary = cacheByDatabase(async (database): Promise<Syllabary> => {
-  const rows = await database.getAllAsync<{ spelling: string; sound: string }>(
-    'SELECT spelling, sound FROM search_syllable',
+  const rows = await database.getAllAsync<{ spelling: string; sound: string; homophones: string }>(
+    'SELECT spelling, sound, homophones FROM search_syllable',
     [],
   );
   return {
     soundsBySpelling: new Map(rows.map(({ spelling, sound }) => [spelling, sound])),
     spellingsBySound: new Map(rows.map(({ spelling, sound }) => [sound, spelling])),
+    homophonesBySound: new Map(rows.map(({ homophones, sound }) => [sound, homophones])),
   };
 });
 

@@ -61,7 +61,9 @@ export function createHanFolding(units: SourceUnit[], variantPairs: CharacterPai
   }
 
   // A supplementary character gets a private-use code unit, so that an offset counts characters.
-  const supplementaryRoots = [...new Set([...parents.keys()].map(findRoot))].filter((root) => root.length > 1);
+  const supplementaryRoots = [...new Set([...parents.keys()].map(findRoot))].filter(
+    (root) => root.length > 1,
+  );
   return new Map(
     [...parents.keys()].map((character) => {
       const root = findRoot(character);

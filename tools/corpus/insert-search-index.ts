@@ -2,7 +2,6 @@ import { pinyin } from 'pinyin-pro';
 
 import { type SearchUnits, UNIT_SEPARATOR } from '../../src/corpus/search-index';
 import { isHanCharacter } from '../../src/text/han';
-import { spellPinyin } from '../../src/text/pinyin-spelling';
 import { foldSearchText, type HanFolding, normalizeSearchText } from '../../src/text/search-folding';
 import type { Passage } from './corpus-model';
 import type { InsertRow } from './database-writer';
@@ -11,42 +10,15 @@ import { type CharacterPair, createHanFolding } from './han-folding';
 import { createBilingualColumns } from './insert-passages';
 import { listSourceLayers, type SourceLayer, type SourceUnit } from './search-sources';
 import type { Simplifier } from './simplify';
+import { NO_SOUND, SyllableTable } from './syllable-table';
 
-const FIRST_SOUND_CODE = 0x100;
-/** Fills the place of a character that has no reading. */
-const NO_SOUND = ' ';
-/** Excludes interjections such as `n` and `hm`, which would make most English words parse as pinyin. */
-const SYLLABLE_SPELLING = /^[a-z]*[aeiouv][a-z]*$/;
 const WORD_OR_CHARACTER = /[\p{L}\p{M}\p{N}'’]+|./gsu;
 
 interface IndexContext {
   insertRow: InsertRow;
   simplifier: Simplifier;
   hanFolding: HanFolding;
-  getSound(syllable: string): string;
-}
-
-/** Returns a function that gives a syllable's sound code, inserting the code when it is new. */
-function createSoundCoder(insertRow: InsertRow): IndexContext['getSound'] {
-  const soundsBySpelling = new Map<string, string>();
-  const soundsBySyllable = new Map<string, string>();
-
-  function getSpellingSound(spelling: string): string {
-    if (!SYLLABLE_SPELLING.test(spelling)) return NO_SOUND;
-    let sound = soundsBySpelling.get(spelling);
-    if (!sound) {
-      sound = String.fromCharCode(FIRST_SOUND_CODE + soundsBySpelling.size);
-      soundsBySpelling.set(spelling, sound);
-      insertRow('search_syllable', { spelling, sound });
-    }
-    return sound;
-  }
-
-  return (syllable) => {
-    const sound = soundsBySyllable.get(syllable) ?? getSpellingSound(spellPinyin(syllable));
-    soundsBySyllable.set(syllable, sound);
-    return sound;
-  };
+  syllableTable: SyllableTable;
 }
 
 function foldWords(text: string, hanFolding: HanFolding): string {
@@ -56,10 +28,17 @@ function foldWords(text: string, hanFolding: HanFolding): string {
     .join('');
 }
 
-function encodeSounds({ getSound }: IndexContext, { text, syllables = [] }: SourceUnit): string {
+function encodeSounds(
+  { hanFolding, syllableTable }: IndexContext,
+  { text, syllables = [] }: SourceUnit,
+): string {
   const remainingSyllables = [...syllables];
   return normalizeSearchText(text)
-    .map((character) => (isHanCharacter(character) ? getSound(remainingSyllables.shift() ?? '') : NO_SOUND))
+    .map((character) =>
+      isHanCharacter(character)
+        ? syllableTable.addReading(remainingSyllables.shift() ?? '', hanFolding.get(character))
+        : NO_SOUND,
+    )
     .join('');
 }
 
@@ -105,16 +84,22 @@ function insertLayer(context: IndexContext, { field, language, isRunningText, un
   );
 }
 
-function insertCharacters({ insertRow, hanFolding, getSound }: IndexContext, lineUnits: SourceUnit[]): void {
+function insertCharacters(context: IndexContext, lineUnits: SourceUnit[]): void {
+  const { insertRow, hanFolding, syllableTable } = context;
   const classicalCharacters = new Set(lineUnits.map((unit) => unit.text + unit.simplifiedText).join(''));
   for (const [character, folded] of hanFolding) {
-    const sounds = new Set(pinyin(character, { type: 'array', multiple: true }).map(getSound));
+    const isClassical = classicalCharacters.has(character);
+    const sounds = new Set(
+      pinyin(character, { type: 'array', multiple: true }).map((syllable) =>
+        syllableTable.addReading(syllable, isClassical ? folded : undefined),
+      ),
+    );
     sounds.delete(NO_SOUND);
     insertRow('search_character', {
       character,
       folded,
       sounds: [...sounds].join(''),
-      is_classical: classicalCharacters.has(character),
+      is_classical: isClassical,
     });
   }
 }
@@ -135,7 +120,8 @@ export function insertSearchIndex(
   const layers = listSourceLayers(passages, glossary, simplifier);
   const chineseUnits = layers.flatMap(({ language, units }) => (language === 'zh' ? units : []));
   const hanFolding = createHanFolding(chineseUnits, listGraphicVariants(passages));
-  const context = { insertRow, simplifier, hanFolding, getSound: createSoundCoder(insertRow) };
+  const context = { insertRow, simplifier, hanFolding, syllableTable: new SyllableTable() };
   for (const layer of layers) insertLayer(context, layer);
   insertCharacters(context, layers.find(({ field }) => field === 'text')?.units ?? []);
+  for (const row of context.syllableTable.listRows()) insertRow('search_syllable', row);
 }

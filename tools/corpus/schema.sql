@@ -167,7 +167,12 @@ CREATE TABLE search_character (
   is_classical INTEGER NOT NULL
 ) WITHOUT ROWID;
 
-CREATE TABLE search_syllable (spelling TEXT PRIMARY KEY, sound TEXT NOT NULL) WITHOUT ROWID;
+-- homophones has the folded characters of the corpus that can be read as the syllable.
+CREATE TABLE search_syllable (
+  spelling TEXT PRIMARY KEY,
+  sound TEXT NOT NULL,
+  homophones TEXT NOT NULL
+) WITHOUT ROWID;
 
 CREATE TABLE search_layer (
   id INTEGER PRIMARY KEY,

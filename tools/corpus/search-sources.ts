@@ -48,7 +48,11 @@ function listGlossUnits(glossary: Gloss[], simplifier: Simplifier): SourceUnit[]
   });
 }
 
-export function listSourceLayers(passages: Passage[], glossary: Gloss[], simplifier: Simplifier): SourceLayer[] {
+export function listSourceLayers(
+  passages: Passage[],
+  glossary: Gloss[],
+  simplifier: Simplifier,
+): SourceLayer[] {
   function createLayer(
     field: SearchField,
     language: SearchLanguage,
@@ -92,7 +96,9 @@ export function listSourceLayers(passages: Passage[], glossary: Gloss[], simplif
       file.aliases.filter(containsHanCharacter).flatMap((alias) => createNameUnits(alias)),
     ),
     createLayer('alias', 'en', ({ file }) =>
-      file.aliases.filter((alias) => !containsHanCharacter(alias)).flatMap((alias) => createEnglishUnits(alias)),
+      file.aliases
+        .filter((alias) => !containsHanCharacter(alias))
+        .flatMap((alias) => createEnglishUnits(alias)),
     ),
     createLayer('author', 'zh', ({ file }) => createNameUnits(file.author?.zh)),
     createLayer('author', 'en', ({ file }) => createEnglishUnits(file.author?.en)),
