@@ -406,3 +406,5 @@
 麗 lí: { zh: 通「罹」，落入、遭遇，如《魚麗》。, en: 'Read lí in the sense “be caught in,” as in the Song title 魚麗.' }
 祇 zhǐ: { zh: 作副詞，意為只、恰恰，不是地神的「祇」。, en: 'As an adverb meaning “only,” it is read zhǐ, unlike qí, “earth spirit.”' }
 車 jū: { zh: 舊讀，用於人名和古代的車乘。, en: 'The traditional reading, kept in names and for ancient chariots.' }
+衵 nì: { zh: 貼身的內衣；《釋文》女乙反。, en: An undergarment; the reading follows the Shiwen’s first spelling. }
+臨 lìn: { zh: 眾人哭弔或哭告；《釋文》力鴆反。, en: 'To wail together, as in mourning; the Shiwen marks the departing tone.' }
