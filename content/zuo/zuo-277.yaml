@@ -53,11 +53,3 @@ paragraphs:
         note:
           zh: 《釋文》記別本作「商賈」，那就只說商人，不包括工匠。
           en: The Shiwen records 商賈, “merchants,” leaving out the artisans.
-      - lemma: 共
-        context: 共父
-        kind: textual
-        text: 恭
-        witness: siku-zuo
-        note:
-          zh: 《四庫》本的疏文引作「臣恭」，可知「共」通「恭」。
-          en: The Siku edition’s subcommentary quotes this as 恭, showing that 共 means “respectful.”

@@ -12,7 +12,7 @@ paragraphs:
     last: 010-675a.16
     opening: 秋晉韓宣
     vernacular: 秋季，晉國的韓宣子去世，魏獻子執政，把祁氏的田地分為七個縣，把羊舌氏的田地分為三個縣。司馬彌牟做鄔縣大夫，賈辛做祁縣大夫，司馬烏做平陵大夫，魏戊做梗陽大夫，知徐吾做塗水大夫，韓固做馬首大夫，孟丙做盂縣大夫，樂霄做銅鞮大夫，趙朝做平陽大夫，僚安做楊氏大夫。
-    english: In autumn Han Xuanzi of Jin died, and Wei Xianzi took over the government. He divided the lands of the Qis into seven districts and those of the Yangshes into three. Sima Mimou became grandee of Wu, Jia Xin of Qi, Sima Wu of Pingling, Wei Wu of Gengyang, Zhi Xuwu of Tushui, Han Gu of Mashou, Meng Bing of Yu, Yue Xiao of Tongdi, Zhao Zhao of Pingyang, and Liao An of Yangshi.
+    english: In autumn Han Xuanzi of Jin died, and Wei Xianzi took over the government. He divided the lands of the Qi family into seven districts, and the lands of the Yangshe family into three. Sima Mimou became grandee of Wu, Jia Xin grandee of Qi, and Sima Wu grandee of Pingling. Wei Wu became grandee of Gengyang, and Zhi Xuwu grandee of Tushui. Han Gu became grandee of Mashou, Meng Bing grandee of Yu, and Yue Xiao grandee of Tongdi. Zhao Zhao became grandee of Pingyang, and Liao An grandee of Yangshi.
     readings:
       - {lemma: 知, pinyin: zhì, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
