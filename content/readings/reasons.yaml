@@ -409,3 +409,4 @@
 衵 nì: { zh: 貼身的內衣；《釋文》女乙反。, en: An undergarment; the reading follows the Shiwen’s first spelling. }
 臨 lìn: { zh: 眾人哭弔或哭告；《釋文》力鴆反。, en: 'To wail together, as in mourning; the Shiwen marks the departing tone.' }
 蹊 xī: { zh: 小路，也指踩踏出小路；《釋文》音兮。, en: 'A footpath, or to tread one across a field; the reading follows the Shiwen.' }
+揣 chuǎi: { zh: 表示估量、測度時讀 chuǎi。, en: 'Read chuǎi in the sense “estimate, measure.”' }
