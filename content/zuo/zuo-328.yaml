@@ -13,3 +13,10 @@ paragraphs:
     opening: 十九年春
     vernacular: 十九年春天，越國人侵犯楚國，是為了迷惑吳國。夏天，楚國的公子慶、公孫寬追趕越軍，追到冥地，沒有追上，就回去了。秋天，楚國的沈諸梁攻打東夷，三支夷人的男女和楚軍在敖地結盟。冬天，魯國的叔青到王都去，是因為周敬王去世的緣故。
     english: In the nineteenth year, in spring, the men of Yue invaded Chu in order to mislead Wu. In summer, Prince Qing and Gongsun Kuan of Chu pursued the Yue army as far as Ming, failed to overtake it, and turned back. In autumn, Shen Zhuliang of Chu attacked the Eastern Yi, and the men and women of three Yi peoples made a covenant with the Chu army at Ao. In winter, Shu Qing went to the royal capital, because King Jing had passed away.
+    variants:
+      - lemma: 于
+        kind: graphic
+        text: 於
+        note:
+          zh: 「于」是較古的介詞，與「於」通用，並非簡化字；《左傳》記會盟的地點多用「于」。
+          en: 于 is the older form of the preposition 於, not a modern simplification. The Zuo Tradition prefers it before the site of a covenant.
