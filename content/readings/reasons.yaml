@@ -410,3 +410,5 @@
 臨 lìn: { zh: 眾人哭弔或哭告；《釋文》力鴆反。, en: 'To wail together, as in mourning; the Shiwen marks the departing tone.' }
 蹊 xī: { zh: 小路，也指踩踏出小路；《釋文》音兮。, en: 'A footpath, or to tread one across a field; the reading follows the Shiwen.' }
 揣 chuǎi: { zh: 表示估量、測度時讀 chuǎi。, en: 'Read chuǎi in the sense “estimate, measure.”' }
+釐 lí: { zh: 治理、整理。, en: Means “to put in order.” }
+兩 liàng: { zh: 通「輛」，計算車的單位。, en: 'Stands for 輛, the measure word for chariots.' }

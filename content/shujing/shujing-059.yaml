@@ -124,7 +124,9 @@ paragraphs:
     last: 009-3a.5
     opening: 自契至于成
     vernacular: 從契到成湯，共遷都八次，湯才定居在亳，這是追隨先王住過的地方，因此作《帝告》、《釐沃》。
-    english: From Xie to Tang the Accomplished, the capital moved eight times. Tang first settled at Bo, following a former king who had lived there. “Di Gao” and “Xi Wo” were composed.
+    english: From Xie to Tang the Accomplished, the capital moved eight times. Tang first settled at Bo, following a former king who had lived there. “Di Gao” and “Li Wo” were composed.
+    readings:
+      - {lemma: 釐, pinyin: lí}
   - first: 009-4a.2
     last: 009-4a.5
     opening: 湯征諸侯葛
