@@ -85,6 +85,11 @@ export const getSyllabary = cacheByDatabase(async (database): Promise<Syllabary>
   };
 });
 
+/** Loads the index ahead of the first query. A failure is left for that query to report. */
+export function preloadSearchIndex(database: SqlDatabase): void {
+  void Promise.allSettled([getSyllabary(database), getChineseLayers(database), getEnglishLayers(database)]);
+}
+
 export function getSearchCharacters(
   database: SqlDatabase,
   characters: readonly string[],

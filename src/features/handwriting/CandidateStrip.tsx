@@ -57,7 +57,8 @@ export function CandidateStrip({ strokes, onPick }: CandidateStripProps) {
           onPress={() => onPick(character)}
           style={[styles.candidate, index === 0 && styles.bestCandidate]}
         >
-          <AppText variant="excerpt" fontSize={26} color={index === 0 ? 'accent' : 'text'} isFixedSize>
+          {/* The system font, because the bundled one has only the characters of the corpus. */}
+          <AppText fontSize={26} color={index === 0 ? 'accent' : 'text'} isFixedSize>
             {character}
           </AppText>
         </Touchable>

@@ -6,11 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/components/use-back-handler';
 import { createStylesHook } from '@/theme/theme-context';
-import { RADIUS, SHADOW } from '@/theme/tokens';
+import { CONTENT_MAX_WIDTH, RADIUS, SHADOW } from '@/theme/tokens';
 
 import { HandwritingPad, type HandwritingPadProps } from './HandwritingPad';
 
-const MAX_SHEET_WIDTH = 560;
 /** Leaves room for eight 44-point candidates on a 390-point screen. */
 const PADDING = 16;
 
@@ -24,14 +23,15 @@ export function HandwritingSheet({ isOpen, onClose, ...padProps }: HandwritingSh
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
-  const sheetWidth = Math.min(windowWidth, MAX_SHEET_WIDTH);
+  const sheetWidth = Math.min(windowWidth, CONTENT_MAX_WIDTH);
   const modalRef = useRef<BottomSheetModal>(null);
   const isShown = useIsFocused() && isOpen;
 
   useEffect(() => {
+    if (!isShown) return;
     const modal = modalRef.current;
-    if (isShown) modal?.present();
-    return isShown ? () => modal?.dismiss() : undefined;
+    modal?.present();
+    return () => modal?.dismiss();
   }, [isShown]);
 
   useBackHandler(isShown, onClose);

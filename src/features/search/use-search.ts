@@ -1,8 +1,8 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 
-import { useCorpusQuery } from '@/corpus/corpus-context';
-import type { SearchField } from '@/corpus/search-index';
+import { useCorpus, useCorpusQuery } from '@/corpus/corpus-context';
+import { preloadSearchIndex, type SearchField } from '@/corpus/search-index';
 
 import { PAGE_SIZE, searchCorpus, type SearchResult } from './engine/search-corpus';
 
@@ -26,6 +26,9 @@ function useDebouncedText(text: string): string {
 
 /** Each request has its own query key, so a slow earlier one cannot replace the result of a later one. */
 export function useSearch(text: string, field: SearchField | undefined) {
+  const { database } = useCorpus();
+  useEffect(() => preloadSearchIndex(database), [database]);
+
   const query = useDebouncedText(text.trim());
   const [extension, setExtension] = useState({ query, field, limit: PAGE_SIZE });
   const limit = extension.query === query && extension.field === field ? extension.limit : PAGE_SIZE;
