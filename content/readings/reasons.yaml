@@ -413,3 +413,4 @@
 釐 lí: { zh: 治理、整理。, en: Means “to put in order.” }
 兩 liàng: { zh: 通「輛」，計算車的單位。, en: 'Stands for 輛, the measure word for chariots.' }
 便 pián: { zh: 指口才巧捷、善於逢迎，如「便辟」「便佞」。, en: 'Read pián when it means glib or ingratiating, as in 便辟 and 便佞.' }
+摽 biāo: { zh: 表示擊打時讀 biāo。, en: Read biāo in the sense “strike.” }
