@@ -5,7 +5,14 @@ import { parseArgs } from 'node:util';
 import { formatter } from '@lingui/format-po';
 
 import { runCommand } from '../../tools/corpus/command-line';
-import { findControl, launchPreview, PHONE, TABLET, type AppOptions, type Preview } from '../support/preview';
+import {
+  findControl,
+  runWithPreview,
+  PHONE,
+  TABLET,
+  type AppOptions,
+  type Preview,
+} from '../support/preview';
 import type { Scene } from './scene';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -96,8 +103,7 @@ runCommand(async () => {
   const scenes = (await loadScenes()).filter(({ name }) =>
     scenePrefixes.some((prefix) => name.startsWith(prefix)),
   );
-  const preview = await launchPreview();
-  try {
+  await runWithPreview(async (preview) => {
     const filePaths: string[] = [];
     for (const variantName of values.variant?.split(',') ?? Object.keys(VARIANTS)) {
       for (const scene of scenes) filePaths.push(await captureScene(preview, scene, variantName));
@@ -108,7 +114,5 @@ runCommand(async () => {
       await writeContactSheet(preview, filePaths, sheetPath);
       console.log(sheetPath);
     }
-  } finally {
-    await preview.close();
-  }
+  });
 });

@@ -84,6 +84,12 @@ export async function launchPreview() {
 
 export type Preview = Awaited<ReturnType<typeof launchPreview>>;
 
+/** Runs `task` with a preview that is closed afterwards, so that a failure does not leave Chromium running. */
+export async function runWithPreview(task: (preview: Preview) => Promise<void>): Promise<void> {
+  const preview = await launchPreview();
+  await task(preview).finally(preview.close);
+}
+
 /** Returns a `test` whose body gets a freshly installed app. Any console error or outside request fails it. */
 export function createAppTest() {
   let preview: Preview;

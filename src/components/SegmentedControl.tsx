@@ -67,6 +67,6 @@ export function SegmentedControl<Value>({
 const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.surfaceVariant },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 4, paddingHorizontal: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 4, borderRadius: RADIUS.pill },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: RADIUS.pill },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: SHADOW.card },
 }));

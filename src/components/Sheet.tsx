@@ -61,8 +61,7 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
-/** A modal bottom sheet, sized to its content. The content mounts only while the sheet is shown. */
-export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = true, children }: SheetProps) {
+function SheetModal({ isOpen, onClose, title, overline, isContentDraggable = true, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
@@ -149,6 +148,13 @@ export function Sheet({ isOpen, onClose, title, overline, isContentDraggable = t
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A modal bottom sheet, sized to its content. A screen can hold many: each costs nothing until it first opens. */
+export function Sheet(props: SheetProps) {
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isOpen && !hasOpened) setHasOpened(true);
+  return hasOpened ? <SheetModal {...props} /> : null;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -78,7 +78,13 @@ export function createList(
     await sql.runAsync(
       `INSERT INTO list (id, name, sort_order, created_at, updated_at)
        VALUES (?, ?, coalesce(?, (SELECT max(sort_order) + 1 FROM list), 0), ?, ?)`,
-      [list.id, listNameSchema.parse(list.name), list.sortOrder ?? null, list.createdAt ?? timestamp, timestamp],
+      [
+        list.id,
+        listNameSchema.parse(list.name),
+        list.sortOrder ?? null,
+        list.createdAt ?? timestamp,
+        timestamp,
+      ],
     );
     await appendListItems(sql, list.id, list.passageIds ?? [], timestamp);
   });
@@ -95,7 +101,9 @@ export async function renameList(database: UserDatabase, listId: string, name: s
 }
 
 export async function deleteList(database: UserDatabase, listId: string): Promise<void> {
-  await database.write(['list', 'list_item'], (sql) => sql.runAsync('DELETE FROM list WHERE id = ?', [listId]));
+  await database.write(['list', 'list_item'], (sql) =>
+    sql.runAsync('DELETE FROM list WHERE id = ?', [listId]),
+  );
 }
 
 export async function reorderLists(database: UserDatabase, listIds: string[]): Promise<void> {
@@ -109,17 +117,27 @@ export async function reorderLists(database: UserDatabase, listIds: string[]): P
 }
 
 export function addListItem(database: UserDatabase, listId: string, passageId: string): Promise<void> {
-  return database.write(['list_item'], (sql, timestamp) => appendListItems(sql, listId, [passageId], timestamp));
+  return database.write(['list_item'], (sql, timestamp) =>
+    appendListItems(sql, listId, [passageId], timestamp),
+  );
 }
 
-export async function removeListItem(database: UserDatabase, listId: string, passageId: string): Promise<void> {
+export async function removeListItem(
+  database: UserDatabase,
+  listId: string,
+  passageId: string,
+): Promise<void> {
   await database.write(['list_item'], (sql) =>
     sql.runAsync('DELETE FROM list_item WHERE list_id = ? AND passage_id = ?', [listId, passageId]),
   );
 }
 
 /** Gives the list's items the order of `passageIds`, adding those that it lacks. */
-export async function setListItems(database: UserDatabase, listId: string, passageIds: string[]): Promise<void> {
+export async function setListItems(
+  database: UserDatabase,
+  listId: string,
+  passageIds: string[],
+): Promise<void> {
   await database.write(['list_item'], (sql, timestamp) =>
     sql.runAsync(
       `INSERT INTO list_item (list_id, passage_id, sort_order, updated_at)

@@ -26,14 +26,19 @@ const SELECT_NOTES =
 
 export function getPassageNotes(database: UserDatabase, passageId: string): Promise<Note[]> {
   return database.read((sql) =>
-    sql.getAllAsync<Note>(`${SELECT_NOTES} WHERE passage_id = ? ORDER BY line_index, updated_at`, [passageId]),
+    sql.getAllAsync<Note>(`${SELECT_NOTES} WHERE passage_id = ? ORDER BY line_index, updated_at`, [
+      passageId,
+    ]),
   );
 }
 
 /** Returns `limit` notes from `offset`, the most recently edited first. */
 export function getRecentNotes(database: UserDatabase, offset: number, limit: number): Promise<Note[]> {
   return database.read((sql) =>
-    sql.getAllAsync<Note>(`${SELECT_NOTES} ORDER BY updated_at DESC, id DESC LIMIT ? OFFSET ?`, [limit, offset]),
+    sql.getAllAsync<Note>(`${SELECT_NOTES} ORDER BY updated_at DESC, id DESC LIMIT ? OFFSET ?`, [
+      limit,
+      offset,
+    ]),
   );
 }
 

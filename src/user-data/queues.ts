@@ -19,12 +19,10 @@ export async function getQueue(database: UserDatabase, kind: QueueKind): Promise
 
 export async function saveQueue(database: UserDatabase, kind: QueueKind, queue: Queue): Promise<void> {
   await database.write(['queue'], (sql, timestamp) =>
-    sql.runAsync('INSERT OR REPLACE INTO queue (kind, passage_ids, position, updated_at) VALUES (?, ?, ?, ?)', [
-      kind,
-      JSON.stringify(queue.passageIds),
-      queue.position,
-      timestamp,
-    ]),
+    sql.runAsync(
+      'INSERT OR REPLACE INTO queue (kind, passage_ids, position, updated_at) VALUES (?, ?, ?, ?)',
+      [kind, JSON.stringify(queue.passageIds), queue.position, timestamp],
+    ),
   );
 }
 

@@ -47,7 +47,7 @@ export const scenes: Scene[] = [
   { name: 'sheet-variants', url: OSPREYS_URL, prepare: pressAll('More', 'Variants') },
   { name: 'sheet-introduction', url: OSPREYS_URL, prepare: pressAll('Introduction') },
   { name: 'sheet-anthology', url: OSPREYS_URL, prepare: pressAll('Anthology') },
-  { name: 'sheet-text-options', url: OSPREYS_URL, prepare: pressAll('Text options') },
+  { name: 'sheet-text-options', url: OSPREYS_URL, prepare: pressAll('More', 'Text options') },
   { name: 'sheet-menu', url: '/passage/liji-001', prepare: pressAll('More') },
   { name: 'sheet-pages', url: '/passage/liji-001', prepare: pressAll('More', 'Go to page') },
   { name: 'sheet-note', url: OSPREYS_URL, prepare: pressAll('Note on this passage') },

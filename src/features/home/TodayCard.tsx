@@ -15,7 +15,7 @@ import { openPassage } from '@/features/navigation/routes';
 import type { DailyPick } from '@/features/today/daily-passage';
 import { useDailyPick } from '@/features/today/daily-schedule';
 import { useCorpusLabels } from '@/i18n/corpus-labels';
-import { groupCellsByClause, splitLineCells } from '@/text/line-cells';
+import { splitVerticalColumns } from '@/text/vertical-columns';
 import { createStylesHook, useTheme } from '@/theme/theme-context';
 import { RADIUS } from '@/theme/tokens';
 
@@ -24,8 +24,6 @@ const OCCASION_ICONS: Record<OccasionKind, IconName> = {
   solarTerm: 'wb-twilight',
   season: 'eco',
 };
-const MAX_COLUMN_COUNT = 2;
-const MAX_COLUMN_LENGTH = 6;
 const MIN_VERTICAL_LAYOUT_WIDTH = 350;
 
 /** Sets each clause as a column, read from the right, the later ones starting lower. */
@@ -59,13 +57,8 @@ function PassageHero({
   const { t } = useLingui();
   const labels = useCorpusLabels();
   const availableWidth = useWindowDimensions().width / useTheme().textScales.interface;
-  const clauses = groupCellsByClause(splitLineCells(passage.firstLine)).map((cells) =>
-    cells.map((cell) => cell.character),
-  );
-  const isVertical =
-    availableWidth >= MIN_VERTICAL_LAYOUT_WIDTH &&
-    clauses.length <= MAX_COLUMN_COUNT &&
-    clauses.every((characters) => characters.length <= MAX_COLUMN_LENGTH);
+  const columns =
+    availableWidth >= MIN_VERTICAL_LAYOUT_WIDTH ? splitVerticalColumns(passage.firstLine) : null;
   const reason = pick.hint ? labels.localize(pick.hint.name) : t`Passage of the day`;
   const summary =
     (labels.isEnglish && firstLine?.english?.replaceAll('\n', ' ')) ||
@@ -87,12 +80,12 @@ function PassageHero({
             </AppText>
           </View>
           <View style={styles.details}>
-            {!isVertical && (
+            {!columns && (
               <AppText variant="excerpt" fontSize={23} color="onHero" numberOfLines={3}>
                 {passage.firstLine}
               </AppText>
             )}
-            <AppText variant="quote" fontSize={15} color="onHeroSecondary" numberOfLines={isVertical ? 4 : 2}>
+            <AppText variant="quote" fontSize={15} color="onHeroSecondary" numberOfLines={columns ? 4 : 2}>
               {summary}
             </AppText>
             <View>
@@ -105,7 +98,7 @@ function PassageHero({
             </View>
           </View>
         </View>
-        {isVertical && <VerticalLine clauses={clauses} />}
+        {columns && <VerticalLine clauses={columns} />}
       </HeroSurface>
     </Touchable>
   );

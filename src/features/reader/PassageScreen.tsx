@@ -31,15 +31,19 @@ interface ReaderProps {
   onSetImmersive(isImmersive: boolean): void;
 }
 
+function useReaderPage(passageId: string, pageIndex: number) {
+  return useCorpusQuery(['readerPage', passageId, pageIndex], (corpus) =>
+    getReaderPage(corpus, passageId, pageIndex),
+  );
+}
+
 function Reader({ passage, linkedLineIndex, isInQueue, isImmersive, onSetImmersive }: ReaderProps) {
   const [sheet, setSheet] = useState<ReaderSheet | null>(null);
   const [initialLineIndex, setInitialLineIndex] = useState(linkedLineIndex ?? 0);
   const pageIndex = getPageIndex(initialLineIndex);
   const selectPage = useCallback((index: number) => setInitialLineIndex(index * LINES_PER_PAGE), []);
   const { setCurrentLineIndex, getCurrentLineIndex } = useReadingPosition(passage.id, initialLineIndex);
-  const pageQuery = useCorpusQuery(['readerPage', passage.id, pageIndex], (corpus) =>
-    getReaderPage(corpus, passage.id, pageIndex),
-  );
+  const pageQuery = useReaderPage(passage.id, pageIndex);
 
   // Each new recited line turns to its page; between lines the learner can still turn pages.
   const recitedLineIndex = useRecitedLineIndex(passage.id);
@@ -103,13 +107,15 @@ export function PassageScreen() {
   const [isImmersive, setIsImmersive] = useState(false);
   const query = usePassage(id);
   const passage = query.data;
+  const lineIndex = parseIndex(line);
+  // Loads the first page alongside the passage instead of after it.
+  useReaderPage(id, getPageIndex(lineIndex ?? 0));
   useStreakTimer(Boolean(passage));
   useBackHandler(useIsFocused() && isImmersive, () => setIsImmersive(false));
 
   if (passage === null) return <NotFoundScreen message={t`This passage is not in the Five Classics.`} />;
   if (passage === undefined) return <PendingScreen query={query} />;
 
-  const lineIndex = parseIndex(line);
   return (
     <Reader
       key={`${id}:${line}`}

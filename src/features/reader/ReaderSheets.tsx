@@ -117,6 +117,7 @@ export function ReaderSheets({
           },
           { icon: 'playlist-add', label: t`Add to list`, onPress: () => openSheet({ kind: 'addToList' }) },
           variantsItem,
+          { icon: 'format-size', label: t`Text options`, onPress: () => openSheet({ kind: 'text' }) },
           pageCount > 1 && {
             icon: 'find-in-page',
             label: t`Go to page`,

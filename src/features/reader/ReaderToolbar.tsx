@@ -15,6 +15,9 @@ import { getReadingMode, hasVisibleLayer, MODE_LAYERS, type Layers, type Reading
 import type { OpenSheet } from './reader-sheet';
 import { useLayers } from './use-layers';
 
+/** Below this width the mode labels need the button's space; the menu has the same item. */
+const MIN_TEXT_BUTTON_WIDTH = 360;
+
 /** The app bar with the reading mode, and the layer toggles: beneath it, or beside it where they fit. */
 export function ReaderToolbar({ openSheet }: { openSheet: OpenSheet }) {
   const { t } = useLingui();
@@ -22,7 +25,8 @@ export function ReaderToolbar({ openSheet }: { openSheet: OpenSheet }) {
   const showPinyin = useSetting('showPinyin');
   const updateSettings = useUpdateSettings();
   const showSnackbar = useSnackbar();
-  const isSingleRow = useWindowDimensions().width / useTheme().textScales.interface >= TABLET_MIN_WIDTH;
+  const { width } = useWindowDimensions();
+  const isSingleRow = width / useTheme().textScales.interface >= TABLET_MIN_WIDTH;
 
   function toggleLayer(name: keyof Layers) {
     const nextLayers = { ...layers, [name]: !layers[name] };
@@ -62,11 +66,13 @@ export function ReaderToolbar({ openSheet }: { openSheet: OpenSheet }) {
       <AppBar
         actions={
           <>
-            <IconButton
-              icon="format-size"
-              label={t`Text options`}
-              onPress={() => openSheet({ kind: 'text' })}
-            />
+            {width >= MIN_TEXT_BUTTON_WIDTH && (
+              <IconButton
+                icon="format-size"
+                label={t`Text options`}
+                onPress={() => openSheet({ kind: 'text' })}
+              />
+            )}
             <IconButton icon="more-vert" label={t`More`} onPress={() => openSheet({ kind: 'menu' })} />
           </>
         }

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ErrorState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
+import { DataMaintenance } from '@/features/backup/DataMaintenance';
 import { StartupFailure } from '@/features/backup/StartupFailure';
 import { RecitationProvider } from '@/features/recitation/RecitationProvider';
 import { SyncProvider } from '@/features/sync/SyncProvider';
@@ -64,6 +65,7 @@ export function RootLayout() {
             <BottomSheetModalProvider>
               <AppStack />
               <SystemSurfaces />
+              <DataMaintenance />
             </BottomSheetModalProvider>
           </RecitationProvider>
         </SyncProvider>

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +11,8 @@ import { RADIUS } from '@/theme/tokens';
 import { useFlag } from '@/user-data/flags';
 
 import { BambooArt, GlossArt, SearchArt, StudyArt } from './TourArt';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 function useTourPages() {
   const { t } = useLingui();
@@ -55,6 +57,7 @@ export function TourScreen() {
   const scrollRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const [pageWidth, setPageWidth] = useState<number>();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const pageNumber = pageIndex + 1;
   const pageCount = pages.length;
 
@@ -91,7 +94,7 @@ export function TourScreen() {
             style={{ width: pageWidth }}
             contentContainerStyle={styles.page}
           >
-            <View aria-hidden style={styles.art}>
+            <View aria-hidden style={[styles.art, isShortScreen && styles.smallArt]}>
               {art}
             </View>
             <AppText variant="overline" color="accent">
@@ -133,6 +136,7 @@ const useStyles = createStylesHook((colors) => ({
   skip: { alignSelf: 'flex-end', marginTop: 8 },
   page: { ...TOUR_COLUMN, flexGrow: 1, justifyContent: 'center', gap: 10, paddingBottom: 24 },
   art: { minHeight: 260, flexGrow: 1, maxHeight: 380, alignItems: 'center', justifyContent: 'center' },
+  smallArt: { marginVertical: -40, transform: [{ scale: 0.68 }] },
   footer: {
     ...TOUR_COLUMN,
     flexDirection: 'row',
