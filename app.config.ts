@@ -18,15 +18,12 @@ const CHINESE_APP_NAMES = { 'zh-Hans': '韦编', 'zh-Hant': '韋編' };
 
 const lightColors = createColors('light', DEFAULT_ICON);
 
-/** Expo CLI evaluates this file for each export and release build, with NODE_ENV=production. */
 function assertFullCorpus(): void {
   const manifestPath = path.join(__dirname, 'assets/generated/corpus-manifest.json');
   if (!fs.existsSync(manifestPath) || JSON.parse(fs.readFileSync(manifestPath, 'utf8')).isSample) {
     throw new Error('A production build needs the full corpus, not the sample: run `npm run build`.');
   }
 }
-
-if (process.env.NODE_ENV === 'production') assertFullCorpus();
 
 function createAdaptiveIcon(icon: AccentName) {
   return {
@@ -139,4 +136,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Expo CLI loads this file once, before it sets NODE_ENV for an export, but calls this function again afterwards. */
+export default function getAppConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === 'production') assertFullCorpus();
+  return config;
+}

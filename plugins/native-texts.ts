@@ -3,26 +3,31 @@ import path from 'node:path';
 import vm from 'node:vm';
 
 import { transformFileSync } from '@babel/core';
+import { getConfig } from '@lingui/conf';
 import type { MessageDescriptor } from '@lingui/core';
 import { formatter } from '@lingui/format-po';
 
 import type * as NativeTables from '../src/features/system-surfaces/native-tables';
 import type { UiLocale } from '../src/i18n/locale';
 
-const SOURCE_DIRECTORY = path.join(__dirname, '../src');
+const PROJECT_ROOT = path.join(__dirname, '..');
+const SOURCE_DIRECTORY = path.join(PROJECT_ROOT, 'src');
 
 export const CHINESE_LOCALES = ['zh-Hans', 'zh-Hant'] as const;
 export const LOCALES = ['en', ...CHINESE_LOCALES] as const;
 
 /** The tables use Lingui's `msg` macro, which only Babel expands, so a plain import would throw. */
 function loadNativeTables(): typeof NativeTables {
+  // Xcode and Gradle evaluate the app config from other working directories.
+  const linguiConfig = getConfig({ cwd: PROJECT_ROOT });
   const result = transformFileSync(path.join(SOURCE_DIRECTORY, 'features/system-surfaces/native-tables.ts'), {
+    cwd: PROJECT_ROOT,
     configFile: false,
     presets: ['babel-preset-expo'],
-    plugins: [['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }]],
+    plugins: [['@lingui/babel-plugin-lingui-macro', { linguiConfig, stripMessageField: false }]],
   });
   const exports = {};
-  vm.runInNewContext(result?.code ?? '', { exports });
+  vm.compileFunction(result?.code ?? '', ['exports'])(exports);
   return exports as typeof NativeTables;
 }
 

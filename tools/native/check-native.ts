@@ -13,6 +13,7 @@ import { runProgram } from './commands';
 
 const PREBUILD_INPUTS = [
   'app.config.ts',
+  'lingui.config.ts',
   'package.json',
   'tsconfig.json',
   'modules',

@@ -11,7 +11,7 @@ registerDynamicLanguage({ kotlin, swift });
 
 /** The parser marks unexpected tokens as ERROR, and stands an empty leaf in for a missing one. */
 function findErrorNodes(node: SgNode): SgNode[] {
-  const isMissingToken = node.isLeaf() && node.text() === '' && /^\W+$/.test(String(node.kind()));
+  const isMissingToken = node.isLeaf() && node.text() === '' && node.parent() !== null;
   return node.kind() === 'ERROR' || isMissingToken ? [node] : node.children().flatMap(findErrorNodes);
 }
 
