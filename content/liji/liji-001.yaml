@@ -169,6 +169,7 @@ paragraphs:
     vernacular: 做兒子的，起居不佔室內西南角的尊位，不坐在席的正中，不走在路的正中，不站在門的正中。宴請賓客時不擅自決定飯菜的多少，祭祀時不充當尸。父母還沒有出聲，就像聽到了吩咐；還沒有表示，就像看到了心意。不攀登高處，不靠近深淵。不隨便詆毀人，不隨便嬉笑。
     readings:
       - {lemma: 食, pinyin: sì}
+      - {lemma: 訾, pinyin: zǐ}
   - first: 001-13a.15
     last: 001-14a.1
     opening: 孝子不服
@@ -265,6 +266,7 @@ paragraphs:
     vernacular: 將要入席，臉色不要侷促不安。兩手提起衣裳，使下襬離地一尺。衣服不要掀動，腳步不要慌亂。老師的書冊琴瑟擺在前面，要跪下把它們移開，切不可跨過去。閒坐時盡量靠後，吃飯時盡量靠前。坐一定要安穩，保持你的神色。長者沒有提到的事，不要插嘴。端正你的儀容，聽講一定要恭敬。不要把別人的見解說成自己的，不要隨聲附和。說話一定以古代為依據，稱引先王的教導。
     readings:
       - {lemma: 齊, pinyin: zī}
+      - {lemma: 儳, pinyin: chàn}
       - {lemma: 勦, pinyin: chāo}
       - {lemma: 說, pinyin: shuō}
   - first: 001-19a.47
@@ -362,7 +364,9 @@ paragraphs:
     vernacular: 進獻飯食的禮是：帶骨的熟肉放在左邊，切塊的純肉放在右邊；飯放在人的左邊，羹放在人的右邊。細切的肉和烤肉放在外側，醋和醬放在內側，蒸葱放在末端，酒和漿放在右邊。如果擺上乾肉，就把彎曲的部分朝左，末端朝右。
     readings:
       - {lemma: 食, context: 食之, pinyin: sì}
+      - {lemma: 殽, pinyin: yáo}
       - {lemma: 食, context: 食居, pinyin: sì}
+      - {lemma: 渫, pinyin: yì, reason: {zh: 蒸蔥, en: Steamed scallions}}
   - first: 001-29a.12
     last: 001-29a.25
     opening: 客若降等
@@ -370,6 +374,8 @@ paragraphs:
     vernacular: 客人如果地位較低，要端著飯起身辭謝，主人也起身勸止客人，然後客人才坐下。主人引導客人行食前的祭禮：祭飯食，從先端上來的祭起。再按菜餚的次序，一一祭遍。吃過三口飯，主人請客人吃切塊的肉，然後遍嘗各種菜餚。主人還沒有吃遍，客人不飲酒漱口。
     readings:
       - {lemma: 食, context: 食興, pinyin: sì}
+      - {lemma: 殽, context: 殽之, pinyin: yáo}
+      - {lemma: 殽, context: 殽主, pinyin: yáo}
   - first: 001-29a.26
     last: 001-29a.31
     opening: 侍食於長

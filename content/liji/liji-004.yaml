@@ -526,6 +526,7 @@ paragraphs:
     vernacular: 諸侯攻打秦國，曹桓公死在會師的地方。諸侯請求為他行飯含的禮，曹國人卻讓他們為死者穿衣。
     readings:
       - {lemma: 桓, pinyin: xuān, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 含, pinyin: hàn}
   - first: 004-45a.2
     last: 004-46a.1
     opening: 襄公朝于
@@ -637,6 +638,11 @@ paragraphs:
     opening: 邾婁考公
     translation: '243'
     vernacular: 邾婁考公去世，徐國國君派容居來弔唁並致送飯含的玉，容居說：「敝國國君派我來跪著行含禮，進獻給諸侯用的玉，請讓我來行含禮。」邾婁的官員說：「諸侯屈尊來到敝國，派臣子來就用簡略的禮，國君親自來就用隆重的禮，把簡略和隆重混在一起，是從來沒有的。」容居回答說：「我聽說，事奉國君就不敢忘記國君，也不敢遺忘祖先。從前我們的先君駒王向西征討，渡過黃河，無論到哪裡都是用這種口氣說話的。我是個魯鈍的人，不敢忘記祖先。」
+    readings:
+      - {lemma: 婁, pinyin: lǘ, reason: {zh: 國名、族名, en: The name of a state or people}}
+      - {lemma: 含, context: 含曰, pinyin: hàn}
+      - {lemma: 含, context: 含進, pinyin: hàn}
+      - {lemma: 含, context: 含有, pinyin: hàn}
   - first: 004-60a.21
     last: 004-61a.1
     opening: 子思之母
@@ -662,6 +668,8 @@ paragraphs:
     opening: 邾婁定公
     translation: '255'
     vernacular: 邾婁定公的時候，有人殺了自己的父親。官員來報告，定公驚得離開了坐席，說：「這是我的罪過。」又說：「我曾學過怎樣判這種案子：臣子殺國君，凡在官府的人都可以殺他，決不寬赦；兒子殺父親，凡在家中的人都可以殺他，決不寬赦。要處死這個人，拆毀他的房屋，把宅基挖成坑，灌上水。國君要過一個月才能舉杯飲酒。」
+    readings:
+      - {lemma: 婁, pinyin: lǘ, reason: {zh: 國名、族名, en: The name of a state or people}}
   - first: 004-64a.2
     last: 004-65a.1
     opening: 晉獻文子

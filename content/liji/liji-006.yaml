@@ -103,6 +103,7 @@ paragraphs:
     translation: '16'
     vernacular: 這個月，天子在吉日向上帝祈求五穀豐收。又選擇吉利的時辰，天子親自把耒耜載在車上，放在披甲的陪乘和駕車人之間，率領三公、九卿、諸侯、大夫，親自耕種供奉上帝的藉田。天子推耜三下，三公推五下，卿和諸侯推九下。回來以後，在正寢舉杯飲宴，三公、九卿、諸侯、大夫都來陪侍，叫做「勞酒」。
     readings:
+      - {lemma: 藉, pinyin: jí}
       - {lemma: 大, context: 大寢, pinyin: tài}
       - {lemma: 大, context: 大夫皆, pinyin: tài}
       - {lemma: 勞, pinyin: lào}
@@ -534,7 +535,6 @@ paragraphs:
     translation: '202'
     vernacular: 秋季的第二個月，太陽運行到角宿，黃昏時牽牛宿在南方天空正中，黎明時觜宿在正中。日干是庚辛，主宰的帝是少皞，輔佐的神是蓐收。相配的動物是長毛的獸類。五音中屬商，十二律中應南呂。數是九。味道是辛辣，氣味是腥。祭祀的是門神，祭品以肝為先。
     readings:
-      - {lemma: 角, pinyin: jué}
       - {lemma: 中, context: 中南, pinyin: zhòng}
   - first: 006-69a.2
     last: 006-70a.1
@@ -634,6 +634,7 @@ paragraphs:
     vernacular: 這個月，重申並嚴明號令。命令百官不論貴賤都要致力於收納，來配合天地的閉藏，不得再有散出。又命令冢宰，在農作物全部收齊以後，登記五穀的總數，把藉田的收成藏進供祭祀用的神倉，一定要恭敬謹慎。
     readings:
       - {lemma: 內, pinyin: nà}
+      - {lemma: 藉, pinyin: jí}
   - first: 006-87a.7
     last: 006-90a.1
     opening: 是月也霜
@@ -775,6 +776,7 @@ paragraphs:
     translation: '298'
     vernacular: 這個月，命令宦官之長重申宮中的禁令，檢查門戶，小心看守房室，內外的門一定都要關好。減省婦女的勞作，不准做過分奇巧的東西，即使是尊貴的親戚和親近的人，也沒有不受禁止的。命令酒官之長釀酒：高粱和稻米一定要齊備，酒麴一定要合時，浸泡蒸煮一定要潔淨，泉水一定要甘美，陶器一定要精良，火候一定要得當，這六樣都要兼顧。由酒官之長監督，不得有差錯。天子命令主管官員祭祀四海、大川、著名的水源、深淵湖澤和井泉，向它們祈禱。
     readings:
+      - {lemma: 奄, pinyin: yān, reason: {zh: 通「閹」, en: 'For 閹: a eunuch'}}
       - {lemma: 重, pinyin: chóng}
       - {lemma: 省, pinyin: shěng}
       - {lemma: 湛, pinyin: jiān}

@@ -223,6 +223,8 @@ paragraphs:
     opening: 曾子問曰
     translation: '89'
     vernacular: 曾子問道：「新郎親自去迎娶，新娘已在路上，新郎的父親或母親死了，該怎麼辦？」
+    readings:
+      - {lemma: 迎, pinyin: yìng}
   - first: 007-12a.7
     last: 007-12a.12
     opening: 孔子曰女
@@ -233,6 +235,8 @@ paragraphs:
     opening: 如壻親迎
     translation: '95'
     vernacular: 曾子又問：「如果新郎親自去迎娶，新娘還沒到，男家就有了該服齊衰、大功的喪事，該怎麼辦？」
+    readings:
+      - {lemma: 迎, pinyin: yìng}
   - first: 007-12a.18
     last: 007-12a.23
     opening: 孔子曰男

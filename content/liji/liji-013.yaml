@@ -366,6 +366,7 @@ paragraphs:
     readings:
       - {lemma: 軒, context: 軒或, pinyin: xiàn}
       - {lemma: 軒, context: 軒兔, pinyin: xiàn}
+      - {lemma: 切, pinyin: qiē}
   - first: 012-32a.2
     last: 012-32a.3
     opening: 羹食自諸
@@ -456,6 +457,7 @@ paragraphs:
     translation: '164'
     vernacular: 「漬」：取牛肉，一定要用剛宰殺的，切成薄片，一定要橫著切斷肉的紋理；浸在美酒裡，過一晝夜，就著肉醬或者醋、梅汁來吃。
     readings:
+      - {lemma: 切, pinyin: qiē}
       - {lemma: 湛, pinyin: jiān}
       - {lemma: 期, pinyin: jī}
       - {lemma: 朝, pinyin: zhāo}
@@ -481,12 +483,16 @@ paragraphs:
     opening: 糝取牛羊
     translation: '170'
     vernacular: 「糝」：取牛、羊、豬的肉，三種分量相同，切碎，同稻米粉拌在一起，兩份米配一份肉，合起來做成餅，用油煎熟。
+    readings:
+      - {lemma: 切, pinyin: qiē}
   - first: 012-40a.2
     last: 012-41a.1
     opening: 肝膋取狗
     translation: '173'
     vernacular: 「肝膋」：取一副狗肝，用牠的網油蒙起來，沾濕了烤，把網油全部烤焦，不加蓼菜。另取稻米粉，加水調和，把狼胸間的脂肪切碎，同稻米一起做成稠粥。
     readings:
+      - {lemma: 溲, pinyin: sǒu}
+      - {lemma: 切, pinyin: qiē}
       - {lemma: 酏, pinyin: zhān, reason: {zh: 通「餰」, en: 'For 餰: thick gruel'}}
   - first: 012-41a.2
     last: 012-41a.11

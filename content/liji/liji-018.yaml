@@ -302,9 +302,13 @@ paragraphs:
     vernacular: 牛、羊和魚的生肉，先切成薄片，再細切，叫做「膾」。麋和鹿的肉做成「菹」，野豬肉做成「軒」，都只切片而不細切。獐肉做成「辟雞」，兔肉做成「宛脾」，都是切片以後再細切。切些葱或薤，同肉一起浸在醋裡，使肉變軟。如果有盛著切開的牲體的俎，取肺來祭，再放回去，都不跪坐；取烤肉也是這樣。尸就要坐著。
     readings:
       - {lemma: 聶, context: 腥聶, pinyin: zhé, reason: {zh: 通「牒」, en: 'For 牒: to slice thin'}}
+      - {lemma: 切, context: 切之為, pinyin: qiē}
       - {lemma: 軒, pinyin: xiàn}
       - {lemma: 聶, context: 聶而不, pinyin: zhé, reason: {zh: 通「牒」, en: 'For 牒: to slice thin'}}
+      - {lemma: 切, context: 切麇, pinyin: qiē}
       - {lemma: 聶, context: 脾皆聶, pinyin: zhé, reason: {zh: 通「牒」, en: 'For 牒: to slice thin'}}
+      - {lemma: 切, context: 皆聶而切, pinyin: qiē}
+      - {lemma: 切, context: 切葱, pinyin: qiē}
   - first: 017-30a.2
     last: 017-31a.1
     opening: 衣服在躬

@@ -185,6 +185,7 @@ paragraphs:
     vernacular: 地氣上升，天氣下降，陰陽互相摩擦，天地互相激盪，用雷霆來鼓動，用風雨來振奮，用四季來推動，用日月來溫暖，萬物的化育就興起了。這樣看來，樂就是天地間的和諧。
     readings:
       - {lemma: 齊, pinyin: jī, reason: {zh: 通「躋」, en: 'For 躋: to ascend'}}
+      - {lemma: 煖, pinyin: xuān, reason: {zh: 通「暄」, en: 'For 暄: to warm'}}
     variants:
       - lemma: 齊
         kind: textual
@@ -530,6 +531,7 @@ paragraphs:
       - {lemma: 反, pinyin: jí, reason: {zh: 通「及」, en: 'For 及: to reach'}}
       - {lemma: 倒, pinyin: dào}
       - {lemma: 說, pinyin: tuō}
+      - {lemma: 藉, pinyin: jí}
   - first: 019-26a.114
     last: 019-26a.124
     opening: 食三老五
@@ -554,6 +556,8 @@ paragraphs:
     opening: 故樂也者
     translation: '186'
     vernacular: 「所以樂，是在內心起作用的；禮，是在外表起作用的。樂的極致是平和，禮的極致是恭順。內心平和而外表恭順，人民看到他的臉色，就不會同他相爭；望見他的容貌，就不會產生輕忽怠慢的念頭。所以德性的光輝在內心發動，人民沒有不聽從的；合理的舉止表現在外面，人民沒有不順服的。所以說：『深研禮樂的道理，把它施行於天下，就沒有難事了。』」
+    readings:
+      - {lemma: 錯, pinyin: cù}
   - first: 019-26a.164
     last: 019-26a.181
     opening: 樂也者動

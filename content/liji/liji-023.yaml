@@ -234,6 +234,8 @@ paragraphs:
       - {lemma: 差, pinyin: cuō, reason: {zh: 通「搓」, en: 'For 搓: to rub clean'}}
       - {lemma: 重, pinyin: chóng}
       - {lemma: 鬲, pinyin: lì}
+      - {lemma: 濡, pinyin: nuán, reason: {zh: 洗髮用過的水, en: Water used for washing the hair}}
+      - {lemma: 濯, pinyin: zhào, reason: {zh: 洗浴用過的水, en: Water used for washing}}
     variants:
       - lemma: 厞
         kind: textual
@@ -437,6 +439,7 @@ paragraphs:
     translation: '142'
     vernacular: 為父母守喪，住在靠牆斜搭的草棚裡，棚上不塗泥，睡草墊，枕土塊，和喪事無關的話不說。國君的草棚，外面用帷幕圍起來，大夫、士的就敞露著。下葬以後，把棚簷用柱子撐高，在不顯眼的裡面塗上泥。這時國君、大夫、士的草棚都可以圍起來。凡不是嫡子的人，從下葬以前起，就在隱蔽的地方搭草棚。
     readings:
+      - {lemma: 枕, pinyin: zhèn}
       - {lemma: 襢, pinyin: tǎn, reason: {zh: 通「袒」, en: 'For 袒: bare'}}
       - {lemma: 柱, pinyin: zhǔ, reason: {zh: 通「拄」, en: 'For 拄: to prop up'}}
   - first: 023-17a.2
@@ -544,6 +547,7 @@ paragraphs:
     translation: '196'
     vernacular: 出葬時棺的裝飾，國君用畫龍的帷幔，三面有竹編的承霤，下面掛著飄動的彩帛。頂蓋邊緣畫斧紋，中間畫三行火紋、三行兩弓相背的花紋。先用白錦做棺罩，外面再加帷幔和頂蓋。用六條淺紅色的紐帶把兩者連起來。頂上的圓蓋用五色彩帛，掛五串貝殼。畫斧紋的障扇兩把，畫兩弓相背花紋的兩把，畫雲氣的兩把，扇角都飾有圭。銅魚掛在承霤下，車一動就跳躍著拂過承霤。國君用六條淺紅色的帶子把棺繫在車架上，另有六條淺紅色的帶子伸出來讓人牽持。
     readings:
+      - {lemma: 褚, pinyin: zhǔ}
       - {lemma: 偽, pinyin: wéi, reason: {zh: 通「帷」, en: 'For 帷: curtain'}}
       - {lemma: 披, pinyin: bì}
   - first: 023-38a.21
@@ -552,6 +556,7 @@ paragraphs:
     translation: '199'
     vernacular: 大夫用畫雲氣的帷幔，兩面有承霤，不掛飄動的彩帛。頂蓋邊緣畫雲氣，中間畫三行火紋、三行兩弓相背的花紋。用白錦做棺罩。紐帶淺紅色的兩條，黑色的兩條。頂上的圓蓋用三色彩帛，掛三串貝殼。畫兩弓相背花紋的障扇兩把，畫雲氣的兩把，扇角都飾有羽毛。銅魚跳躍著拂過承霤。大夫繫棺的帶子，前面用淺紅色，後面用黑色，讓人牽持的帶子也是這樣。
     readings:
+      - {lemma: 褚, pinyin: zhǔ}
       - {lemma: 綏, pinyin: ruí}
       - {lemma: 披, pinyin: bì}
   - first: 023-38a.36

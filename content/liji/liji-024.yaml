@@ -146,6 +146,7 @@ paragraphs:
       - {lemma: 夫, context: 夫聖, pinyin: fú}
       - {lemma: 菑, context: 菑則, pinyin: zāi, reason: {zh: 通「災」, en: 'For 災: disaster'}}
       - {lemma: 衰, pinyin: shuāi}
+      - {lemma: 鄣, pinyin: zhàng, reason: {zh: 通「障」, en: 'For 障: to dam'}}
       - {lemma: 菑, context: 菑此, pinyin: zāi, reason: {zh: 通「災」, en: 'For 災: disaster'}}
       - {lemma: 夫, context: 夫日, pinyin: fú}
     variants:

@@ -51,6 +51,7 @@ paragraphs:
     vernacular: 在宗廟裡祭祀，把親人當作鬼神來供奉，是存著萬一的希望，盼他再回來。築好墳墓回家，不敢進內室居住，而住在靠牆搭的草棚裡，是哀傷親人還在野外；睡草墊，枕土塊，是哀傷親人躺在土裡。所以哭泣沒有定時，憂勞三年，這種思念依戀的心，是孝子的心意，是人的真情。
     readings:
       - {lemma: 徼, pinyin: jiǎo}
+      - {lemma: 枕, pinyin: zhèn}
     variants:
       - lemma: 饗
         kind: textual

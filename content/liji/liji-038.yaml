@@ -63,6 +63,7 @@ paragraphs:
     translation: '19'
     vernacular: 父母的喪事，住在靠牆搭的草棚裡，睡草墊，枕土塊，不解下首絰和腰帶；齊衰的喪事，住在不加塗飾的堊室裡，睡剪齊了邊而不收編的蒲席；大功的喪事，睡覺可以有席子；小功、緦麻的喪事，可以睡床。這是哀痛表現在住處上的差別。
     readings:
+      - {lemma: 枕, pinyin: zhèn}
       - {lemma: 說, pinyin: tuō}
       - {lemma: 芐, pinyin: xià}
   - first: 038-1a.76
@@ -89,6 +90,7 @@ paragraphs:
       - {lemma: 為, context: 為母, pinyin: wèi}
       - {lemma: 重, context: 重期, pinyin: chóng}
       - {lemma: 期, context: 重期, pinyin: jī}
+      - {lemma: 緣, pinyin: yuàn}
       - {lemma: 要, pinyin: yāo}
       - {lemma: 為, context: 子何為, pinyin: wèi}
       - {lemma: 為, context: 人何為, pinyin: wèi}

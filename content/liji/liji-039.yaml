@@ -33,6 +33,7 @@ paragraphs:
     readings:
       - {lemma: 創, pinyin: chuāng}
       - {lemma: 稱, pinyin: chèn}
+      - {lemma: 枕, pinyin: zhèn}
     famousLines:
       - {lemma: 創鉅者其日久痛甚者其愈遲, english: A great wound lasts many days; a deep pain is slow to heal.}
   - first: 039-2a.2

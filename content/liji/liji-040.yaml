@@ -59,4 +59,5 @@ paragraphs:
       - {lemma: 純, context: 純以青, pinyin: zhǔn}
       - {lemma: 純, context: 純以素, pinyin: zhǔn}
       - {lemma: 純, context: 純袂, pinyin: zhǔn}
+      - {lemma: 緣, pinyin: yuàn}
       - {lemma: 純, context: 純邊, pinyin: zhǔn}

@@ -414,3 +414,7 @@
 兩 liàng: { zh: 通「輛」，計算車的單位。, en: 'Stands for 輛, the measure word for chariots.' }
 便 pián: { zh: 指口才巧捷、善於逢迎，如「便辟」「便佞」。, en: 'Read pián when it means glib or ingratiating, as in 便辟 and 便佞.' }
 摽 biāo: { zh: 表示擊打時讀 biāo。, en: Read biāo in the sense “strike.” }
+坻 zhǐ: { zh: 止伏, en: To stop and lie hidden }
+樸 pú: { zh: 叢生的樹木, en: Trees growing in a thicket }
+縕 yūn: { zh: 「絪縕」，二氣交融, en: 'In 絪縕: the mingling of the two forces' }
+鍼 qián: { zh: 人名、地名, en: A personal or place name }

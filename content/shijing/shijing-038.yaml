@@ -42,8 +42,6 @@ paragraphs:
       - {last: 003-91a.3, translation: 21-22}
       - {last: 003-91a.5, translation: 23-24}
     vernacular: 他左手拿著籥管，右手舉著雉尾。臉色紅得像塗了厚厚的赭石，國君吩咐賜他一杯酒。
-    readings:
-      - {lemma: 錫, pinyin: cì}
   - first: 003-92a.2
     last: 003-93a.1
     opening: 山有榛隰

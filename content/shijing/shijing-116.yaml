@@ -21,6 +21,9 @@ paragraphs:
       - {last: 010-15a.5, translation: 8-9}
       - {last: 010-16a.1, translation: 10-11}
     vernacular: 激揚的流水，沖得白石鮮明發亮。帶著紅領的白衣，跟隨你到曲沃去。已經見到了君子，怎麼會不快樂？
+    readings:
+      - {lemma: 鑿, context: 石鑿, pinyin: zuò, reason: {zh: 鮮明的樣子, en: Bright and clear}}
+      - {lemma: 鑿, context: 鑿素, pinyin: zuò, reason: {zh: 鮮明的樣子, en: Bright and clear}}
   - first: 010-16a.2
     last: 010-17a.1
     opening: 揚之水白

@@ -34,8 +34,6 @@ paragraphs:
       - {last: 017-43a.3, translation: 21-22}
       - {last: 017-43a.5, translation: 23-24}
     vernacular: 茂盛的是那莪蒿，長在那丘陵之中。已經見到了君子，他賜給我一百串貝錢。
-    readings:
-      - {lemma: 錫, pinyin: cì}
     variants:
       - lemma: 錫
         kind: loan

@@ -96,6 +96,9 @@ paragraphs:
       - {last: 019-21a.7, translation: 84-85}
       - {last: 019-22a.1, translation: 86-87}
     vernacular: 看那山坡上的田，有一株禾苗長得特別茂盛。上天搖撼我，好像唯恐不能壓倒我。他們當初求我的時候，好像唯恐得不到我。得到了我又傲慢地對待，也不讓我出力。
+    readings:
+      - {lemma: 仇, context: 我仇, pinyin: qiú}
+      - {lemma: 仇, context: 仇亦, pinyin: qiú}
   - first: 019-22a.2
     last: 019-23a.1
     opening: 心之憂矣

@@ -75,7 +75,6 @@ paragraphs:
     vernacular: 我們十分恭敬，行禮沒有差錯。祝官傳達神的話，前去賜福給孝孫：「你的祭祀芬芳馨香，神喜愛這些酒食。賜給你百樣的福，來得如期，合乎法度。你既整齊又敏捷，既端正又謹慎。永遠賜你最好的福，成萬成億。」
     readings:
       - {lemma: 熯, pinyin: rǎn}
-      - {lemma: 錫, pinyin: cì}
     variants:
       - lemma: 苾
         kind: textual

@@ -45,7 +45,6 @@ paragraphs:
       - {last: 021-65a.15, translation: 42-43}
     vernacular: 持籥起舞，吹笙擊鼓，音樂和諧地演奏。進獻給功業顯赫的祖先，使他們歡樂，來配合各種禮儀。各種禮儀都已周到，又盛大又繁多。神賜給你大福，子孫都很歡樂。歡樂而又喜悅，各自施展你們的本領。賓客選好了對手，主人也進場再射。斟滿那大酒杯，獻給你們射中的人。
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 湛, context: 湛其, pinyin: dān}
       - {lemma: 湛, context: 湛曰, pinyin: dān}
       - {lemma: 樂, context: 樂各, pinyin: lè}

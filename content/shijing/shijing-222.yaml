@@ -26,7 +26,6 @@ paragraphs:
       - {last: 022-9a.9, translation: 14-16}
     vernacular: 採大豆啊採大豆，用方筐圓筥來盛它。諸侯來朝見，拿什麼賜給他？雖然沒有什麼可給他，也有大車和四匹馬。還拿什麼給他？黑色的龍袍和繡著斧紋的下裳。
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 予, context: 錫予, pinyin: yǔ}
       - {lemma: 予, context: 無予, pinyin: yǔ}
       - {lemma: 予, context: 何予, pinyin: yǔ}
@@ -41,6 +40,8 @@ paragraphs:
     vernacular: 泉水翻騰著湧出，我在那裡採水芹。諸侯來朝見，我望見他的旗幟。他的旗幟隨風飄動，鸞鈴的聲音清脆有節。駕著三匹馬，駕著四匹馬，諸侯來到了。
     readings:
       - {lemma: 沸, pinyin: fú, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+      - {lemma: 淠, context: 旂淠, pinyin: pèi, reason: {zh: 旗幟飄動的樣子, en: 'Fluttering, of banners'}}
+      - {lemma: 淠, context: 淠鸞, pinyin: pèi, reason: {zh: 旗幟飄動的樣子, en: 'Fluttering, of banners'}}
   - first: 022-11a.2
     last: 022-11a.9
     opening: 赤芾在股

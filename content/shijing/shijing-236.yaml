@@ -65,6 +65,7 @@ paragraphs:
       - {last: 023-18a.1, translation: 51-52}
     vernacular: 大國有一位姑娘，好比天上的少女。用聘禮定下這吉祥的婚事，文王親自到渭水迎娶。把船連起來作橋梁，那光彩多麼顯耀。
     readings:
+      - {lemma: 迎, pinyin: yìng}
       - {lemma: 不, pinyin: pī, reason: {zh: 通「丕」, en: 'For 丕: greatly'}}
   - first: 023-18a.2
     last: 023-18a.9

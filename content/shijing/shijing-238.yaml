@@ -16,6 +16,8 @@ paragraphs:
       - {last: 023-36a.2, translation: 7-8}
       - {last: 023-36a.4, translation: 9-10}
     vernacular: 棫樹和樸樹多麼茂盛，砍它作柴，堆起來燒。儀容莊重的君王，左右的人都奔向他。
+    readings:
+      - {lemma: 樸, pinyin: pú}
   - first: 023-37a.2
     last: 023-37a.5
     opening: 濟濟辟王

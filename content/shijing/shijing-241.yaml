@@ -75,7 +75,6 @@ paragraphs:
       - {last: 023-63a.13, translation: 54-55}
     vernacular: 上帝察看那岐山，柞樹棫樹已經拔除，松樹柏樹挺拔成行。上帝建立周邦，又立了相配的君主，從太伯、王季開始。就是這位王季，本著內心而友愛，友愛他的兄長。於是增厚了周的福慶，上天賜給他榮光。他承受福祿，永不喪失，後來擁有了四方。
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 喪, pinyin: sàng}
   - first: 023-64a.2
     last: 023-64a.13

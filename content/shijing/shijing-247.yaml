@@ -51,8 +51,6 @@ paragraphs:
       - {last: 024-25a.3, translation: 35-36}
       - {last: 024-25a.5, translation: 37-38}
     vernacular: 儀態十分合宜，君子又有孝順的兒子。孝子的孝心沒有窮盡，上天永遠賜福給你的族類。
-    readings:
-      - {lemma: 錫, pinyin: cì}
     variants:
       - lemma: 錫
         kind: loan
@@ -69,8 +67,6 @@ paragraphs:
       - {last: 024-26a.3, translation: 42-43}
       - {last: 024-26a.5, translation: 44-45}
     vernacular: 那族類怎麼樣？家室和睦而興旺。願君子長壽萬年，永遠賜給你福祿和後代。
-    readings:
-      - {lemma: 錫, pinyin: cì}
   - first: 024-27a.2
     last: 024-27a.5
     opening: 其胤維何

@@ -35,6 +35,8 @@ paragraphs:
       - {last: 025-59a.7, translation: 12-13}
       - {last: 025-59a.9, translation: 14-15}
     vernacular: 高大的是那山嶽，高峻得直到天上。山嶽降下神靈，生了甫侯和申伯。就是申伯和甫侯，是周朝的支柱。他們是各國的藩籬，把王的恩澤宣揚到四方。
+    readings:
+      - {lemma: 蕃, pinyin: fān, reason: {zh: 通「藩」, en: 'For 藩: a protective screen'}}
     variants:
       - lemma: 駿
         kind: textual
@@ -86,7 +88,6 @@ paragraphs:
       - {last: 025-62a.9, translation: 50-51}
     vernacular: 申伯封地的工程，由召伯來經營。那城修築得很完善，寢殿宗廟都已建成。建成以後多麼壯麗，王便賞賜申伯。四匹公馬多麼雄壯，胸前的帶鉤多麼明亮。
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 蹻蹻, pinyin: jué jué, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
   - first: 025-63a.2
     last: 025-63a.9
@@ -98,7 +99,6 @@ paragraphs:
       - {last: 025-63a.9, translation: 62-63}
     vernacular: 王送申伯上路，賜他大車和四匹馬。「我考慮過你的住處，沒有比南方更好的。賜給你大玉圭，作為你的國寶。去吧，王的舅父，好好守住南方的土地。」
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 近, pinyin: jì, reason: {zh: 語助詞，舊注讀如「彼其之子」的「其」。, en: 'A particle, read in the old commentaries like the 其 of 彼其之子.'}}
   - first: 025-64a.2
     last: 025-64a.9

@@ -52,7 +52,6 @@ paragraphs:
       - {last: 025-82a.13, translation: 36-37}
     vernacular: 四匹公馬多麼雄壯，身子又長又大。韓侯進京朝見，捧著他的大玉圭，進來朝見周王。王賜給韓侯：美麗的蛟龍旗和有花紋的旗飾，竹蓆車簾和彩繪的車衡。黑色的龍袍和紅色的禮鞋，馬胸前帶鉤的皮帶和馬額上雕花的金飾。包著皮革的車軾和蓋在上面的虎皮，帶飾的籠頭和銅飾的車軛。
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 綏, pinyin: ruí, reason: {zh: 通「緌」, en: 'For 緌: a pennant'}}
     variants:
       - lemma: 綏
@@ -90,6 +89,7 @@ paragraphs:
       - {last: 025-85a.1, translation: 70-71}
     vernacular: 韓侯娶妻，娶的是汾王的外甥女，蹶父的女兒。韓侯去迎親，來到蹶父的鄉里。一百輛車浩浩蕩蕩，八個鸞鈴鏘鏘作響，那光彩多麼顯耀。陪嫁的妹妹們跟隨著，多得像雲一樣。韓侯回頭看她們，滿門都光輝燦爛。
     readings:
+      - {lemma: 迎, pinyin: yìng}
       - {lemma: 不, pinyin: pī, reason: {zh: 通「丕」, en: 'For 丕: greatly'}}
     variants:
       - lemma: 諸
@@ -128,7 +128,6 @@ paragraphs:
     vernacular: 那韓城多麼廣大，是燕國的民眾築成的。因為先祖曾經受命，統領這裡眾多的蠻族。王賜給韓侯，那追族和貊族。他全部接受了北方各國，因而做它們的首領。於是築城牆，挖壕溝，於是整田畝，定賦稅。進獻當地的貔皮，還有赤豹和黃羆的皮。
     readings:
       - {lemma: 燕, pinyin: yān}
-      - {lemma: 錫, pinyin: cì}
     variants:
       - lemma: 貊
         kind: textual

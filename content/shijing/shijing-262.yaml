@@ -59,8 +59,6 @@ paragraphs:
       - {last: 025-93a.7, translation: 48-49}
       - {last: 025-94a.1, translation: 50-51}
     vernacular: 王命令召虎：「去巡視各地，去宣布政令。文王武王承受天命，召公是他們的支柱。不要說我還年輕，你要繼承召公。努力建立大功，我就把福祿賜給你。」
-    readings:
-      - {lemma: 錫, pinyin: cì}
     variants:
       - lemma: 旬
         kind: textual
@@ -79,7 +77,6 @@ paragraphs:
     vernacular: 「賜給你玉柄的酒勺，還有黑黍香酒一壺，去祭告有文德的祖先。賜給你山川田地，到岐周去接受冊命，沿用你祖先召公受命的禮儀。」召虎下拜叩頭：「天子萬年！」
     readings:
       - {lemma: 釐, pinyin: lài, reason: {zh: 通「賚」, en: 'For 賚: to bestow'}}
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 召, pinyin: shào}
   - first: 025-95a.2
     last: 025-96a.1

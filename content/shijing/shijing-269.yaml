@@ -25,7 +25,6 @@ paragraphs:
       - {last: 026-16a.1, translation: '22'}
     vernacular: 有功業、有文德的諸侯們，是你們帶來這樣的福祉。給我的恩惠沒有止境，子孫要永遠保住它。不要在你們的封國裡貪財奢侈，王就會尊崇你們。想到你們這些大功，會讓你們的子孫繼承而且光大。最強的莫過於得到賢人，四方都會以他為法。最顯耀的莫過於德行，各國諸侯都會效法他。啊，先王是不可忘記的！
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 不, context: 不顯, pinyin: pī, reason: {zh: 通「丕」, en: 'For 丕: greatly'}}
     variants:
       - lemma: 訓

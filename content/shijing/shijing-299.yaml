@@ -76,7 +76,6 @@ paragraphs:
     readings:
       - {lemma: 樂, pinyin: lè}
       - {lemma: 茆, pinyin: mǎo, reason: {zh: 《釋文》音卯，指鳧葵，即蓴菜，不是茅草。, en: 'The Shiwen reads mǎo: the water shield, an edible pond plant, not thatch grass.'}}
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 長, pinyin: cháng}
   - first: 029-19a.2
     last: 029-19a.9

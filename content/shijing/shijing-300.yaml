@@ -121,7 +121,6 @@ paragraphs:
       - {last: 029-29a.18, translation: {lines: 2613-2614, startsAt: The duke}}
     vernacular: 於是冊命魯公，讓他在東方做諸侯，賜給他山嶺河川，還有田地和附屬的小國。如今周公的後代、莊公的兒子，樹起龍旗前來主持祭祀，六條韁繩柔軟下垂。春秋四時從不懈怠，獻祭沒有一點差錯。對光明偉大的上帝，對偉大的始祖后稷，獻上純赤色的牲牛；神靈享用了，感到滿意，降下的福已經很多。周公和各位偉大的祖先，也都要賜福給您。
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 女, pinyin: rǔ}
   - first: 029-30a.2
     last: 029-30a.17
@@ -196,7 +195,6 @@ paragraphs:
       - {last: 029-35a.1, translation: {lines: 2722-2723, startsAt: Thus receiving}}
     vernacular: 上天賜給魯公大福，使他長壽，保有魯國。他據有常邑和許邑，恢復了周公時的疆土。魯侯設宴，滿心歡喜，家有賢妻和高壽的母親。他與大夫和眾士相處和洽，國家因此得以保有。他已經得到許多福分，還要白髮轉黃，像孩童一樣再生新牙。
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 兒, pinyin: ní, reason: {zh: 通「齯」, en: 'For 齯: teeth regrown in old age'}}
     variants:
       - lemma: 兒

@@ -28,7 +28,6 @@ paragraphs:
       - {last: 030-8a.1, translation: 1235-1236}
     vernacular: 啊，啊，功業顯赫的祖先，您留下的福澤深厚而長久。您一再賜福，沒有窮盡，一直延續到當今君王所在的地方。清酒已經斟好，請賜給我們所盼望的成功。還有調和好的肉羹，五味既齊備，又勻稱。大家默默祈請神靈降臨，這時沒有任何爭執。請賜給我們長壽，直到髮黃面老，壽命無邊。車轂纏著皮革，車衡繪著花紋，八隻鸞鈴鏘鏘作響，諸侯前來助祭獻享。我們承受的天命廣大而長久，上天降下安康，豐收之年糧食滿倉。請神靈降臨，請神靈享用，降下無窮的福。請光顧我們的冬祭和秋祭，這是成湯的子孫所奉獻的。
     readings:
-      - {lemma: 錫, pinyin: cì}
       - {lemma: 假, context: 假無, pinyin: gé, reason: {zh: 通「格」, en: 'For 格: to reach'}}
       - {lemma: 鶬鶬, pinyin: qiāng qiāng, reason: {zh: 通「鏘」, en: 'For 鏘: jingling'}}
       - {lemma: 假, context: 假以, pinyin: gé, reason: {zh: 通「格」, en: 'For 格: to reach'}}

@@ -22,6 +22,7 @@ paragraphs:
     english: 'Yi Yin again addressed the king: “Ah! Heaven has no favorites; it favors only the reverent. The people have no fixed attachment; they are attached to the benevolent. The spirits do not always accept offerings; they accept those of the sincere. The seat that Heaven gives is hard! With virtue there is order, and without it disorder. Take the path of the orderly, and you cannot fail to rise; do as the disorderly did, and you cannot fail to perish. The truly enlightened ruler is careful from first to last about whom he resembles. The former king strove in this way to attend to his virtue, and could be a match for the Lord on High. Now you have inherited his fine legacy. May you look to his example!'
     readings:
       - {lemma: 否, pinyin: pǐ}
+      - {lemma: 監, pinyin: jiàn}
     variants:
       - lemma: 無
         context: 無親

@@ -62,7 +62,6 @@ paragraphs:
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 長, pinyin: cháng}
       - {lemma: 沈, pinyin: chén}
-      - {lemma: 燎, pinyin: liǎo}
     variants:
       - lemma: 嚮
         kind: textual

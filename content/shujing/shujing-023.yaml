@@ -45,6 +45,8 @@ paragraphs:
     opening: 說曰王人求
     vernacular: 傅說說：「王啊！人追求見聞廣博，是為了建立事業。學習古人的教訓，才會有收穫。做事不效法古人而能世代長久，這不是我所聽說過的。學習要心志謙遜，務必時刻勤勉，學問才會增長。真心記住這些，道就會在自己身上積累起來。教人是學習的一半，自始至終念念不忘學習，德行就會在不知不覺中完善。借鑒先王既定的法度，就永遠不會有過失。我因此能恭敬地承奉您的意旨，廣招傑出的人才，安排在各種職位上。」
     english: Yue said, “O king! People seek wide knowledge in order to accomplish things. Study the ancient teachings and you will gain by it. That one could last for generations without taking antiquity as a teacher is something I have never heard. In learning, keep a humble mind and strive to be always diligent, and improvement will come. Truly cherish this, and the Way will accumulate in your person. Teaching is half of learning. Keep your thoughts on learning from first to last, and your virtue will grow without your noticing. Look to the established laws of the former kings, and you will never err. Then I can reverently carry out your will, calling in able men from every side and placing them in the various offices.”
+    readings:
+      - {lemma: 監, pinyin: jiàn}
     variants:
       - lemma: 俊
         kind: textual

@@ -53,6 +53,7 @@ paragraphs:
     english: 'Heaven is kind to the people, and the ruler serves Heaven. Jie of Xia could not follow Heaven and let his poison flow through the states below, so Heaven helped and charged Tang the Victorious to bring down the mandate of Xia. Shou’s crimes exceed Jie’s. He has stripped and destroyed the best of men and murdered the helper who remonstrated. He says that he has the Mandate of Heaven, that reverence is not worth practicing, that sacrifice is useless, and that cruelty does no harm. His mirror is not far off: it is that king of Xia. Heaven means to govern the people through me. My dreams agree with my divinations, good omen upon good omen. If we attack Shang, we shall surely win.'
     readings:
       - {lemma: 喪, pinyin: sàng}
+      - {lemma: 監, pinyin: jiàn}
   - first: 028-1a.43
     last: 028-1a.67
     opening: 受有億兆夷

@@ -69,6 +69,8 @@ paragraphs:
     vernacular: 王說：「封！我不是只想這樣多多告誡。古人說過：『人不要拿水當鏡子，應當拿人民當鏡子。』現在殷喪失了它的天命，我們怎能不好好地以此為鑒呢？我要說：『你要切實告誡殷的賢臣，侯、甸、男、衛的諸侯，還有太史的僚屬、內史的僚屬，以及賢臣和眾多的宗室官員。還有為你辦事的人，管休息宴遊的、管朝會祭祀的，還有你的三卿：討伐叛逆的圻父，安撫人民的農父，制定法度的宏父；何況你自己，更要堅決地戒酒。』
     english: 'The king said, “Feng! I do not make so long an announcement for its own sake. The ancients had a saying: ‘Do not take water as your mirror; take the people as your mirror.’ Now that Yin has let fall its mandate, can we fail to look well into that mirror? I say, ‘Firmly warn the worthy ministers of Yin and the lords of the hou, dian, nan and wei domains; also the staffs of the grand scribe and the inner scribe, and the worthy ministers and many officers of the clans. Warn also those who serve you, in your leisure and in your business, and your peers: the minister of war who subdues rebels, the minister of farming who protects the people, and the minister of works who fixes the rules. Above all, be strict with yourself about wine.’'
     readings:
+      - {lemma: 監, context: 監當, pinyin: jiàn}
+      - {lemma: 監, context: 監今, pinyin: jiàn}
       - {lemma: 父, context: 父若, pinyin: fǔ}
       - {lemma: 父, context: 父定, pinyin: fǔ}
     variants:

@@ -59,6 +59,8 @@ paragraphs:
     english: Let the king first win over the officials of Yin and bring them close to our officials of Zhou. When their natures are tempered, they will advance daily. Let the king make reverence his dwelling; he must not fail to be reverent about virtue. We must not fail to take Xia as a mirror, nor to take Yin as a mirror. I do not presume to know how many years Xia was to hold the Mandate of Heaven; I do not presume to know that it could not have lasted longer. It was because they were not reverent about their virtue that they lost it early. I do not presume to know how many years Yin was to hold the Mandate of Heaven; I do not presume to know that it could not have lasted longer. It was because they were not reverent about their virtue that they lost it early.
     readings:
       - {lemma: 比, pinyin: bì}
+      - {lemma: 監, context: 監于有夏, pinyin: jiàn}
+      - {lemma: 監, context: 監于有殷, pinyin: jiàn}
     variants:
       - lemma: 介
         kind: textual

@@ -90,3 +90,5 @@ paragraphs:
     opening: 周公曰嗚呼
     vernacular: 周公說：「啊！從殷王中宗，到高宗，到祖甲，到我們周的文王，這四個人都實踐了明智之道。有人告訴他們說：『小民怨你，罵你！』他們就更加敬修自己的德行。有了過錯，就說：『我的過錯，確實是這樣。』不只是不敢懷怒而已。如果不聽這些話，就會有人來欺騙迷惑你，說：『小民怨你，罵你！』你就信以為真。這樣一來，就不會長遠地考慮為君之道，不能放寬自己的心胸，胡亂懲罰無罪的人，殺害無辜的人，怨恨就會匯合起來，都集中到你的身上。」周公說：「啊！繼位的王要以此為鑒！」
     english: 'The Duke of Zhou said, “Ah! Zhongzong, Gaozong and Zujia of Yin, and our King Wen of Zhou: these four men followed wisdom. If someone told them, ‘The common people resent you and revile you,’ they attended all the more to their own virtue. Of a fault they said, ‘It is my fault; it is truly so.’ It was not merely that they dared not harbor anger. If you do not listen to this, someone may deceive you with lies, saying, ‘The common people resent you and revile you,’ and you will believe him. Then you will not keep in mind what a sovereign should be, or keep your heart generous. You will recklessly punish the guiltless and kill the innocent, and resentments will join together and gather on your person.” The Duke of Zhou said, “Ah! Let the new king take warning from this!”'
+    readings:
+      - {lemma: 監, pinyin: jiàn}

@@ -75,6 +75,8 @@ paragraphs:
     opening: 今在予小子
     vernacular: 現在我這小子旦，好像在大河裡游水，我要同您一起渡過去。年輕的王還像沒有即位一樣，您難道能不替我分擔責任？您若退隱，不勉勵我做不到的地方，年高有德者的恩澤不再施下，我就連鳳鳥的鳴聲也聽不到，更何況說能上達於天呢？」周公說：「啊！您現在要以此為鑒，我們承受天命，有無窮的福澤，也有極大的艱難。我請您把謀略放寬遠，我不想讓後人迷失。」
     english: Now I, the little child Dan, am like one swimming a great river, and I go on with you, Shi, to cross it. The young king is as though not yet on the throne; will you take none of my responsibility? If you withdraw and do not urge me on where I fall short, and the virtue of the aged and accomplished does not come down, I shall not even hear the phoenix sing. How much less could I reach to Heaven?” The duke said, “Ah! My lord, look to this example. We have received the mandate, with boundless blessing but also with great hardship. I ask you to be generous in your plans. I would not have those who come after go astray.”
+    readings:
+      - {lemma: 監, pinyin: jiàn}
   - first: 044-2a.111
     last: 044-2a.133
     opening: 公曰前人敷

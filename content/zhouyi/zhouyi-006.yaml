@@ -114,8 +114,6 @@ paragraphs:
     opening: 上九或錫之鞶
     translation: '43'
     vernacular: 上九：或許得到賞賜的大帶，一個早上卻被剝奪三次。
-    readings:
-      - {lemma: 錫, pinyin: cì}
     variants:
       - lemma: 褫
         kind: textual

@@ -55,8 +55,6 @@ paragraphs:
     opening: 九二在師中吉
     translation: '19'
     vernacular: 九二：主帥身在軍中而持守中道，吉祥，沒有過錯，君王三次頒令嘉獎。
-    readings:
-      - {lemma: 錫, pinyin: cì}
     variants:
       - lemma: 錫
         kind: textual
@@ -71,8 +69,6 @@ paragraphs:
     kind: commentary
     translation: '22'
     vernacular: 《象傳》說：「身在軍中而吉祥」，是因為承受了上天的恩寵。「君王三次頒令嘉獎」，是為了安撫萬國。
-    readings:
-      - {lemma: 錫, pinyin: cì}
   - first: 007-9a.2
     last: 007-9a.4
     opening: 六三師或輿尸

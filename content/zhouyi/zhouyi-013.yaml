@@ -96,6 +96,7 @@ paragraphs:
     translation: '37'
     vernacular: 九五：與人和同，先號啕大哭，後來歡笑，大軍得勝，終於相會。
     readings:
+      - {lemma: 號, pinyin: háo}
       - {lemma: 大, pinyin: dà}
   - first: 013-14a.2
     last: 013-14a.10

@@ -21,16 +21,12 @@ paragraphs:
     opening: 晉康侯用錫馬
     translation: '4'
     vernacular: 晉卦：康侯得到賞賜的許多馬匹，一天之內三次被接見。
-    readings:
-      - {lemma: 錫, pinyin: cì}
   - first: 035-3a.2
     last: 035-3a.12
     opening: 彖曰晉進也明
     kind: commentary
     translation: '7'
     vernacular: 《彖傳》說：晉，是前進的意思。光明出現在大地上，柔順地依附著太陽，陰柔前進而向上升，所以「康侯得到賞賜的許多馬匹，一天之內三次被接見」。
-    readings:
-      - {lemma: 錫, pinyin: cì}
   - first: 035-4a.2
     last: 035-4a.5
     opening: 象曰明出地上

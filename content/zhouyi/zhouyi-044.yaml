@@ -38,6 +38,8 @@ paragraphs:
     opening: 初六繫于金柅
     translation: '13'
     vernacular: 初六：繫在銅製的剎車上，守正吉祥。有所前往，就會遇到凶險。好比瘦弱的豬，必定躁動著來回亂走。
+    readings:
+      - {lemma: 蹢, pinyin: zhí}
     variants:
       - lemma: 柅
         kind: textual

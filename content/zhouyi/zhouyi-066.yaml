@@ -283,6 +283,8 @@ paragraphs:
     opening: 天地絪縕萬物
     vernacular: 天地二氣交融，萬物化育而醇厚。雌雄兩性交合，萬物化育而生長。《易》說：「三個人同行，就會減少一個人；一個人獨行，就會得到朋友。」說的是要達到專一。
     english: Heaven and earth mingle their vapors, and all things ripen. Male and female join their essences, and all things are born. The Changes says, “When three travel together they lose one; when one travels alone he finds a friend.” This speaks of becoming one.
+    readings:
+      - {lemma: 縕, pinyin: yūn}
   - first: 066-4a.115
     last: 066-4a.133
     opening: 子曰君子安其

@@ -179,6 +179,8 @@ paragraphs:
     opening: 艮為山為徑路
     vernacular: 艮象徵山，象徵小路，象徵小石頭，象徵門樓，象徵樹上和藤上的果實，象徵守門人和宮中的侍者，象徵手指，象徵狗和老鼠，象徵黑嘴的禽獸一類。就樹木來說，它象徵堅硬而多節的。
     english: Gen is the mountain, a footpath, small stones, gate towers, fruits and gourds, gatekeepers and palace attendants, the finger, the dog, the rat and the black-muzzled creatures. Among trees it is those that are hard, with many knots.
+    readings:
+      - {lemma: 闕, pinyin: què}
   - first: 067-17a.2
     last: 067-17a.11
     opening: 兌為澤為少女

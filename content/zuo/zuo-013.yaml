@@ -41,6 +41,7 @@ paragraphs:
       - {lemma: 度, pinyin: duó}
       - {lemma: 量, pinyin: liàng}
       - {lemma: 相, pinyin: xiàng}
+      - {lemma: 累, pinyin: lèi}
     famousLines:
       - {lemma: 禮經國家定社稷序民人利後嗣者也, english: 'Ritual is what regulates the state, settles its altars, orders its people and benefits posterity.'}
   - first: 001-206a.2

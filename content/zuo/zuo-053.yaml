@@ -20,6 +20,7 @@ paragraphs:
     vernacular: 二十一年春季，鄭伯和虢公在弭地口頭約定。夏季，一同攻打王城。鄭伯護送惠王從圉門進城。虢叔從北門進城。殺了王子穨和五位大夫。鄭伯在宮門雙闕的西側宴請惠王，各種樂舞齊備。惠王把鄭武公當年的疆土，從虎牢以東，賜給了他。原伯說：「鄭伯仿效別人的過錯，恐怕也要有災禍。」五月，鄭厲公去世。惠王巡視虢國，虢公在玤地為他建造行宮，惠王把酒泉賜給虢公。鄭伯宴請惠王的時候，惠王把王后飾有銅鏡的大帶給了他。虢公請求賞賜器物，惠王給了他一隻爵。鄭文公從此開始怨恨惠王。冬季，惠王從虢國回來。
     english: In the twenty-first year, in spring, they exchanged pledges at Mi. In summer, they attacked the royal city together. The Earl of Zheng brought the king in by the Yu Gate, and Guo Shu entered by the north gate. They killed Prince Tui and the five grandees. The earl feasted the king west of the gate towers, with the music complete. The king gave him the territory once held by Duke Wu, from Hulao eastward. The Earl of Yuan said, “The Earl of Zheng copies another’s fault. He too will come to grief.” In the fifth month, Duke Li of Zheng died. The king made a tour of Guo. The Duke of Guo built him a palace at Bang, and the king gave him Jiuquan. When the Earl of Zheng feasted the king, the king had given him the queen’s mirrored sash. When the Duke of Guo asked for a vessel, the king gave him a ritual cup. From then on the new Earl of Zheng bore the king a grudge. In winter, the king returned from Guo.
     readings:
+      - {lemma: 闕, pinyin: què}
       - {lemma: 辟, pinyin: pì}
       - {lemma: 守, pinyin: shòu, reason: {zh: 通「狩」, en: 'For 狩: tour of inspection'}}
       - {lemma: 予, context: 鑑予, pinyin: yǔ}

@@ -18,6 +18,7 @@ paragraphs:
     english: 'Someone accused Yuan Xuan to the Marquis of Wey, saying, “He has established Shuwu.” Yuan’s son Jue was in the marquis’s retinue, and the marquis had him killed. Yuan Xuan did not abandon his charge, but attended Shuwu, later called Yishu, back into the state to guard it. In the sixth month, Jin restored the marquis. Ning Wuzi made a covenant with the people of Wey at Wanpu: “Heaven brought calamity on Wey, and ruler and subjects were at odds, so that we came to this grief. Now Heaven has guided our hearts and made us all humble ourselves and agree. Had none stayed, who would have guarded the altars? Had none gone, who would have protected the ruler’s herds and horses? Because of our discord, we openly beg this covenant before you great spirits, to win Heaven’s favor. From this day on, once it is sworn, let those who went not presume on their services, and those who stayed not fear accusation. Whoever breaks this covenant, may harm reach him. May the bright spirits and former rulers judge him and strike him down.”'
     readings:
       - {lemma: 角, pinyin: jué, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 宛, pinyin: yuǎn, reason: {zh: 地名, en: A place name}}
     variants:
       - lemma: 衷
         context: 衷使

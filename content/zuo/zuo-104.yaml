@@ -31,6 +31,8 @@ paragraphs:
       - {lemma: 舍, pinyin: shě}
       - {lemma: 朝, pinyin: zhāo}
       - {lemma: 夫, pinyin: fú}
+      - {lemma: 闕, context: 不闕, pinyin: jué, reason: {zh: 損害、削減, en: To damage or diminish}}
+      - {lemma: 闕, context: 之闕, pinyin: jué, reason: {zh: 損害、削減, en: To damage or diminish}}
     variants:
       - lemma: 陪
         kind: textual
@@ -63,3 +65,5 @@ paragraphs:
     opening: 冬王使周
     vernacular: 冬季，周王派周公閱來聘問，宴席上有菖蒲醃菜、白米糕、黑黍糕和做成虎形的鹽。他推辭說：「國君，文德足以顯揚，武功可以使人敬畏，才有物品齊備的宴席，來象徵他的德行；進獻五味，獻上精美的穀物，把鹽做成虎形，來表彰他的功業。我怎麼擔當得起？」東門襄仲將到周朝聘問，於是順便第一次到晉國聘問。
     english: 'In winter, the king sent Yue, Duke of Zhou, on a friendly mission. At his banquet there were pickled sweet flag, white and black cakes, and molded salt. He declined them: “When a state’s ruler has civil virtue enough to shine and martial power to be feared, he is given a banquet with every dish, to symbolize his virtue. The five flavors are offered, fine grains are served, and salt is shaped like a tiger, to display his achievements. How could I deserve this?” Dongmen Xiangzhong was going on a friendly mission to Zhou, and went on to make our first such mission to Jin.'
+    readings:
+      - {lemma: 歜, pinyin: zàn, reason: {zh: 「昌歜」，菖蒲根製的醃菜, en: 'In 昌歜: pickled calamus root'}}

@@ -137,6 +137,7 @@ paragraphs:
     vernacular: 楚國的潘黨追趕他，到了熒澤，魏錡看見六隻麋鹿，射死一隻，回車獻給潘黨，說：「您有軍務在身，掌管獵物的人恐怕供應不上新鮮的野味吧？謹把牠獻給您的隨從。」叔黨下令撤回，不再追趕。趙旃想做卿沒有如願，又因為放走了楚國來挑戰的人而惱怒，請求去挑戰，沒有獲准。請求去召楚國人來結盟，獲准了，他和魏錡都奉命前往。郤獻子說：「兩個心懷怨恨的人去了，不加防備，必定失敗。」彘子說：「鄭國人勸我們作戰，不敢聽從；楚國人求和，又不能和好。出兵沒有一定的主張，多加防備做什麼？」
     english: Pan Dang of Chu chased him. At the Ying marsh, Wei Qi saw six deer, shot one, and turned to present it, saying, “You are busy with the war, and your huntsmen may not be keeping you in fresh meat. I venture to offer this to your followers.” Shu Dang, that is, Pan Dang, ordered the chase given up. Zhao Zhan had sought to become a minister without success, and was angry besides that the Chu challengers had got away. He asked to provoke a battle and was refused. He asked to summon Chu to the covenant and was allowed. He and Wei Qi both went under orders. Xi Xianzi said, “Two men with grudges have gone. If we do not prepare, we are sure to be beaten.” Zhizi said, “When Zheng urged us to fight, we dared not listen. When Chu sought peace, we could not be friendly. The army has no settled policy. What is the point of more preparations?”
     readings:
+      - {lemma: 熒, pinyin: xíng, reason: {zh: 地名, en: A place name}}
       - {lemma: 鮮, pinyin: xiān}
       - {lemma: 從, context: 從者, pinyin: zòng}
       - {lemma: 挑, pinyin: tiǎo}

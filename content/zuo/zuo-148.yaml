@@ -49,7 +49,6 @@ paragraphs:
     english: 'The Marquis of Jin rewarded Huanzi with a thousand households of Di servants. He also rewarded Shibo with the district of Guayan, saying, “That I have gained the Di lands is your achievement. But for you I would have lost Xun Linfu.” Yangshe Zhi was pleased with these rewards and said, “When the Documents of Zhou speaks of ‘employing the employable and respecting the respectable,’ it means this sort of thing. Shibo thought Zhonghang Bo fit to employ; the ruler believed him and employed Shibo as well. This is called making virtue shine. King Wen did no more than this in founding Zhou. Thus the Songs says, ‘He spread his gifts and established Zhou’: he knew how to give. Following this way, what could fail?”'
     readings:
       - {lemma: 喪, pinyin: sàng}
-      - {lemma: 錫, pinyin: cì}
   - first: 007-299a.2
     last: 007-302a.1
     opening: 晉侯使趙

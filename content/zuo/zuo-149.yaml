@@ -45,6 +45,7 @@ paragraphs:
     readings:
       - {lemma: 為, pinyin: wèi}
       - {lemma: 召, context: 召之, pinyin: shào}
+      - {lemma: 殽, pinyin: yáo}
     variants:
       - lemma: 季
         context: 季私

@@ -20,6 +20,7 @@ paragraphs:
     vernacular: 十七年春天，晉侯派郤克到齊國召請齊侯參加盟會。齊頃公用帷幕遮住婦人，讓她觀看。郤克登上臺階，婦人在廂房裡笑了起來。郤克大怒，出來發誓說：「不報這個仇，就不再渡過黃河！」郤克先回國，讓欒京廬留在齊國等候答覆，說：「齊國的事辦不成，就不要回來覆命了。」郤克回到晉國，請求攻打齊國。晉侯不答應。請求帶自己的家兵去，也不答應。齊侯派高固、晏弱、蔡朝、南郭偃去參加盟會。走到斂盂，高固逃了回去。
     english: In the spring of the seventeenth year, the Marquis of Jin sent Xi Ke to summon Qi to a meeting. Duke Qing of Qi put a woman behind a curtain to watch him. As Xi Ke climbed the steps, she laughed in the side chamber. He was furious, and on coming out he swore, “If I do not repay this, may I never cross the Yellow River!” He went home ahead, leaving Luan Jinglu to await an answer in Qi, and told him, “If you do not settle the business with Qi, do not come back to report.” On arriving he asked to attack Qi, and the Marquis of Jin refused. He asked to use his own retainers and was refused again. The Marquis of Qi sent Gao Gu, Yan Ruo, Cai Zhao and Nanguo Yan to the meeting. At Lianyu, Gao Gu fled home.
     readings:
+      - {lemma: 頃, pinyin: qīng}
       - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 斂, pinyin: lián, reason: {zh: 地名, en: A place name}}
   - first: 007-326a.5

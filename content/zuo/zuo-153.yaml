@@ -41,6 +41,8 @@ paragraphs:
     opening: 二年春齊
     vernacular: 二年春天，齊侯攻打我國北部邊境，包圍了龍邑。齊頃公的寵臣盧蒲就魁攻打城門。龍邑的人把他抓住關了起來。齊侯說：「不要殺他，我同你們盟誓，不進入你們的境內。」龍邑的人不聽，殺了他，把屍體暴露在城上。齊侯親自擊鼓，士兵爬上城牆。三天，攻下了龍邑。於是向南侵犯，到達巢丘。
     english: In the spring of the second year, the Marquis of Qi attacked our northern border and besieged Long. Duke Qing’s favorite, Lupu Jiukui, assaulted the gate, and the people of Long took him prisoner. The Marquis of Qi said, “Do not kill him, and I will swear to you not to enter your territory.” They would not listen, but killed him and exposed his body on the wall. The marquis beat the drum himself, and his soldiers scaled the walls. In three days he took Long. He then pushed south as far as Chaoqiu.
+    readings:
+      - {lemma: 頃, pinyin: qīng}
   - first: 008-28a.2
     last: 008-30a.17
     opening: 衛侯使孫

@@ -100,8 +100,6 @@ paragraphs:
     opening: 對曰蕭同
     vernacular: 賓媚人回答說：「蕭同叔子不是別人，是我們國君的母親。如果從對等的地位來說，也就如同晉君的母親。您向諸侯發布重大的命令，卻說一定要拿人家的母親做人質來取信，那把周王的命令放在哪裡？而且這是用不孝來號令諸侯。《詩》說：『孝子的孝心沒有窮盡，永遠把它賜給你的同類。』如果用不孝來號令諸侯，恐怕不是以德對待同類吧？先王劃定天下的疆界，整治田地，考察土地適宜種什麼，來分布它的利益。所以《詩》說：『我劃疆界，我治田地，田壟有的向南，有的向東。』現在您替諸侯劃界治田，卻只說『田壟全部向東』，只圖您的戰車方便，不顧土地是否適宜，恐怕不是先王的命令吧？違反先王就是不義，憑什麼做盟主？晉國實在有過失啊。
     english: He replied, “The daughter of Tongshu of Xiao is none other than our ruler’s mother. Since the two rulers are equals, she is as much the mother of the ruler of Jin. You proclaim great commands to the lords, yet say that you must have their mothers as pledges of good faith. What then of the king’s commands? Besides, this is to order men to be unfilial. The Songs says, ‘The filial son is never spent; he always bestows it on his kind.’ To order the lords to be unfilial is surely not treating your kind with virtue. When the former kings drew the boundaries and laid out the fields of the world, they studied what suited each soil and distributed its benefits. Thus the Songs says, ‘We draw the bounds, we lay out the fields; south and east the furrows run.’ Now you lay out the lords’ fields and say only, ‘Let all the furrows run east,’ caring for nothing but the convenience of your war chariots, with no regard for the soil. Surely that is not the command of the former kings. To go against them is wrong; how then can you lead the covenant? Jin is indeed at fault.
-    readings:
-      - {lemma: 錫, pinyin: cì}
   - first: 008-40a.42
     last: 008-40a.75
     opening: 四王之王

@@ -83,5 +83,6 @@ paragraphs:
     english: While Zhi Ying was in Chu, a merchant of Zheng had planned to smuggle him out in a clothes sack. The plan was made but not yet carried out when Chu sent him home. Later the merchant went to Jin, and Zhi Ying treated him as well as if he had really got him out. The merchant said, “I did not do the deed; dare I take the reward? I am a petty man, and must not so grossly deceive a gentleman.” And he went on to Qi.
     readings:
       - {lemma: 賈, context: 鄭賈, pinyin: gǔ}
+      - {lemma: 褚, pinyin: zhǔ, reason: {zh: 裝衣物的囊, en: A bag for clothing}}
       - {lemma: 賈, context: 之賈, pinyin: gǔ}
       - {lemma: 賈, context: 己賈, pinyin: gǔ}

@@ -16,6 +16,8 @@ paragraphs:
     kind: annals
     vernacular: 九年春天，周曆正月，杞伯來迎接叔姬的靈柩回國。成公會合晉侯、齊侯、宋公、衛侯、鄭伯、曹伯、莒子、杞伯，在蒲地共同結盟。成公從盟會回國。二月，伯姬嫁到宋國。夏天，季孫行父到宋國慰問出嫁的伯姬。晉國人送女子來陪嫁。秋七月丙子日，齊侯無野去世。晉國人逮捕了鄭伯。晉國的欒書率領軍隊攻打鄭國。冬十一月，安葬齊頃公。楚國的公子嬰齊率領軍隊攻打莒國。庚申日，莒國潰散。楚國人攻入鄆地。秦國人、白狄攻打晉國。鄭國人包圍許國。修築內城。
     english: In the ninth year, in spring, in the king’s first month, the Earl of Qǐ came to receive Shu Ji’s coffin and took it home. The duke met the Marquis of Jin, the Marquis of Qi, the Duke of Song, the Marquis of Wey, the Earl of Zheng, the Earl of Cao, the Viscount of Ju and the Earl of Qǐ, and they made a covenant together at Pu. The duke returned from the meeting. In the second month Bo Ji went in marriage to Song. In summer Jisun Xingfu went to Song to confirm the marriage. Men of Jin brought a companion bride. In autumn, in the seventh month, on the day bingzi, Wuye, Marquis of Qi, died. The men of Jin seized the Earl of Zheng. Luan Shu of Jin led an army and attacked Zheng. In winter, in the eleventh month, Duke Qing of Qi was buried. Prince Yingqi of Chu led an army and attacked Ju. On the day gengshen, Ju collapsed. The men of Chu entered Yun. Men of Qin and the White Di attacked Jin. The men of Zheng besieged Xu. We walled the inner city.
+    readings:
+      - {lemma: 頃, pinyin: qīng}
     variants:
       - lemma: 鄆
         kind: textual

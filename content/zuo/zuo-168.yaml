@@ -46,7 +46,6 @@ paragraphs:
     readings:
       - {lemma: 奸, pinyin: gān}
       - {lemma: 好, pinyin: hào}
-      - {lemma: 費, pinyin: bì, reason: {zh: 地名, en: A place name}}
   - first: 008-283a.61
     last: 008-284a.17
     opening: 康公我之
@@ -82,6 +81,7 @@ paragraphs:
     vernacular: 晉國的欒書統率中軍，荀庚輔佐他；士燮統率上軍，郤錡輔佐他；韓厥統率下軍，荀罃輔佐他；趙旃統率新軍，郤至輔佐他。郤毅為晉侯駕車，欒鍼做車右。孟獻子說：「晉國的將帥和士兵齊心，這次出兵必定立大功。」五月丁亥日，晉軍率領諸侯的軍隊與秦軍在麻隧交戰。秦軍大敗，晉軍俘獲了秦國的成差和不更女父。曹宣公在軍中去世。軍隊於是渡過涇水，到達侯麗才回師。在新楚迎接晉侯。成肅公在瑕地去世。
     english: Luan Shu of Jin commanded the central army, with Xun Geng as second; Shi Xie the upper army, with Xi Qi as second; Han Jue the lower army, with Xun Ying as second; and Zhao Zhan the new army, with Xi Zhi as second. Xi Yi drove the ruler’s chariot, and Luan Qian was spearman on the right. Meng Xianzi said, “Jin’s commanders and men are in harmony. The army is sure to win a great success.” In the fifth month, on the day dinghai, the Jin army with the armies of the lords fought the Qin army at Masui. Qin was routed, and Cheng Chai and the officer Rufu were captured. Duke Xuan of Cao died with the army. The army then crossed the Jing and went as far as Houli before turning back. It met the Marquis of Jin at Xinchu. Duke Su of Cheng died at Xia.
     readings:
+      - {lemma: 鍼, pinyin: qián}
       - {lemma: 乘, pinyin: shèng}
       - {lemma: 差, pinyin: chāi, reason: {zh: 人名, en: A personal name}}
       - {lemma: 女, pinyin: rǔ}

@@ -153,6 +153,9 @@ paragraphs:
     opening: 公從之有
     vernacular: 晉侯聽從了。前面有一片泥沼，晉軍就都從左右兩邊繞開。步毅為晉厲公駕車，欒鍼做車右。彭名為楚共王駕車，潘黨做車右。石首為鄭成公駕車，唐苟做車右。欒氏、范氏率領自己的家兵在兩側護著晉侯前進。晉侯的車陷進了泥沼。欒書想讓晉侯坐到自己車上。他兒子欒鍼說：「欒書退下！國家有重大的任務，你怎麼能一個人包辦？而且侵犯別人的職權，是冒犯；丟下自己的職責，是怠慢；離開自己的部屬，是擾亂。這三條罪名，是不能犯的。」於是他把晉侯的車抬出了泥沼。
     english: The duke followed this advice. There was a bog ahead, and all went left or right to avoid it. Bu Yi drove for Duke Li of Jin, with Luan Qian on the right. Peng Ming drove for King Gong of Chu, with Pan Dang on the right. Shi Shou drove for Duke Cheng of Zheng, with Tang Gou on the right. The Luan and Fan families flanked the duke with their own men as he advanced, and his chariot sank in the bog. Luan Shu was going to take him into his own, but his son Qian said, “Shu, stand back! The state has great tasks; how can you take them all on yourself? To encroach on another’s office is presumption, to neglect your own is slackness, and to leave your post is misconduct. That is three offenses, and you must not commit them.” Then he heaved the duke’s chariot out of the bog.
+    readings:
+      - {lemma: 鍼, context: 鍼為, pinyin: qián}
+      - {lemma: 鍼, context: 鍼曰, pinyin: qián}
   - first: 008-361a.2
     last: 008-362a.1
     opening: 癸巳潘尪
@@ -188,6 +191,7 @@ paragraphs:
     readings:
       - {lemma: 為, pinyin: wèi}
       - {lemma: 中, pinyin: zhòng}
+      - {lemma: 鍼, pinyin: qián}
       - {lemma: 夫, pinyin: fú}
       - {lemma: 好, context: 好以眾, pinyin: hào}
       - {lemma: 好, context: 好以暇, pinyin: hào}
@@ -197,6 +201,7 @@ paragraphs:
     vernacular: 晉侯答應了。欒鍼派使者拿著酒器盛了酒，到子重那裡，說：「我們國君缺少人手，讓欒鍼拿著矛侍奉，因此不能親自來犒勞您的隨從，派我代為送酒。」子重說：「那位先生曾經在楚國同我說過一番話，必定是為了這個緣故。他的記性不是很好嗎？」他接過酒喝了，放走使者，又擂起鼓來。這一仗從早晨開始，直到星星出來還沒有結束。子反命令軍官查點傷員，補充步兵和車兵，修理鎧甲兵器，陳列戰車馬匹，雞叫就吃飯，只等命令。
     english: The duke agreed. Luan Qian sent an envoy with a flask of wine to Zichong, saying, “Our ruler is short of men and has Qian attending him with a spear, so he cannot come to refresh your followers. He has sent me to offer this drink in his place.” Zichong said, “That gentleman once talked with me in Chu; that must be the reason. What a good memory he has!” He took it and drank, let the envoy go and resumed his drumming. They had begun fighting at dawn and had not finished when the stars appeared. Zifan ordered his officers to check the wounded, fill up the infantry and chariot crews, repair armor and weapons, inspect chariots and horses, eat at cockcrow and await orders.
     readings:
+      - {lemma: 鍼, pinyin: qián}
       - {lemma: 從, pinyin: zòng}
       - {lemma: 識, pinyin: zhì}
   - first: 008-366a.8

@@ -53,6 +53,7 @@ paragraphs:
     vernacular: 十七年春天，周曆正月，鄭國的子駟侵襲晉國的虛地、滑地。衛國的北宮括救援晉國，侵襲鄭國，到達高氏。夏五月，鄭國的太子髡頑和侯獳到楚國做人質，楚國的公子成、公子寅到鄭國駐守。成公會合尹武公、單襄公和諸侯攻打鄭國，從戲童打到曲洧。晉國的范文子從鄢陵回來，叫他的祝宗祈求讓他死，說：「國君驕橫奢侈，卻戰勝了敵人，這是上天加重他的毛病，禍難就要發生了。愛我的人只管詛咒我，讓我快點死，不要趕上禍難，就是范氏的福氣。」六月戊辰日，范文子去世。
     english: In the spring of the seventeenth year, in the king’s first month, Zisi of Zheng invaded Xu and Hua in Jin. Beigong Kuo of Wey came to Jin’s aid and invaded Zheng as far as Gaoshi. In summer, in the fifth month, Kunwan, heir of Zheng, and Hou Nou became hostages in Chu, and Prince Cheng and Prince Yin of Chu garrisoned Zheng. The duke joined Duke Wu of Yin, Duke Xiang of Shan and the lords in attacking Zheng from Xitong to Quwei. When Fan Wenzi of Jin came back from Yanling, he had his family invocator pray for his death. He said, “Our ruler is proud and extravagant, and he has beaten the enemy. Heaven is making his sickness worse, and disaster is about to break out. Let those who love me only curse me, so that I die quickly and do not live to see it. That would be a blessing for the Fan family.” In the sixth month, on the day wuchen, he died.
     readings:
+      - {lemma: 戲, pinyin: xī, reason: {zh: 地名, en: A place name}}
       - {lemma: 難, context: 難將, pinyin: nàn}
       - {lemma: 祝, context: 祝我, pinyin: zhòu}
   - first: 008-398a.2

@@ -74,4 +74,5 @@ paragraphs:
     vernacular: 六月，襄公會見單頃公和諸侯。己未日，在雞澤共同結盟。晉侯派荀會到淮水邊迎接吳子，吳子沒有來。楚國的子辛做令尹，侵奪小國來滿足私欲，陳成公便派袁僑到會求和。晉侯派和組父通告諸侯。秋天，叔孫豹和諸侯的大夫與陳國的袁僑結盟，這是因為陳國請求歸服。
     english: In the sixth month the duke met Duke Qing of Shan and the lords, and on the day jiwei they made a covenant together at Jize. The Marquis of Jin sent Xun Hui to meet the Viscount of Wu on the Huai, but he did not come. Zixin, now prime minister of Chu, was preying on the small states, so Duke Cheng of Chen sent Yuan Qiao to the meeting to seek peace. The Marquis of Jin had He Zufu inform the lords. In autumn Shusun Bao and the grandees of the lords made a covenant with Yuan Qiao, since Chen had asked to submit.
     readings:
+      - {lemma: 頃, pinyin: qīng}
       - {lemma: 父, pinyin: fǔ}

@@ -55,7 +55,9 @@ paragraphs:
     readings:
       - {lemma: 見, pinyin: xiàn}
       - {lemma: 內, pinyin: nà}
+      - {lemma: 含, context: 可含, pinyin: hàn}
       - {lemma: 為, context: 為未, pinyin: wèi}
+      - {lemma: 含, context: 受含, pinyin: hàn}
     variants:
       - lemma: 含
         context: 可含
@@ -70,6 +72,8 @@ paragraphs:
     opening: 晉欒魴帥
     vernacular: 晉國的欒魴率軍跟隨衛國的孫文子攻打齊國。季武子前往晉國拜謝出兵，晉侯設享禮招待他。范宣子執政，賦《黍苗》。季武子站起來，拜了兩拜，叩頭說：「小國仰望大國，就像各種穀物仰望滋潤的雨水。如果能常常滋潤它們，天下都會和睦，豈只是敝國？」他賦了《六月》。
     english: Luan Fang of Jin led an army to follow Sun Wenzi of Wey in attacking Qi. Ji Wuzi went to Jin to give thanks for the campaign, and the marquis feasted him. Fan Xuanzi, now head of the government, recited “Millet Shoots.” Ji Wuzi rose, bowed twice with his head to the ground and said, “Small states look up to a great one as the hundred grains look up for enriching rain. If you always enrich them, the whole world will be in harmony, not our humble state alone.” He recited “The Sixth Month.”
+    readings:
+      - {lemma: 膏, context: 膏之, pinyin: gào}
     variants:
       - lemma: 輯
         kind: textual

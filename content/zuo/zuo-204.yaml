@@ -58,6 +58,7 @@ paragraphs:
     vernacular: 齊子第一次到齊國聘問，這是合於禮的。冬天，季武子前往宋國，回報向戌的聘問。褚師段迎接他去接受享禮，他賦了《常棣》的第七章直到末章。宋國人送給他豐厚的財禮。他回國復命，襄公設享禮招待他，他賦了《魚麗》的最後一章。襄公賦《南山有臺》。武子離開座位，說：「下臣不敢當。」
     english: Qizi went to Qi on the first friendly mission since the war. This accorded with ritual. In winter Ji Wuzi went to Song to return Xiang Xu’s mission. Chushi Duan met him and brought him to a feast, where he recited “The Cherry Tree” from the seventh stanza to the end. Song gave him rich gifts. When he came home and reported, the duke feasted him, and he recited the last stanza of “Fish in the Trap.” The duke recited “On the Southern Hill Grows Sedge.” Wuzi left his place and said, “I am not worthy of it.”
     readings:
+      - {lemma: 褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 麗, pinyin: lí}
   - first: 009-472a.2
     last: 009-473a.1

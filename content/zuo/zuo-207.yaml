@@ -35,6 +35,7 @@ paragraphs:
     vernacular: 夏季，晉國人徵召鄭國前去朝見。鄭國人派少正公孫僑答覆說：「在晉國先君悼公九年，我們國君即位。即位八個月，我國先大夫子駟就跟隨國君來朝見執事，執事對我們國君不加禮遇，國君感到害怕。因為這一趟，我國在二年六月朝見了楚國，晉國因此發動戲地之役。那時楚國還很強盛，卻對敝國以禮相待。敝國想跟從執事，又怕犯下大錯，心想：『晉國恐怕會說我們對有禮的國家不恭敬』，所以不敢對楚國有二心。我國四年三月，先大夫子蟜又跟隨國君到楚國觀察有無可乘之機，晉國於是發動蕭魚之役。我們認為敝國緊靠晉國，拿草木來比，我們就是它散發的氣味，怎麼敢不一致？
     english: 'In summer Jin summoned Zheng to court. Zheng had the assistant minister Gongsun Qiao reply: “Our ruler acceded in the ninth year of Duke Dao, Jin’s late lord. Eight months after his accession our late grandee Zisi accompanied him on a court visit to your officers. They showed him no courtesy, and he was afraid. Because of that journey we paid a court visit to Chu in the sixth month of our second year, and Jin therefore made the campaign of Xi. Chu was still strong, and it extended courtesy to our humble state. We wished to follow your officers but feared committing a great fault, thinking, ‘Jin will say that we do not respect those who observe ritual.’ So we dared not desert Chu. In the third month of our fourth year our late grandee Zijiao again accompanied our ruler, to look for an opening in Chu, and Jin then made the campaign of Xiaoyu. We reflected that our state lies close to Jin: if Jin is a plant, we are its scent. How could we dare to differ?'
     readings:
+      - {lemma: 戲, pinyin: xī, reason: {zh: 地名, en: A place name}}
       - {lemma: 差, pinyin: cī}
     variants:
       - lemma: 池
@@ -54,7 +55,6 @@ paragraphs:
       - {lemma: 與, pinyin: yù}
       - {lemma: 間, context: 間二, pinyin: jiàn}
       - {lemma: 罷, pinyin: pí}
-      - {lemma: 任, pinyin: rén}
     variants:
       - lemma: 燔
         kind: textual

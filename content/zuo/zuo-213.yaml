@@ -96,7 +96,6 @@ paragraphs:
       - {lemma: 為, context: 之為, pinyin: wèi}
       - {lemma: 為, context: 若為, pinyin: wèi}
       - {lemma: 為, context: 而為, pinyin: wèi}
-      - {lemma: 任, pinyin: rén}
       - {lemma: 枕, pinyin: zhèn}
     famousLines:
       - {lemma: 君為社稷死則死之為社稷亡則亡之, english: 'If a ruler dies for the altars of the state, one dies with him; if he goes into exile for them, one goes with him.'}

@@ -44,6 +44,8 @@ paragraphs:
     opening: 夙興夜寐
     vernacular: 「早起晚睡，從早到晚處理政事，由此可知他體恤百姓。這三件事，是禮的大綱。有禮就不會失敗。如今楚國濫用的刑罰很多，它的大夫逃命到四方各國，做了別國的主要謀士，來危害楚國，以至不可救治，這就是我所說的不能用人。子儀作亂時，析公逃到晉國，晉國人把他安置在國君戰車的後面，讓他做主要謀士。繞角之戰，晉軍將要撤逃了，析公說：『楚軍輕浮，容易震動。如果多擂戰鼓，同時發聲，在夜裡全軍進攻，楚軍一定逃走。』晉國人聽從了，楚軍當夜潰散。晉國於是侵襲蔡國，偷襲沈國，俘虜了沈國國君，在桑隧打敗申、息兩地的軍隊，俘獲申麗而回。鄭國從此不敢向南親附楚國。楚國失掉中原，就是析公造成的。雍子的父兄誣陷雍子，國君和大夫不替他分辨是非，雍子逃到晉國，晉國人給他鄐邑，讓他做主要謀士。
     english: “They rose early, retired late, and attended to government morning and evening; thus we know that they cared for the people. These three are the great principles of ritual. With ritual there is no defeat. Now Chu punishes far too freely. Its grandees flee for their lives in all directions and become chief strategists for others, harming Chu beyond cure. That is what I mean by being unable to use them. In Ziyi’s revolt the lord of Xi fled to Jin, which placed him behind the ruler’s chariot and made him chief strategist. At Raojiao, when Jin was about to run, he said, ‘The Chu army is flighty and easily shaken. Beat many drums in unison and attack by night, and it is sure to run.’ Jin did so, and the Chu army scattered in the night. Jin went on to invade Cai, surprise Shen and capture its ruler, and defeat the troops of the Shen and Xi districts at Sangsui, returning with Shen Li as prisoner. After that Zheng dared not look south. Chu’s loss of the central states was the work of the lord of Xi. Yongzi was slandered by his elders, and the ruler and grandees did not set it right. He fled to Jin, which gave him Chù and made him chief strategist.
+    readings:
+      - {lemma: 窕, pinyin: tiāo, reason: {zh: 通「佻」, en: 'For 佻: rash'}}
   - first: 009-656a.102
     last: 009-656a.141
     opening: 彭城之役

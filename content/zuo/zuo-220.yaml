@@ -39,8 +39,6 @@ paragraphs:
     opening: 宋左師請
     vernacular: 宋國的左師向戌請求賞賜，說：「請賜給我免於一死的封邑。」宋公給他六十個邑，他把文書拿給子罕看。子罕說：「凡是諸侯中的小國，晉、楚用武力威懾它們，它們害怕，然後才上下慈愛和睦，慈愛和睦然後才能安定國家，來事奉大國，這是它們生存的原因。沒有威懾就會驕縱，驕縱就會發生禍亂，禍亂發生就必定滅亡，這是它們滅亡的原因。上天生出金、木、水、火、土五種材料，百姓全都要用，廢掉一種都不行，誰能去掉兵器？兵器的設置已經很久了，是用來威懾不法、彰顯文德的。聖人靠它興起，作亂的人因它敗亡。衰敗與興盛、生存與滅亡、昏暗與清明的道理，都是由武力而來，您卻想去掉它，不是騙人嗎！用騙人的辦法蒙蔽諸侯，沒有比這更大的罪了。縱然沒有受到嚴厲的懲罰，卻還要求賞，真是太不知滿足了。」
     english: 'Song’s preceptor of the left asked for a reward: “I request towns for having escaped death in this undertaking.” The duke gave him sixty settlements, and he showed the grant to Zihan. Zihan said, “Jin and Chu overawe the small states with arms. Only in fear are high and low kind and harmonious, and only then can they keep their states at peace and serve the great ones. That is how they survive. With nothing to awe them they grow proud; pride breeds disorder, and disorder brings sure destruction. That is how they perish. Heaven produced the five materials, and the people use them all. Not one can be dispensed with. Who can do away with arms? Arms have long been established, to overawe the lawless and make civil virtue shine. Sages rise by them, and the disorderly fall by them. Fall and rise, survival and ruin, darkness and light all proceed from arms, and you seek to do away with them. Is that not a fraud? No offense is greater than blinding the states with a fraud. You have been spared severe punishment, and you ask for a reward as well. That is greed in the extreme.”'
-    readings:
-      - {lemma: 厭, pinyin: yān}
     variants:
       - lemma: 蔽
         kind: textual

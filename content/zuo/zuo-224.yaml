@@ -49,6 +49,8 @@ paragraphs:
     opening: 葬靈王鄭
     vernacular: 安葬周靈王時，鄭國的上卿子展有事不能離開。子展派印段去。伯有說：「他太年輕，不行。」子展說：「與其沒有人去，派個年輕的，不還是好些嗎？《詩》說：『天子的差事沒有止息，沒有工夫安坐休息。』東西南北，誰敢安居？我們堅定地事奉晉、楚，正是為了捍衛王室。只要天子的事沒有荒廢，哪有什麼常例？」於是派印段到周王室去。
     english: At the burial of King Ling, Zheng’s senior minister Zizhan was occupied, and he sent Yin Duan. Boyou said, “He is too young. It will not do.” Zizhan said, “Is not a young man better than no one at all? The Songs say, ‘The king’s business never ends; I have no leisure to sit and rest.’ East, west, south or north, who dares live at ease? We steadfastly serve Jin and Chu in order to shield the royal house. So long as the king’s business is not neglected, what does precedent matter?” So Yin Duan was sent to Zhou.
+    readings:
+      - {lemma: 蕃, pinyin: fān, reason: {zh: 通「藩」, en: 'For 藩: a protective screen'}}
     variants:
       - lemma: 皇
         kind: textual
@@ -78,7 +80,6 @@ paragraphs:
     english: Duke Ping of Jin was born of a woman of Qǐ, and so he took Qǐ’s affairs in hand. In the sixth month Zhi Daozi assembled the grandees of the states to wall Qǐ. Meng Xiaobo joined them, and Zitaishu and Boshi went from Zheng. Zitaishu met Taishu Wenzi and talked with him. Wenzi said, “This walling of Qǐ goes too far!” Zitaishu said, “What can be done? Jin cares nothing for the decay of the Zhou lineage, but shelters a remnant of Xia. One can see that it will abandon the states of the Ji surname. If it abandons them, who will turn to it? I have heard that to abandon one’s own and go over to strangers is called estranged virtue. The Songs say, ‘They draw close to their neighbors, and their in-laws throng about them.’ Jin is no longer neighborly. Who will throng about it?”
     readings:
       - {lemma: 知, context: 知悼, pinyin: zhì, reason: {zh: 姓氏, en: A surname}}
-      - {lemma: 屏, pinyin: bǐng}
   - first: 009-750a.2
     last: 009-751a.1
     opening: 齊高子容

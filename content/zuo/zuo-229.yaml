@@ -20,7 +20,6 @@ paragraphs:
     vernacular: 三十一年春季，周曆正月，穆叔從盟會回國。他去見孟孝伯，告訴他說：「趙孟快要死了。他說話苟且，只顧眼前，不像百姓的主人。而且年紀不滿五十，卻絮絮叨叨像八九十歲的人，活不長了。如果趙孟死了，執政的大概是韓起吧！您何不和季孫說說，可以及早同他建立友好關係，他是個君子。晉君將要失去政權了，如果不建立關係，讓他及早為魯國作些準備，等到政權落在大夫手裡，韓起懦弱，大夫們大多貪婪，索求沒有滿足的時候，齊國、楚國又不足以依靠，魯國可就危險了！」孝伯說：「人能活多久，誰能不苟且？早上還不知道能否活到晚上，哪裡用得著建立關係？」
     english: In the spring of the thirty-first year, in the king’s first month, Mushu returned from the meeting. He visited Meng Xiaobo and told him, “Zhao Meng is going to die. He talks only of getting by, unlike a master of the people. And though not yet fifty, he rambles like a man of eighty or ninety. He cannot last. If he dies, Master Han will surely head the government. Why not speak to Jisun about cultivating him? He is a gentleman. The ruler of Jin is about to lose control. Unless we cultivate Han and have him provide early for Lu, then when power lies with the grandees, with Han weak and most of them greedy and insatiable, and with Qi and Chu not to be relied on, Lu will have much to fear!” Xiaobo said, “How long is a man’s life? Who does not just get by? In the morning we cannot count on the evening. What is the use of cultivating anyone?”
     readings:
-      - {lemma: 厭, pinyin: yān}
       - {lemma: 朝, pinyin: zhāo}
   - first: 009-812a.32
     last: 009-813a.1

@@ -67,6 +67,7 @@ paragraphs:
     vernacular: 穆叔吟誦《鵲巢》，趙孟說：「我不敢當。」穆叔又吟誦《采蘩》，說：「小國就是那白蒿，大國愛惜著使用它，它怎會不聽從命令？」子皮吟誦《野有死麇》的最後一章，趙孟吟誦《常棣》，並且說：「我們兄弟親密而安好，可以不讓那長毛狗叫了。」穆叔、子皮和曹國的大夫起身下拜，舉起犀角杯說：「小國依靠您，知道可以免於罪過了。」大家喝酒喝得很高興，趙孟出來後說：「我不會再有這樣的歡樂了。」
     english: Mushu recited “The Magpie’s Nest.” Zhao Meng said, “I am not worthy of it.” Mushu then recited “Gathering Artemisia,” saying, “The small states are the artemisia. If the great state uses them sparingly, what command will they not obey?” Zipi recited the last stanza of “A Dead Deer in the Wilds.” Zhao Meng recited “The Cherry Tree” and added, “If we brothers are close and at peace, the shaggy dog can be kept from barking.” Mushu, Zipi and the grandee of Cao rose, bowed, and raised their horn cups, saying, “With you to rely on, we small states know that we shall escape blame.” They drank happily. As he left, Zhao Meng said, “I shall not know this again.”
     readings:
+      - {lemma: 省, pinyin: shěng}
       - {lemma: 樂, pinyin: lè}
     variants:
       - lemma: 尨

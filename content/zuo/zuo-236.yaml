@@ -58,6 +58,7 @@ paragraphs:
     english: Houzi of Qin had been a favorite of Duke Huan and was like a second ruler beside Duke Jing. His mother said, “If you do not leave, I fear you will be called to account.” On the day guimao, Qian, that is, Houzi, went to Jin with a thousand carriages. The Annals says, “Qian, younger brother of the Earl of Qin, fled to Jin,” to blame the earl. Houzi feasted the Marquis of Jin. He made a bridge of boats on the Yellow River and stationed carriages every ten li from Yong to Jiang. They went back for the gifts that accompany the toasts, making eight round trips before the feast was over. The marshal Hou asked, “Are these all the carriages you have?” He replied, “These may be called many. If I could have had fewer, how would I have come to see you?” Ru Shuqi, that is, the marshal, told the marquis, adding, “The Qin prince is sure to go home. I have heard that a gentleman who knows his faults will surely make good plans, and good plans are what Heaven assists.”
     readings:
       - {lemma: 鍼, context: 鍼適, pinyin: qián, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 鍼, context: 鍼出, pinyin: qián}
       - {lemma: 少, pinyin: shǎo}
       - {lemma: 見, pinyin: xiàn}
   - first: 010-29a.2
@@ -89,6 +90,7 @@ paragraphs:
       - {lemma: 行, context: 行五, pinyin: háng}
       - {lemma: 乘, pinyin: shèng}
       - {lemma: 陳, context: 陳以, pinyin: zhèn}
+      - {lemma: 拒, pinyin: jǔ, reason: {zh: 通「矩」, en: 'For 矩: a square formation'}}
       - {lemma: 陳, context: 陳而, pinyin: zhèn}
     variants:
       - lemma: 阨

@@ -54,7 +54,6 @@ paragraphs:
     english: 'In autumn Gongsun Hei of Zheng planned a revolt, wanting to remove the Yous and take their place, but his wound broke out again and he did not go through with it. The Sis and the other grandees wanted to kill him. Zichan heard of it at the frontier and, fearing he would be too late, came by relay carriage. He sent an officer to list the man’s offenses: “At the time of Boyou’s revolt we did not punish you, being occupied with the great states. Your appetite for disorder is insatiable, and the state cannot bear you. You attacked Boyou on your own authority; that is your first offense. You fought your cousin for a wife; that is your second. At the covenant of Xunsui you usurped a place as though by the ruler’s order; that is your third. With three capital offenses, how can you be borne? If you do not die quickly, the supreme penalty will follow.”'
     readings:
       - {lemma: 數, pinyin: shǔ}
-      - {lemma: 厭, pinyin: yān}
       - {lemma: 女, context: 女堪, pinyin: rǔ}
       - {lemma: 女, context: 女矯, pinyin: rǔ}
   - first: 010-57a.29

@@ -38,6 +38,7 @@ paragraphs:
     english: “Fearing that this was not enough, they taught them loyalty, spurred them with good conduct, and instructed them in their tasks. They employed them with mildness, faced them with reverence, oversaw them with strength, and judged them with firmness. They still sought sage superiors, discerning officials, loyal and trustworthy elders, and kind teachers. Only then could the people be employed without disaster and disorder. When the people know that there is a code, they lose their awe of superiors. They all grow contentious, appeal to the text, and try their luck at winning. They cannot be governed. When Xia’s government was in disorder, it made the Code of Yu. When Shang’s was in disorder, it made the Code of Tang. When Zhou’s was in disorder, it made the Nine Punishments. All three codes arose in ages of decline. Now, as Zheng’s chief minister, you have laid out boundaries and ditches, set up a policy that is reviled, modeled laws on those three, and cast a penal code. Will it not be hard to settle the people by these means?
     readings:
       - {lemma: 辟, context: 辟則, pinyin: pì}
+      - {lemma: 徼, pinyin: jiǎo}
       - {lemma: 辟, context: 辟之, pinyin: pì}
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 參, pinyin: sān}

@@ -43,9 +43,6 @@ paragraphs:
     readings:
       - {lemma: 為, context: 為豐, pinyin: wèi}
       - {lemma: 夫, pinyin: fú}
-      - {lemma: 任, context: 任其事, pinyin: rén}
-      - {lemma: 任, context: 任其先, pinyin: rén}
-      - {lemma: 任, context: 任大, pinyin: rén}
       - {lemma: 屬, pinyin: zhǔ}
       - {lemma: 為, context: 為初, pinyin: wèi}
     variants:
@@ -72,10 +69,8 @@ paragraphs:
     vernacular: 等到子產去晉國，趙景子問他說：「伯有還能做鬼嗎？」子產說：「能。人剛生下來，最先化成的叫作魄，有了魄以後，其中的陽氣叫作魂。享用的東西精美豐富，魂魄就強，因此有精神，以至達到神明的地步。普通男女死於非命，他們的魂魄還能依附在別人身上，成為作祟的惡鬼，何況良霄，是我們先君穆公的後代，子良的孫子，子耳的兒子，敝國的卿，已經三代執政了。鄭國雖然不富厚，或者像俗話說的是個『小小的國家』，但是三代掌握它的政權，他享用的東西很豐富，他汲取的精華很多，他的家族又大，所憑藉的很雄厚，卻死於非命，能夠做鬼，不也是應當的嗎！」
     english: When Zichan went to Jin, Zhao Jingzi asked him, “Can Boyou really act as a ghost?” Zichan said, “He can. What first takes form when a person is born is called the po soul. Once the po is born, its yang part is called the hun soul. If the things he uses are fine and plentiful, his hun and po are strong, and so he has a vital clarity that can become numinous. When an ordinary man or woman dies by violence, their souls can still attach themselves to people and become wanton demons. What then of Liang Xiao, descendant of our former ruler Duke Mu, grandson of Ziliang, son of Zi’er, a minister of our state, whose family governed for three generations? Zheng is not rich; it is, as the saying goes, ‘a tiny little state.’ But they held the handle of its government for three generations. The things he used were abundant, the essences he absorbed were many, and his clan was great. He had much to draw on, and he died by violence. Is it not natural that he can be a ghost?”
     readings:
-      - {lemma: 強, context: 婦強, pinyin: qiǎng}
       - {lemma: 馮, context: 馮依, pinyin: píng}
       - {lemma: 馮, context: 馮厚, pinyin: píng}
-      - {lemma: 強, context: 而強, pinyin: qiǎng}
   - first: 010-197a.2
     last: 010-198a.1
     opening: 子皮之族

@@ -45,7 +45,7 @@ paragraphs:
     vernacular: 「文王、武王、成王、康王分封同母的弟弟，用來護衛周室，也是為了防備周室衰敗，難道能像行冠禮時的黑布帽和孩子的垂髮，用過就拋棄嗎？先王把檮杌這類惡人安置在四方邊遠之地，讓他們抵禦鬼怪，所以允姓的壞人住在瓜州。伯父的先君惠公從秦國回來，把他們引誘過來，讓他們逼迫我們姬姓各國，進入我們的郊野，戎人於是佔取了這些地方。戎人佔有中原，是誰的過錯？后稷培植了天下，現在卻由戎人控制，不是叫人很難堪嗎？請伯父考慮！我對於伯父，就像衣服有冠冕，樹木有根、水流有源，百姓有謀主。伯父如果撕毀冠冕，拔掉樹根，堵塞水源，專斷地拋棄謀主，那麼即使是戎狄，眼裡又哪裡會有我這個天子？」
     english: “Wen, Wu, Cheng and Kang enfeoffed their full brothers as a screen for Zhou, and against the day of its decline. Are we like a boy’s first cap or his childhood locks, to be thrown away once used? The former kings settled Taowu and his kind on the four frontiers to ward off goblins, and so the villains of the Yun surname lived in Guazhou. When your ancestor Duke Hui returned from Qin, Uncle, he lured them here and let them press on our Ji states and enter our outskirts, which the Rong then took. Whose fault is it that the Rong are in the central states? Lord Millet planted the world, and now the Rong control it. Is that not hard? Consider it, Uncle! I am to you as the cap to the robe, as root and source to tree and stream, as the chief counselor to the people. If you tear the cap and smash the crown, pull up the root and block the source, and willfully discard the counselor, what regard will even the Rong and Di have for me, the One Man?”
     readings:
-      - {lemma: 屏, pinyin: bǐng}
+      - {lemma: 蕃, pinyin: fān, reason: {zh: 通「藩」, en: 'For 藩: a protective screen'}}
       - {lemma: 為, pinyin: wèi}
     variants:
       - lemma: 魅

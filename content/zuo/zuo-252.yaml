@@ -124,8 +124,6 @@ paragraphs:
       - {lemma: 見, context: 見高, pinyin: xiàn}
       - {lemma: 見, context: 見而, pinyin: xiàn}
       - {lemma: 語, pinyin: yù}
-      - {lemma: 任, context: 任是, pinyin: rén}
-      - {lemma: 任, context: 任罪, pinyin: rén}
       - {lemma: 喪, pinyin: sàng}
       - {lemma: 夫, context: 夫人, pinyin: fú}
   - first: 010-261a.2

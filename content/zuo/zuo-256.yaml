@@ -107,8 +107,6 @@ paragraphs:
     opening: 既復王問
     vernacular: 回國覆命以後，平王問起犨、櫟的事，他脫去上衣請罪說：「臣犯了過錯，違背了命令，沒有交還。」平王握著他的手說：「您不要自責！先回去吧，我以後有事，還會告訴您的。」過了幾年，芋尹申亥把靈王棺柩的下落報告平王，於是改葬了靈王。當初，靈王占卜說：「但願我能得到天下！」結果不吉利。他把龜甲扔在地上，罵著天大喊：「這麼一點點東西都不給我，我一定要自己去取。」百姓苦於靈王貪得無厭，所以參加叛亂就像回家一樣。
     english: When he had reported back, the king asked about Chou and Li. He stripped off his outer robe and replied, “I am at fault. I failed in my orders and did not hand them over.” The king took his hand and said, “Do not distress yourself! Go home for now. When I have business, I shall tell you.” Some years later Shen Hai, governor of Yu, reported the whereabouts of the king’s coffin, and it was reburied. Earlier, King Ling had divined, saying, “May I win the world!” It was not auspicious. He threw down the tortoise shell, cursed Heaven, and shouted, “If you will not give me even this trifle, I will take it myself.” The people suffered from his insatiability, and so they joined the revolt as if going home.
-    readings:
-      - {lemma: 厭, pinyin: yān}
     variants:
       - lemma: 詬
         kind: textual

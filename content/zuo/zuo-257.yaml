@@ -23,8 +23,6 @@ paragraphs:
     opening: 次于衛地
     vernacular: 晉軍駐紮在衛國境內，羊舌鮒向衛國索取財物，縱容割草砍柴的人胡作非為。衛國人派屠伯送給叔向羹湯和一箱錦緞，說：「諸侯事奉晉國，不敢有二心；何況衛國就在貴國的屋簷下，哪敢有別的念頭？割草砍柴的人和往日不同，謹請您制止。」叔向收下羹湯，退回錦緞，說：「晉國有個羊舌鮒，貪財沒有滿足的時候，也快要遭禍了。這一次的事，您如果用貴國國君的名義把錦緞賜給他，事情就了結了。」客人照辦了，還沒有退出去，羊舌鮒就下了禁令。
     english: While they were encamped in Wey’s territory, Shufu, that is, Yangshe Fu, sought a bribe from Wey and let his foragers run wild. Wey sent Tu Bo to present Shuxiang with a stew and a box of brocade, saying, “The states serve Jin and dare not be disloyal. How much less would Wey, which lies under your eaves, dare have other ideas? The foragers are not behaving as they used to. We venture to appeal to you.” Shuxiang accepted the stew and returned the brocade, saying, “Jin has a certain Yangshe Fu, whose greed for bribes is insatiable. It will soon catch up with him. In this matter, if you give it to him in your ruler’s name, it should stop.” The visitor did so, and before he had withdrawn the foraging was forbidden.
-    readings:
-      - {lemma: 厭, pinyin: yān}
   - first: 010-349a.2
     last: 010-349a.30
     opening: 晉人將尋

@@ -78,7 +78,6 @@ paragraphs:
     english: Ziqi, prime minister of Chu, had done the king a service and knew no limits. He allied himself with the Yang family and was insatiable in his demands. The king was troubled. In the ninth month, on the day jiawu, he killed Dou Chengran, that is, Ziqi, and wiped out the Yang clan. He settled his son Dou Xin at Yun, so as not to forget old merits. In winter, in the twelfth month, Zifu, the Puyu Hou, killed Prince Yihui of Ju. Duke Jiao fled to Qi. Prince Duo fetched Gengyu from Qi. Xi Dang and Prince Chu of Qi escorted him, and Qi was rewarded with land.
     readings:
       - {lemma: 比, pinyin: bì}
-      - {lemma: 厭, pinyin: yān}
     variants:
       - lemma: 厭
         kind: textual

@@ -66,6 +66,7 @@ paragraphs:
     vernacular: 六月，鄅國國君出城巡視稻田，邾國人襲擊鄅國。鄅國人正要關城門，邾國人羊羅砍下關門人的頭提在手裡，於是攻了進去，把人全部俘虜回國。鄅子說：「我沒有地方可回了。」就跟隨妻兒到了邾國，邾莊公歸還了鄅國夫人，卻留下他的女兒。
     english: In the sixth month the ruler of Yu was out inspecting the rice fields when Zhu made a surprise attack. As a man of Yu was shutting the gate, Yang Luo of Zhu took off his head. They then entered and carried everyone home captive. The Viscount of Yu said, “I have nowhere to return to,” and followed his family to Zhu. Duke Zhuang of Zhu gave back his consort but kept his daughter.
     readings:
+      - {lemma: 藉, pinyin: jí}
       - {lemma: 舍, pinyin: shě}
   - first: 010-447a.2
     last: 010-448a.1

@@ -36,7 +36,6 @@ paragraphs:
       - {lemma: 為, pinyin: wèi}
       - {lemma: 辟, pinyin: pì}
       - {lemma: 從, pinyin: zòng}
-      - {lemma: 厭, pinyin: yān}
   - first: 010-492a.57
     last: 010-492a.79
     opening: 斬刈民力

@@ -62,6 +62,8 @@ paragraphs:
     opening: 三月葬蔡
     vernacular: 三月，安葬蔡平公。蔡國的太子朱站錯了位置，站在卑下的地方。魯國去送葬的大夫回來，進見昭子。昭子問起蔡國的事，他照實說了。昭子歎息說：「蔡國恐怕要滅亡了吧！如果不滅亡，這位國君一定不得善終。《詩》說：『在位不懈怠，百姓就得到休息。』如今蔡侯剛即位，就站到卑下的位置上去，他本人也將跟著卑下。」
     english: In the third month Duke Ping of Cai was buried. Zhu, the heir of Cai, missed his place and stood in a lowly one. The grandee who attended the funeral called on Zhaozi on his return. Zhaozi asked about affairs in Cai, and he told him. Zhaozi sighed and said, “Cai will surely perish! If it does not, this ruler will certainly not end well. The Songs say, ‘He is not slack in his place, and the people find rest.’ The Marquis of Cai has only just acceded, and goes to a lowly place. His person will follow.”
+    readings:
+      - {lemma: 塈, pinyin: xì}
   - first: 010-511a.2
     last: 010-512a.1
     opening: 夏晉士鞅

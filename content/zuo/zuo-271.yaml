@@ -38,6 +38,8 @@ paragraphs:
     opening: 邾人城翼
     vernacular: 邾國人到翼地築城，回去時打算從離姑走。公孫鉏說：「魯國會攔截我們。」想從武城折回，沿著山往南走。徐鉏、丘弱、茅地說：「那條路低窪，遇上下雨就走不出來，那就回不去了。」於是從離姑走。魯國的武城人堵住他們的前路，又把他們後路的樹木砍到將斷未斷，等邾軍過去，就把樹推倒，於是消滅了邾軍，俘虜了徐鉏、丘弱、茅地。邾國人向晉國控訴，晉國人前來問罪。叔孫婼到晉國去，晉國人拘捕了他。《春秋》記載「晉人執我行人叔孫婼」，是說他是使者。
     english: Men of Zhu had walled Yi and meant to return by way of Ligu. Gongsun Chu said, “Lu will block us.” He wanted to turn back at Wucheng and go south along the hills. Xu Chu, Qiu Ruo and Mao Di said, “That road is low. If it rains we shall not get out, and then we shall not get home.” So they went by Ligu. The men of Wucheng blocked the way in front and cut the trees behind almost through. When the Zhu troops had passed, they pushed the trees over. They then took the whole force and captured Chu, Ruo and Di. Zhu complained to Jin, which sent to call us to account. Shusun Chuo went to Jin and was seized. The Annals says, “The men of Jin seized our envoy Shusun Chuo,” to show that he was on a mission.
+    readings:
+      - {lemma: 蹶, pinyin: jué}
     variants:
       - lemma: 將御
         kind: textual

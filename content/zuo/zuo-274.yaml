@@ -76,6 +76,7 @@ paragraphs:
     english: The duke was in bed and made to strike him with a halberd, and he ran. The duke said, “Seize him!” but issued no order. He was afraid and did not go out or appear for several months. The duke was not angry. They sent him to speak again. The duke took up a halberd to frighten him, and he ran. They sent him again, and the duke said, “This is no matter for a petty man.” Gongguo then spoke himself. The duke told Zangsun, who thought it difficult. He told Housun, who thought it could be done and urged him on. He told Zijia Yibo, who said, “Slanderers are gambling with you, my lord. If it fails, you will bear the blame. It must not be done. After neglecting the people for several generations, you cannot be sure of success. Besides, he has the government. It will be hard to plot against him.” The duke dismissed him. He objected, “I have now heard your plans. If word leaks out, I shall not die a natural death.” So he lodged in the palace.
     readings:
       - {lemma: 見, pinyin: xiàn}
+      - {lemma: 徼, pinyin: jiǎo}
       - {lemma: 舍, pinyin: shě}
   - first: 010-606a.2
     last: 010-607a.2

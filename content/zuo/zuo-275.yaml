@@ -106,6 +106,7 @@ paragraphs:
       - {lemma: 褚, pinyin: zhǔ}
       - {lemma: 知, pinyin: zhì, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 女, pinyin: rǔ, reason: {zh: 姓氏, en: A surname}}
+      - {lemma: 闕, pinyin: què}
       - {lemma: 塞, pinyin: sài}
     variants:
       - lemma: 女

@@ -31,7 +31,7 @@ paragraphs:
     english: 'On the day jiaxu they made a covenant in King Xiang’s temple. The Jin army left Chenggong Ban to garrison Zhou and went home. In the twelfth month, on the day guiwei, the king entered the Zhuang Palace. Prince Zhao sent a message to the lords: “Long ago King Wu conquered Yin, King Cheng settled the four quarters, and King Kang gave the people rest. They all enfeoffed their full brothers as a screen for Zhou, saying, ‘We will not enjoy the achievements of Wen and Wu alone. And if our descendants go astray, are overthrown, and sink into trouble, there will be those to rescue them.’ When King Yi was afflicted in his body, every one of the lords hurried to his mountains and rivers to pray for him. King Li’s heart was perverse and cruel. The myriad people could not bear it, and made him live at Zhi.'
     readings:
       - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
-      - {lemma: 屏, pinyin: bǐng}
+      - {lemma: 蕃, pinyin: fān, reason: {zh: 通「藩」, en: 'For 藩: a protective screen'}}
       - {lemma: 難, pinyin: nàn}
     variants:
       - lemma: 以蕃
@@ -58,7 +58,6 @@ paragraphs:
     english: '“In the sixth year of King Ding an oracle came down among the people of Qin: ‘Zhou will have a mustached king, well able to perform his duties. The lords will submit and bring offerings, and for two reigns will do their service. Then someone in the royal house will intrude on the throne. The lords will take no thought for it, and will suffer disorder and disaster.’ King Ling was born with a mustache. He was most divine and sage and did the lords no wrong. Kings Ling and Jing both completed their reigns. Now the royal house is in disorder. Shan Qi and Liu Di are tearing the world apart, doing nothing but wrong. They say, ‘What fixed rule had the former kings? It is whomever my heart appoints. Who will dare punish me?’ They lead a band of wicked men in making havoc in the royal house. Their encroachments are insatiable and their demands without limit. They habitually profane the spirits, slight and discard the laws, break the common covenants, scorn decorum, and lie about the late king. Jin, acting against the Way, supports and assists them, meaning to give rein to their boundless desires.'
     readings:
       - {lemma: 間, pinyin: jiàn}
-      - {lemma: 厭, pinyin: yān}
       - {lemma: 奸, pinyin: gān, reason: {zh: 通「干」, en: 'For 干: to violate'}}
     variants:
       - lemma: 妖

@@ -95,4 +95,3 @@ paragraphs:
       - {lemma: 比, pinyin: bì}
       - {lemma: 食, context: 軍食, pinyin: sì}
       - {lemma: 屬, pinyin: zhǔ}
-      - {lemma: 厭, pinyin: yān}

@@ -50,7 +50,7 @@ paragraphs:
     vernacular: 二十九年春季，昭公從乾侯回來，住在鄆邑。齊侯派高張來慰問昭公，稱他為「主君」，那是對大夫的稱呼。子家子說：「齊國看不起國君了，國君只是在這裡自取其辱。」昭公就到乾侯去了。
     english: In the spring of the twenty-ninth year the duke returned from Ganhou and stayed at Yun. The Marquis of Qi sent Gao Zhang to console him, and he addressed him as “master,” like a grandee. Zijiazi said, “Qi looks down on you. You will only be humiliated here.” The duke went to Ganhou.
     readings:
-      - {lemma: 祇, pinyin: zhǐ, reason: {zh: 副詞，只是、僅僅。, en: 'An adverb: only, merely.'}}
+      - {lemma: 祇, pinyin: zhǐ}
   - first: 010-688a.2
     last: 010-690a.1
     opening: 三月己卯
@@ -108,7 +108,7 @@ paragraphs:
     english: 'Xianzi asked, “Why are there none now?” He replied, “Every kind of thing has its officer, who studies its methods and thinks of it morning and evening. If he fails in his duty for one day, death overtakes him. If he loses his office, he does not eat. When an officer abides in his calling, his creatures come. If it is abandoned, they lie hidden, stifled, and do not breed. So there were officers of the five phases, called the five officers. They received surnames and lineage names, were enfeoffed as high dukes, and were worshiped as noble spirits. At the altars of soil and grain and the five sacrifices, it is they who are honored and served. The director of wood is Goumang, of fire Zhurong, of metal Rushou, of water Xuanming, and of earth Houtu. The dragon is a water creature. The water office has been abandoned, and so dragons are not caught alive. Otherwise, consider the Zhouyi. Where Qian changes to Gou, it says, ‘A submerged dragon: do not act.’ At Tongren, ‘A dragon appears in the field.’ At Dayou, ‘A flying dragon is in the sky.’ At Guai, ‘A dragon too high has regret.’ At Kun, ‘A flock of dragons appears without a head: good fortune.’ Where Kun changes to Bo, it says, ‘Dragons fight in the wilds.’ If they were not seen morning and evening, who could have described them?”'
     readings:
       - {lemma: 夫, pinyin: fú}
-      - {lemma: 坻, pinyin: dǐ, reason: {zh: 止息，與「伏」連用，指潛伏不出。, en: 'To stop; with 伏, to lie hidden.'}}
+      - {lemma: 坻, pinyin: zhǐ}
       - {lemma: 見, context: 見誰, pinyin: xiàn}
     variants:
       - lemma: 蓐

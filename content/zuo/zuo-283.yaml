@@ -15,6 +15,7 @@ paragraphs:
     english: In winter Zhao Yang and Xun Yin of Jin led an army to build a wall on the bank of the Ru River. They then levied one gu of iron from Jin to cast a penal cauldron, and inscribed on it the penal code made by Fan Xuanzi. Confucius said, “Jin will surely perish! It has lost its standards. Jin should keep the laws and standards that Tangshu received, as the warp and weft of its people, with ministers and grandees upholding them in their order. Thus the people can honor the noble, and the noble can keep their inheritance. That noble and base are not confused is what is meant by standards. For this Duke Wen created the office that keeps the ranks and made the laws of Beilu, and so became leader of the covenant. Now they abandon these standards and make a penal cauldron. The people’s minds will be on the cauldron. Why should they honor the noble? What inheritance will the noble have to keep? With no order of noble and base, how can there be a state? Besides, Xuanzi’s code comes from the muster at Yi. It is a system from a time of disorder in Jin. How can it be made law?”
     readings:
       - {lemma: 夫, context: 夫晉, pinyin: fú}
+      - {lemma: 被, pinyin: pī, reason: {zh: 地名, en: A place name}}
     variants:
       - lemma: 著
         kind: graphic

@@ -74,6 +74,7 @@ paragraphs:
     vernacular: 萇弘說：「是真的。蔡叔是康叔的哥哥，排在衛國前面，不也可以嗎？」子魚說：「從先王的做法來看，是崇尚德行的。從前武王戰勝商朝，成王安定天下，選擇有美德的人分封，作為周朝的屏障。所以周公輔佐王室，治理天下，與周王最為親厚。分給魯公大路車、大旂旗，夏后氏的玉璜，封父的繁弱弓，還有殷朝遺民六個家族：條氏、徐氏、蕭氏、索氏、長勺氏、尾勺氏，讓他們率領本宗各氏，集合旁支的家族，帶領所屬的眾人，來遵從周公的法度。由此接受周朝的命令。這是讓他們在魯國任職辦事，以顯揚周公的美德。
     english: Chang Hong said, “It is. Cai Shu was Kang Shu’s elder brother. Is it not right that Cai precede Wey?” Ziyu said, “To judge by the former kings, it is virtue that is honored. Long ago King Wu conquered Shang and King Cheng secured the conquest. They chose and established men of bright virtue as a hedge and screen for Zhou. So the Duke of Zhou assisted the royal house in governing the world, and was closest to Zhou. To the Duke of Lu were allotted a grand carriage, a great dragon banner, the jade arc of the Xia kings, the Fanruo bow of Fengfu, and six clans of the Yin people, the Tiao, Xu, Xiao, Suo, Changshao and Weishao. They were to lead their main lineages, gather their branches and bring their dependents, to follow the model of the Duke of Zhou. Thus they received their charge from Zhou. They were made to serve in Lu, to display the Duke of Zhou’s bright virtue.
     readings:
+      - {lemma: 蕃, pinyin: fān, reason: {zh: 通「藩」, en: 'For 藩: a protective screen'}}
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 父, pinyin: fǔ}
   - first: 011-59a.36

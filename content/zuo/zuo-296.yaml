@@ -70,6 +70,7 @@ paragraphs:
     vernacular: 晉國有一千輛兵車駐在中牟，衛侯要到五氏去，為路過中牟而占卜，龜甲燒焦了。衛侯說：「可以走！衛國的兵車抵得上他們的一半，寡人抵得上他們的另一半，這就相當了。」於是經過中牟。中牟的人想攻擊他們。衛國的褚師圃流亡在中牟，說：「衛國雖然小，但他們的國君在軍中，是不能戰勝的。齊軍攻下城邑而驕傲，他們的主將地位又低，兩軍相遇，一定能打敗他們，不如去迎擊齊軍。」於是攻打齊軍，把他們打敗了。齊侯把禚、媚、杏三邑送給衛國。齊侯賞賜犂彌，犂彌推辭，說：「有人先登城，下臣是跟著他的；那人膚色白淨，牙齒整齊，披著貍皮斗篷。」
     english: 'A thousand Jin chariots were at Zhongmou. The Marquis of Wey, bound for Wushi, divined about passing it, and the tortoise shell was scorched. He said, “It will do! Wey’s chariots are a match for half of them, and I am a match for the other half. That makes us equal.” So he passed Zhongmou. The men there wanted to attack, but Chushi Pu of Wey, in exile at Zhongmou, said, “Wey is small, but its ruler is present, and it cannot be beaten. The Qi army is proud of taking a city, and its commander is of low rank. Meet it and you will surely win. Better go after Qi.” So they attacked the Qi army and defeated it. The Marquis of Qi gave Zhuo, Mei and Xing to Wey. When he offered Li Mi a reward, Mi declined: “Someone climbed first, and I followed him. He was fair-skinned, with even teeth, and wore a wildcat cloak.”'
     readings:
+      - {lemma: 褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 衣, pinyin: yì}
     variants:
       - lemma: 幘

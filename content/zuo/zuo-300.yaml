@@ -29,6 +29,7 @@ paragraphs:
     readings:
       - {lemma: 費, context: 費公, pinyin: bì, reason: {zh: 地名, en: A place name}}
       - {lemma: 費, context: 帥費, pinyin: bì, reason: {zh: 地名, en: A place name}}
+      - {lemma: 費, context: 費將, pinyin: bì}
     variants:
       - lemma: 墮
         context: 墮三

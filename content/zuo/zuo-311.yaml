@@ -34,6 +34,8 @@ paragraphs:
     opening: 八年春宋
     vernacular: 八年春季，宋公攻打曹國，正要撤回，褚師子肥斷後。曹國人辱罵他，他就停下不走。大軍都等著他。宋公聽說了，發怒，命令回師，於是滅了曹國，捉住曹伯陽和司城公孫彊帶回去，把他們殺了。
     english: In the eighth year, in spring, the Duke of Song was about to withdraw from his attack on Cao, with Chushi Zifei in the rear. The men of Cao jeered at Zifei, and he halted. The army waited for him. When the duke heard, he was furious and ordered it to turn around. He extinguished Cao, took Earl Yang and Qiang, the minister of works, back as prisoners, and put them to death.
+    readings:
+      - {lemma: 褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
     variants:
       - lemma: 詬
         kind: textual

@@ -72,7 +72,7 @@ paragraphs:
       - {lemma: 乘, pinyin: shèng}
       - {lemma: 從, pinyin: zòng}
       - {lemma: 共, pinyin: gōng, reason: {zh: 通「恭」, en: 'For 恭: reverent'}}
-      - {lemma: 祗, pinyin: zhǐ, reason: {zh: 通「祇」, en: 'For 祇: only'}}
+      - {lemma: 祗, pinyin: zhǐ, reason: {zh: 只、僅僅, en: Only; merely}}
   - first: 012-233a.2
     last: 012-235a.1
     opening: 吳申叔儀

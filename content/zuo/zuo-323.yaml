@@ -56,5 +56,7 @@ paragraphs:
     opening: 大子聞之
     vernacular: 太子聽了，很害怕，派石乞、盂黶下臺去抵擋子路，他們用戈擊中子路，砍斷了他的冠纓。子路說：「君子就是死，冠也不能脫落。」他繫好冠纓而死。孔子聽說衛國發生變亂，說：「高柴大概會回來，仲由是要死的了。」孔悝立蒯聵為君，就是莊公。莊公忌恨原來的執政大臣，想把他們全部除掉，先對司徒瞞成說：「寡人在外面遭受苦難很久了，請您也去嘗一嘗。」瞞成回去告訴褚師比，想和他一起攻打莊公，沒有做成。
     english: The heir heard this and was afraid. He sent Shi Qi and Yu Yan down to oppose Zilu, and they struck him with their dagger-axes, cutting his cap strings. Zilu said, “When a gentleman dies, his cap does not come off.” He tied the strings and died. When Confucius heard of the disorder in Wey, he said, “Zigao will come back, but Zilu will die.” Kong Kui installed Kuaikui as Duke Zhuang. Duke Zhuang resented the former ministers and wished to be rid of them all. He first said to Man Cheng, the minister of the people, “I have long suffered hardship abroad. Please have a taste of it yourself.” Man Cheng went home and told Chushi Bi, and wanted to attack the duke with him, but nothing came of it.
+    readings:
+      - {lemma: 褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
     famousLines:
       - {lemma: 君子死冠不免, english: 'When a gentleman dies, his cap does not come off.'}

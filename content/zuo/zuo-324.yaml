@@ -21,6 +21,8 @@ paragraphs:
     opening: 十六年春
     vernacular: 十六年春天，衛國的瞞成和褚師比出逃到宋國。
     english: In the sixteenth year, in spring, Man Cheng and Chushi Bi fled to Song.
+    readings:
+      - {lemma: 褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
   - first: 012-292a.2
     last: 012-293a.1
     opening: 衛侯使鄢

@@ -17,7 +17,10 @@ paragraphs:
     english: In the twenty-fifth year, in summer, in the fifth month, on the day gengchen, the Marquis of Wey fled to Song. He had built a Spirit Terrace in the Ji Garden and was drinking there with his grandees when Chushi Shengzi stepped onto the mat in his socks. The duke was angry. Chushi explained, “I have an ailment that makes my feet unlike other men’s. If you saw them you would retch, and so I did not dare take them off.” The duke grew angrier. The grandees pleaded for him, in vain. As Chushi left, the duke jabbed his hand at him like a halberd and said, “I will cut off your feet!” Chushi heard it. Riding with Hai, the minister of justice, he said, “Today I shall be lucky to get away into exile.”
     readings:
       - {lemma: 藉, pinyin: jí}
+      - {lemma: 褚, context: 焉褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 㱿, pinyin: hù, reason: {zh: 通「嗀」, en: 'For 嗀: to retch'}}
+      - {lemma: 褚, context: 可褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
+      - {lemma: 褚, context: 之褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 乘, pinyin: shèng}
     variants:
       - lemma: 藉
@@ -41,6 +44,7 @@ paragraphs:
     vernacular: 衛侯役使三類工匠，長久不讓休息。他讓戲子狡去和拳彌立盟，卻又很親近、信任拳彌。所以褚師比、公孫彌牟、公文要、司寇亥、司徒期依靠三類工匠和拳彌發動叛亂，都拿著鋒利的兵器，沒有兵器的就拿斧頭。他們讓拳彌進入衛侯的宮中，其餘的人從太子疾的宮裡吶喊著攻打衛侯。鄄子士請求抵抗，拳彌拉住他的手，說：「您固然勇敢，可是國君怎麼辦？沒看見先君的下場嗎？國君到哪裡不能滿足願望？而且國君曾經流亡在外，難道一定不能回來？現在不能抵抗，眾怒難犯。等事情平息下來，就容易離間他們了。」衛侯就出走了。他準備到蒲地去，拳彌說：「晉國不講信用，不行。」準備到鄄地去，拳彌說：「齊國、晉國會爭奪我們，不行。」
     english: 'The duke kept the three kinds of craftsmen at work too long. He had the jester Jiao make a covenant with Quan Mi, an insult, and yet kept Quan Mi very close and trusted him. So Chushi Bi, Gongsun Mimou, Gongwen Yao, Hai the minister of justice and Qi the minister of the people raised a revolt with the help of the craftsmen and Quan Mi. All carried sharp weapons, and those who had none carried axes. They sent Quan Mi into the duke’s palace, and came shouting from the palace of the late heir Ji to attack the duke. Juan Zishi asked to resist them, but Mi caught his hand and said: “You are brave, certainly, but what about our ruler? Did you not see what happened to the last one? Where can a ruler not have his way? Besides, he has been abroad before. Is it certain he will not return? For now it cannot be done; the anger of a crowd is hard to oppose. Once they settle down, they will be easy to divide.” So the duke left. He was going to Pu, but Mi said, “Jin has no good faith. That will not do.” He was going to Juan, but Mi said, “Qi and Jin will fight over us. That will not do.”'
     readings:
+      - {lemma: 褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 要, pinyin: yāo}
       - {lemma: 間, pinyin: jiàn}
   - first: 012-351a.52

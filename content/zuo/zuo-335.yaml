@@ -17,6 +17,7 @@ paragraphs:
     english: 'In the twenty-sixth year, in summer, in the fifth month, Shusun Shu led an army to join Gao Ru and She Yong of Yue and Yue Fa of Song in restoring the Marquis of Wey. Gongsun Mimou was inclined to admit him. Yizi said, “The ruler is obstinate and cruel. Wait a little, and he is sure to do the people harm; then they will side with you.” The armies invaded Waizhou and took great plunder. Wey’s forces went out to oppose them and were badly defeated. The duke dug up the grave of Chushi Dingzi and burned the remains on Pingzhuang. Mimou sent Wangsun Qi to ask Gao Ru privately, “Do you mean to destroy Wey altogether, or only to restore its ruler?” Gao Ru said, “Our ruler’s orders are simply to restore the ruler of Wey, nothing else.” Mimou assembled the people and put it to them: “Our ruler has attacked the state with the Man and Yi, and it has nearly perished. I propose that we admit him.” The people said, “Do not admit him.” He said, “If my exile would do any good, let me leave by the north gate.” The people said, “Do not leave.”'
     readings:
       - {lemma: 少, pinyin: shǎo}
+      - {lemma: 褚, pinyin: zhǔ, reason: {zh: 姓氏, en: A surname}}
     variants:
       - lemma: 掘
         kind: textual
