@@ -51,6 +51,13 @@ paragraphs:
         note:
           zh: 《考文》所據古本作「民時」。今本的「人」一般認為是唐人避太宗諱所改。
           en: The Kaowen’s old copy has 民, “the people.” The received 人 is usually explained as a Tang avoidance of Emperor Taizong’s name.
+      - lemma: 嵎
+        kind: textual
+        text: 禺
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》說《尚書考靈耀》和《史記》把「嵎夷」寫作「禺銕」，是同一個東方地名的不同記音。
+          en: The Shiwen says that the Kaolingyao and the Shiji spell this eastern place 禺銕, another transcription of the same name.
       - lemma: 平
         context: 日平
         kind: textual
@@ -71,6 +78,8 @@ paragraphs:
     opening: 帝曰咨汝羲
     vernacular: 帝堯說：「啊！你們羲氏與和氏，一周年有三百六十六天，要用設置閏月的辦法來確定四季，構成一年。照此切實地督理百官，各項事業就都會興盛。」
     english: The emperor said, “Ah! You Xi and He, a full year has three hundred and sixty-six days. Use an intercalary month to fix the four seasons and complete the year. Regulate the officials faithfully by it, and all their works will flourish.”
+    readings:
+      - {lemma: 釐, pinyin: lí}
   - first: 001-2a.62
     last: 001-2a.74
     opening: 帝曰疇咨若
@@ -100,3 +109,4 @@ paragraphs:
       - {lemma: 載, pinyin: zǎi}
       - {lemma: 否, pinyin: pǐ}
       - {lemma: 女, context: 哉女, pinyin: nǜ}
+      - {lemma: 釐, pinyin: lí}

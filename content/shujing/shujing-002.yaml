@@ -62,6 +62,13 @@ paragraphs:
         note:
           zh: 《釋文》記別本作「狩」。「巡守」重在巡視諸侯所守之地，「巡狩」是後世通行的寫法。
           en: The Shiwen records 狩, the spelling later usual for a royal tour. 守 points to the lands that the lords guard.
+      - lemma: 贄
+        kind: textual
+        text: 摯
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「摯」。見面禮的「贄」，古書常借「摯」字來寫。
+          en: Another copy in the Shiwen has 摯, a frequent early spelling of the word for a gift brought to an audience.
   - first: 002-2a.72
     last: 002-2a.88
     opening: 肇十有二州
@@ -133,4 +140,14 @@ paragraphs:
     english: The emperor said, “Long! I detest slanderous talk and destructive conduct, which alarm my people. I appoint you to be communicator. Morning and night send out my orders and bring in reports, and be truthful.” The emperor said, “Ah! You twenty-two men, be reverent! Always assist in the work of Heaven.” Every three years he examined achievements, and after three examinations he demoted the dull and promoted the bright, and all the works flourished. He divided and dispersed the Three Miao. Shun was called to service at thirty and held office for thirty years; fifty years later he died while on a tour of the regions.
     readings:
       - {lemma: 說, pinyin: shuō}
+      - {lemma: 行, pinyin: xìng}
       - {lemma: 北, pinyin: bèi}
+      - {lemma: 載, context: 載陟, pinyin: zǎi}
+    variants:
+      - lemma: 庸
+        kind: textual
+        text: 用
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「徵用」，把「庸」換成了更通行的同義字。
+          en: The Kaowen’s old copy has 用, the ordinary word for “employ,” in place of the archaic 庸.

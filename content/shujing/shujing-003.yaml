@@ -134,6 +134,7 @@ paragraphs:
     english: 'Examining antiquity, we find the Great Yu, named Wenming, whose influence spread within the four seas and who reverently served the emperor. He said, “If the ruler can feel how hard it is to be a ruler, and the minister how hard to be a minister, government will be in order and the people quick to virtue.” The emperor said, “Yes! If it is truly so, good words will never lie hidden, no worthy will be left in the wilds, and all the states will be at peace. To consult the many, to give up one’s own view and follow others, not to oppress the helpless or abandon the poor: only Emperor Yao could do this.”'
     readings:
       - {lemma: 稽, context: 稽于, pinyin: jī}
+      - {lemma: 舍, pinyin: shě}
   - first: 003-2a.21
     last: 003-2a.46
     opening: 益曰都帝德
@@ -171,6 +172,13 @@ paragraphs:
     vernacular: 帝舜說：「使我能如願地治理天下，四方像草隨風一樣響應，這是你的美德。」帝舜說：「來，禹！洪水向我示警，你實現了諾言，完成了功業，這是你的賢能；你能為國辛勞，能在家節儉，不自滿自大，這也是你的賢能。正因為你不自誇才能，天下沒有人與你爭能；正因為你不自誇功勞，天下沒有人與你爭功。
     english: 'The emperor said, “That I can govern as I wish, with the four quarters stirring as before a wind, is due to your excellence.” The emperor said, “Come, Yu! When the flood gave me warning, you kept your word and finished the work: such is your worth. You can toil for the state and be frugal at home, without complacency or conceit: such is your worth. Because you do not boast, no one in the world disputes your ability; because you do not brag, no one in the world disputes your merit.'
     variants:
+      - lemma: 乃
+        kind: textual
+        text: 女
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「惟女之休」，「女」即「汝」，與「乃」同指皋陶。
+          en: The Kaowen’s old copy has the pronoun 女, “you,” for the possessive 乃; both address Gao Yao.
       - lemma: 降
         kind: textual
         text: 洚
@@ -221,5 +229,12 @@ paragraphs:
         note:
           zh: 《釋文》記別本作「畋」，在這裡指耕田，不指打獵。
           en: The Shiwen records 畋, which here would mean tilling, not its more common sense of hunting.
+      - lemma: 齋
+        kind: textual
+        text: 齊
+        witness: siku-shujing
+        note:
+          zh: 《四庫》本作「齊慄」。「齊」在這裡讀同「齋」，是莊敬的意思。
+          en: 'The Siku edition has 齊, read like 齋: Shun was solemn before his father.'
     famousLines:
       - {lemma: 滿招損謙受益, english: Pride invites loss; humility receives gain.}

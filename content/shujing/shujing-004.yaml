@@ -31,6 +31,8 @@ paragraphs:
     opening: 皋陶曰都亦
     vernacular: 皋陶說：「啊！人的行為有九種德。說一個人有德，就要說出：他做了這件事、那件事。」禹說：「是哪九種？」皋陶說：「寬厚而莊重，柔和而能自立，老實而恭謹，有治事之才而敬慎，馴順而果毅，正直而溫和，簡易而方正，剛健而篤實，強勇而合於道義。表彰能長久保持這些德行的人，就吉利了！
     english: Gao Yao said, “Ah! In conduct there are nine virtues. When we say that a man has virtue, we should say that he did this and did that.” Yu said, “What are they?” Gao Yao said, “To be generous yet firm, mild yet independent, honest yet courteous, capable yet reverent, compliant yet resolute, upright yet gentle, easygoing yet scrupulous, hard yet sincere, strong yet just. Give distinction to those who show these constantly, and there will be good fortune!
+    readings:
+      - {lemma: 行, pinyin: xìng}
   - first: 004-1a.51
     last: 004-1a.66
     opening: 日宣三德夙
@@ -59,6 +61,13 @@ paragraphs:
         note:
           zh: 馬融本作「五庸」，與上下文的「五惇」「五章」「五用」句式一致。
           en: Ma Rong’s text has “five uses,” matching the pattern of fives in the neighboring sentences.
+      - lemma: 章
+        kind: textual
+        text: 彰
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「五彰」，偏重表彰；作「章」則也可以解作禮服上的紋章。
+          en: The Kaowen’s old copy has 彰, “to display.” The received 章 can also mean the emblems on the robes.
       - lemma: 威
         kind: textual
         text: 畏

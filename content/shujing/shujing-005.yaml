@@ -61,6 +61,13 @@ paragraphs:
         note:
           zh: 馬融、鄭玄作「繪」，明說這六種圖案是畫上去的，與下文的刺繡相對。
           en: Ma Rong and Zheng Xuan have 繪, making explicit that these six emblems are painted while the next six are embroidered.
+      - lemma: 粉米
+        kind: textual
+        text: 黺
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》說《說文》把「粉」寫作「黺」，是專指衣上繡紋的字。
+          en: The Shiwen notes that the Shuowen writes the first word as 黺, a character reserved for this design on robes.
   - first: 005-1a.64
     last: 005-1a.78
     opening: 予違汝弼汝
@@ -69,6 +76,14 @@ paragraphs:
     readings:
       - {lemma: 說, pinyin: shuō}
       - {lemma: 識, pinyin: zhì}
+    variants:
+      - lemma: 威
+        kind: textual
+        text: 畏
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「畏之」，即使他們畏懼；「威」「畏」古時通用。
+          en: The Kaowen’s old copy has 畏, “make them fear”; early texts often exchange it with 威, “overawe.”
   - first: 005-1a.79
     last: 005-1a.99
     opening: 禹曰俞哉帝
@@ -86,6 +101,13 @@ paragraphs:
         note:
           zh: 《左傳》引作「明試以功」，與《舜典》相同，指用實績來考核。
           en: 'The Zuo Tradition quotes 試, “test,” as in the Canon of Shun: men are tested by their achievements.'
+      - lemma: 傲
+        kind: textual
+        text: 奡
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記「傲」又作「奡」。《論語》有「奡盪舟」，因此有人把它同下文的「罔水行舟」聯繫起來。
+          en: The Shiwen records the spelling 奡. The Analects names an Ao who pushed a boat, and some connect him with the boats on dry land here.
   - first: 005-1a.100
     last: 005-1a.119
     opening: 予創若時娶

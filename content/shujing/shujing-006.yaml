@@ -38,6 +38,7 @@ paragraphs:
       - {lemma: 沮, pinyin: jū, reason: {zh: 地名, en: A place name}}
       - {lemma: 墳, pinyin: fèn, reason: {zh: 土質肥沃而隆起。, en: 'Of soil: rich and swelling.'}}
       - {lemma: 繇, pinyin: yáo, reason: {zh: 草木茂盛的樣子。, en: 'Luxuriant, of plants.'}}
+      - {lemma: 載, pinyin: zǎi}
     variants:
       - lemma: 載
         kind: textual
@@ -53,6 +54,14 @@ paragraphs:
     english: Between the sea and Mount Tai is Qing Province. The land of the Yu Yi was put in order, and the Wei and Zi were led in their courses. The soil is white and rich, with broad salt flats along the shore. The fields are of the third grade and the tax of the fourth. The tribute is salt, fine kudzu cloth and assorted products of the sea, with silk, hemp, lead, pine and curious stones from the valleys of Mount Tai. The Lai Yi took up herding. The baskets hold wild mulberry silk. Boats go by the Wen to the Ji.
     readings:
       - {lemma: 墳, pinyin: fèn, reason: {zh: 土質肥沃而隆起。, en: 'Of soil: rich and swelling.'}}
+    variants:
+      - lemma: 濰
+        kind: textual
+        text: 維
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「維」，又作「惟」，水名都不加水旁。
+          en: 'The Shiwen records 維 and 惟 in other copies: the river’s name without the water radical.'
   - first: 006-2a.52
     last: 006-2a.68
     opening: 海岱及淮惟
@@ -67,6 +76,27 @@ paragraphs:
         note:
           zh: 「豬」通「瀦」，指水停聚成湖，與家畜無關。
           en: 豬, normally “pig,” stands for 瀦, water collecting in a lake.
+      - lemma: 埴
+        kind: textual
+        text: 戠
+        witness: jingdian-shiwen
+        note:
+          zh: 鄭玄本作「戠」，讀作「熾」，指土色火紅；作「埴」則指土質黏。
+          en: Zheng Xuan’s text has 戠, read as 熾, of fiery red soil. The received 埴 describes its texture, clay.
+      - lemma: 漸
+        kind: textual
+        text: 蔪
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「蔪」，指草木互相包裹，就不是「逐漸」的意思了。
+          en: Another copy in the Shiwen has 蔪, said of tangled plants, which removes the sense “gradually.”
+      - lemma: 包
+        kind: textual
+        text: 苞
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「苞」，指草木叢生；馬融則把「包」解作互相包裹。
+          en: Another copy in the Shiwen has 苞, “growing in clumps.” Ma Rong takes 包 as plants enfolding one another.
       - lemma: 河
         kind: textual
         text: 菏
@@ -79,6 +109,14 @@ paragraphs:
     opening: 淮海惟揚州
     vernacular: 淮河與大海之間是揚州。彭蠡澤已經蓄住了水，成了候鳥棲息的地方。三條江已經入海，震澤得以安定。小竹和大竹遍地生長，草長得繁盛，樹長得高大。這裡的土是潮濕的泥土。田地是第九等，賦稅是第七等，間或出第六等。貢品是三種金屬、美玉、美石、小竹、大竹、象牙、犀皮、鳥羽、旄牛尾和木材。海島的夷人進貢草織的衣服。用竹筐裝的是貝紋的錦，包裹著的橘子、柚子，要等有命令才進貢。進貢的船沿著長江、大海，到達淮河、泗水。
     english: Between the Huai and the sea is Yang Province. Pengli held its waters, and the birds that follow the sun settled there. The three rivers entered the sea, and Lake Zhen was stilled. Small and large bamboos spread; the grass is lush and the trees lofty. The soil is wet mud. The fields are of the ninth grade and the tax of the seventh, with some of the sixth. The tribute is three kinds of metal, jade and fine stones, small and large bamboos, ivory, hides, feathers, hair and timber. The island Yi bring garments of grass. The baskets hold shell-patterned fabric, and the bundles oranges and pomelos, sent when ordered. Boats follow the Yangzi and the sea to the Huai and Si.
+    variants:
+      - lemma: 琨
+        kind: textual
+        text: 瑻
+        witness: jingdian-shiwen
+        note:
+          zh: 馬融本作「瑻」，韋昭讀如「貫」，是這種美石的另一個名稱。
+          en: Ma Rong’s text calls this fine stone 瑻, which Wei Zhao read guan.
   - first: 006-2a.89
     last: 006-2a.109
     opening: 荊及衡陽惟
@@ -122,6 +160,14 @@ paragraphs:
     readings:
       - {lemma: 行, pinyin: háng}
       - {lemma: 華, pinyin: huà}
+    variants:
+      - lemma: 岍
+        kind: textual
+        text: 汧
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記山名又作「汧」，馬融本則作「開」；此山又叫吳岳。
+          en: The Shiwen records 汧 for this mountain, also known as Wuyue; Ma Rong’s text had 開.
   - first: 006-2a.184
     last: 006-2a.200
     opening: 導弱水至于
@@ -129,6 +175,14 @@ paragraphs:
     english: He led the Ruo to Heli, its remaining waters entering the shifting sands. He led the Black River to Sanwei and into the southern sea. He led the Yellow River from Jishi to Longmen, south to the north side of Mount Hua, east to Dizhu, and east again to Mengjin; east past the mouth of the Luo to Dapi; north past the Jiang to Dalu; and north again, where it spread into nine channels, united as the tidal river, and entered the sea.
     readings:
       - {lemma: 華, pinyin: huà}
+    variants:
+      - lemma: 弱
+        kind: textual
+        text: 溺
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「溺水」。「溺」本是這條河的專名，後來才多用作沉溺的意思。
+          en: Another copy in the Shiwen has 溺, originally this river’s own name and only later the usual word for drowning.
   - first: 006-2a.201
     last: 006-2a.217
     opening: 嶓冢導漾東
@@ -148,6 +202,8 @@ paragraphs:
     opening: 九州攸同四
     vernacular: 九州於是統一，四方的土地都可以居住了。九州的山都開通道路，舉行了旅祭，九州的河都疏通了源頭，九州的湖澤都築起了堤防。四海之內的人都來會聚。水、火、金、木、土、穀六府都治理得很好。各地的土壤都相互比較定出等級，謹慎地徵收財賦，一律以上中下三等土壤為準則，在中國之內定出賦稅。又賜給諸侯土地和姓氏，說：「要把敬重我的德行放在首位，不要違背我的作為。」
     english: So the nine provinces were made one, and the land in all four quarters became habitable. Their mountains were cleared and given sacrifices, their rivers cleaned to the source, and their marshes banked. All within the four seas came together. The six storehouses were in excellent order. All the lands were compared and graded, and revenues carefully fixed; taking the three classes of soil as the standard throughout, he settled the taxes of the central states. He granted lands and surnames, saying, “Put reverence for my virtue first, and do not oppose what I do.”
+    readings:
+      - {lemma: 行, pinyin: xìng}
   - first: 006-2a.254
     last: 006-2a.272
     opening: 五百里甸服

@@ -54,6 +54,14 @@ paragraphs:
     english: These Xi and He have overturned their virtue and sunk into drunken disorder. They have betrayed their office and left their posts, been the first to confuse the reckoning of the heavens, and cast their duties far away. On the first day of the last month of autumn, the sun and moon did not meet peacefully in the constellation Chamber. The blind musicians beat drums, the petty officers galloped, and the commoners ran. The Xi and He sat idle in office, hearing and knowing nothing. Blind to the signs in the sky, they have incurred the death decreed by the former kings.
     readings:
       - {lemma: 沈, pinyin: chén}
+    variants:
+      - lemma: 弗
+        kind: textual
+        text: 不
+        witness: zuo-261
+        note:
+          zh: 《左傳》昭公十七年引作「辰不集于房」，用來說明日食時的禮儀。
+          en: The Zuo Commentary, Duke Zhao 17, quotes the line with 不 in a debate over the rites for an eclipse.
   - first: 009-2a.35
     last: 009-3a.1
     opening: 政典曰先時

@@ -15,6 +15,10 @@ paragraphs:
     opening: 王曰格爾眾
     vernacular: 王說：「來吧，你們眾人，都聽我說！不是我這小子敢於發動叛亂，是夏國罪惡太多，上天命令我誅滅它。現在你們眾人會說：『我們的君主不體恤我們，荒廢我們的農事，卻去征伐夏國。』我聽到了你們的話，可是夏王有罪。我敬畏上帝，不敢不去征討。
     english: The king said, “Come, all you people, and hear my words! It is not that I, a little child, dare to start a rebellion. Xia has many crimes, and Heaven has ordered its destruction. Now you say, ‘Our ruler has no pity on us. He sets aside our farming to go and punish Xia.’ I have heard what you say. But the lord of Xia is guilty, and I fear the Lord on High. I dare not fail to punish him.
+    readings:
+      - {lemma: 舍, pinyin: shě}
+      - {lemma: 正, context: 正夏, pinyin: zhēng, reason: {zh: 通「征」, en: 'For 征: to campaign against'}}
+      - {lemma: 正, context: 不正, pinyin: zhēng, reason: {zh: 通「征」, en: 'For 征: to campaign against'}}
     variants:
       - lemma: 不
         context: 不恤

@@ -36,6 +36,14 @@ paragraphs:
     vernacular: 夏王喪盡德行，濫施威刑，對你們四方百姓施行暴虐；你們四方百姓遭受他的殘害，不能忍受這種苦毒，一齊向天地神靈申訴自己無罪。天道賜福給善人，降禍給邪惡的人，所以給夏降下災禍，來顯明它的罪惡。因此我這小子奉行天命，彰明天威，不敢赦免他。我冒昧地用黑色公牛作祭品，明白地稟告上天和后土，請求懲治夏王的罪。於是求得大聖人，與他合力，為你們眾人請求保全性命。上天確實保佑下民，罪人被廢黜而屈服。天命沒有差錯，天下煥然如草木繁榮，億萬人民真正得以生息。
     english: The king of Xia extinguished his virtue and ruled by terror, spreading cruelty among you, the people of all the regions. You suffered his violence and could not bear the bitter poison, and together you declared your innocence to the spirits above and below. The Way of Heaven blesses the good and ruins the dissolute; it sent calamity on Xia to make its guilt plain. So I, a little child, bearing Heaven’s mandate and its manifest majesty, dared not pardon him. I ventured to offer a black bull and to announce it openly to high Heaven and the sovereign spirit, asking that Xia be condemned. Then I sought out the great sage and joined my strength with his, to plead for your lives. Heaven truly protects the people below, and the criminal has been cast down. The Mandate of Heaven does not err. All is bright as the plants and trees, and the millions truly thrive.
     variants:
+      - lemma: 威
+        context: 威以
+        kind: textual
+        text: 畏
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「作畏」，下文「天命明威」也用「畏」字，意思是使人畏懼。
+          en: The Kaowen’s old copy has 畏, “caused fear,” and uses the same word below for Heaven’s terror.
       - lemma: 罹
         kind: textual
         text: 羅

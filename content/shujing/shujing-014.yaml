@@ -29,6 +29,7 @@ paragraphs:
     vernacular: 繼位的王不順從阿衡伊尹，伊尹寫了一篇文書說：「先王時時顧念上天光明的命令，以此事奉天地神靈，對社稷宗廟無不恭敬嚴肅。上天看到他的德行，因此把大命降在他身上，讓他安撫四方。我伊尹親身能夠輔助君主安定民眾，所以您才得以繼承這偉大的基業。我從前親眼見到西邊的夏國，君主以忠信而有善終，輔相也有善終；它後來繼位的王不能善終，輔相也沒有善終。繼位的王要警戒啊！要敬守您的君道，做君主而不像君主，就辱沒了您的祖先。」
     english: 'The new king would not follow his chief minister. Yi Yin wrote to him: “The former king kept his eye on Heaven’s bright mandate, and so served the spirits above and below. At the altars of soil and grain and in the ancestral temple he was never without reverence. Heaven saw his virtue and settled the great mandate on him, to comfort all the regions. I, Yin, was able to help my sovereign settle the people, and so you have inherited this great foundation. I myself once saw how it was in Xia, the city to the west. While its rulers kept faith and ended well, their ministers ended well too. When later kings could not end well, neither could their ministers. Take warning, O king! Revere your office as sovereign. A sovereign who is no sovereign disgraces his ancestors.”'
     readings:
+      - {lemma: 監, pinyin: jiàn}
       - {lemma: 相, context: 相亦惟, pinyin: xiàng}
       - {lemma: 相, context: 相亦罔, pinyin: xiàng}
     variants:
@@ -45,6 +46,21 @@ paragraphs:
     opening: 王惟庸罔念
     vernacular: 王仍像平常一樣，不去想，也不去聽。伊尹於是說：「先王天還沒亮就思考如何光大德行，坐著等待天明；他廣泛尋求傑出的人才，來開導後人。不要丟棄他的命令而自取覆亡。要慎守節儉的德行，懷著長遠的打算。好比掌山澤的虞人張開了弩機，先察看箭尾是否合於準度，然後才發射。要敬守您的本分，遵循您祖先的作為。這樣我就高興了，您也會萬世享有美名。」
     english: The king went on as usual, neither thinking nor listening. Yi Yin then said, “Before daybreak the former king was already making his virtue bright, sitting up to wait for dawn. He sought everywhere for outstanding men to guide his successors. Do not throw away his charge and so overturn yourself. Be careful to practice frugality, and think of lasting plans. Be like the forester who, with his crossbow drawn, checks that the arrow’s notch is true to the mark and only then releases. Be reverent in your aims and follow what your grandfather did. I shall be glad, and you will be praised for ten thousand generations.”
+    variants:
+      - lemma: 俊
+        kind: textual
+        text: 畯
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「畯」。「畯」本指田官，這裡借指才俊。
+          en: Another copy in the Shiwen has 畯, properly a field officer, used here for a man of talent.
+      - lemma: 辭
+        kind: textual
+        text: 孠
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「孠」，是「嗣」的古字；照此便是萬世有後嗣，而不是有美名。
+          en: 'The Kaowen’s old copy has 孠, an old form of 嗣: ten thousand generations of heirs rather than of praise.'
   - first: 014-2a.38
     last: 014-2a.47
     opening: 王未克變伊

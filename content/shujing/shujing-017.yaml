@@ -57,6 +57,7 @@ paragraphs:
     readings:
       - {lemma: 為, context: 為上, pinyin: wèi}
       - {lemma: 為, context: 為下, pinyin: wèi}
+      - {lemma: 為, context: 為民, pinyin: wèi}
     famousLines:
       - {lemma: 德無常師主善為師, english: Virtue has no fixed teacher; whoever puts goodness first is its teacher.}
   - first: 017-2a.56

@@ -22,6 +22,14 @@ paragraphs:
     english: 'Pangeng moved to Yin, and the people were not content with their dwelling. He called his many kinsmen to go out with a solemn declaration: “Our king has come and made his home here. He values our people and would not have them all destroyed. If you cannot help one another to live, what use is it to consult the oracle? The former kings had their practice and reverently heeded the Mandate of Heaven. Even so they had no lasting rest and no lasting city; by now there have been five capitals. If we do not follow the old example, we fail to see that Heaven will cut off our mandate. How then could we carry on the former kings’ achievements? As a fallen tree puts out shoots, Heaven will prolong our mandate in this new city, so that we continue and restore their great work and bring peace to the four quarters.”'
     readings:
       - {lemma: 稽, pinyin: jī}
+    variants:
+      - lemma: 蘖
+        kind: textual
+        text: 枿
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「枿」，馬融解作樹倒之後再生的枝條。
+          en: Another copy in the Shiwen has 枿, which Ma Rong explains as the new growth of a fallen tree.
   - first: 018-2a.26
     last: 018-2a.47
     opening: 盤庚斅于民
@@ -51,6 +59,13 @@ paragraphs:
         note:
           zh: 《釋文》記別本作「暋」，意思是勉力，可見這裡的「昏」不是昏暗。
           en: The Shiwen records 暋, “to exert oneself,” showing that 昏 here does not mean “dark.”
+      - lemma: 越
+        kind: textual
+        text: 粤
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「粵」，可見「越」在這裡是虛詞，不是越過的意思。
+          en: The Shiwen records the particle 粵 in another copy, showing that 越 does not mean “go beyond” here.
     famousLines:
       - {lemma: 若網在綱有條而不紊, english: 'Like a net on its main rope, orderly and untangled.'}
   - first: 018-2a.68
@@ -81,6 +96,14 @@ paragraphs:
       - {lemma: 任, pinyin: rén, reason: {zh: 人名, en: A personal name}}
       - {lemma: 與, pinyin: yù}
       - {lemma: 長, pinyin: cháng}
+    variants:
+      - lemma: 掩
+        kind: textual
+        text: 弇
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「弇」，同樣是遮蓋的意思。
+          en: Another copy in the Shiwen has 弇, a rarer word for covering something up.
   - first: 018-2a.109
     last: 018-2a.121
     opening: 無有遠邇用

@@ -44,6 +44,9 @@ paragraphs:
     opening: 惟治亂在庶
     vernacular: 治和亂取決於眾官，官職不可授給私下親近的人，只看他的才能。爵位不可授給品德惡劣的人，只看他是否賢良。考慮妥善才行動，行動要合乎時機。自以為有善，就喪失了他的善；誇耀自己的才能，就喪失了他的功勞。每件事都認真去做，才會有準備，有準備就沒有禍患。不要開寵幸之門而招來輕侮，不要羞於認錯而鑄成大錯。安於自己應處的正道，政事就會純粹。祭祀過於頻繁輕慢，這叫作不敬。禮儀繁瑣就會紊亂，這樣事奉神明就難了。」
     english: Order and disorder depend on the officials. Offices should not go to personal favorites, but only to the able. Ranks should not go to men of bad character, but only to the worthy. Consider what is good before you act, and act at the right time. Claim goodness, and you lose it; boast of ability, and you lose your achievement. Attend to each task and you will be prepared; with preparation there is no calamity. Do not open the way to favorites and so invite contempt. Do not be ashamed of a mistake and so make it a wrong. Rest where you should, and your government will be pure. To cheapen sacrifices by excess is called irreverence. When ritual is burdensome it becomes confused, and serving the spirits is then hard.”
+    readings:
+      - {lemma: 喪, context: 善喪, pinyin: sàng}
+      - {lemma: 喪, context: 能喪, pinyin: sàng}
     famousLines:
       - {lemma: 惟事事乃其有備有備無患, english: Attend to each task and you will be prepared; with preparation there is no calamity.}
   - first: 022-1a.44

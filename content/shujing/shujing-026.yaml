@@ -26,6 +26,14 @@ paragraphs:
       - {lemma: 喪, context: 喪若, pinyin: sàng}
       - {lemma: 喪, context: 喪越, pinyin: sàng}
       - {lemma: 其, context: 何其, pinyin: jī}
+    variants:
+      - lemma: 耄
+        kind: textual
+        text: 旄
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「旄」，是借旄牛尾的「旄」來寫年老昏亂的「耄」。
+          en: Another copy in the Shiwen borrows 旄, “yak-tail banner,” to write 耄, “senile.”
   - first: 026-2a.26
     last: 026-2a.39
     opening: 父師若曰王
@@ -57,6 +65,13 @@ paragraphs:
         note:
           zh: 《釋文》記一本沒有「臣」字，只說不做人的奴僕。
           en: The Shiwen records a copy without 臣, saying simply “I will be no one’s slave.”
+      - lemma: 弗
+        kind: textual
+        text: 不
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「王子不出」，下句的「隮」又作「隕」，墜落的意思更明白。
+          en: The Kaowen’s old copy has the negative 不, and in the next clause the plainer 隕, “fall,” for 隮.
       - lemma: 靖
         kind: textual
         text: 淸

@@ -39,6 +39,14 @@ paragraphs:
     readings:
       - {lemma: 比, pinyin: bì}
     variants:
+      - lemma: 聞
+        context: 聞吉
+        kind: textual
+        text: 聽
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「我聽」，今本「我聞」是引述古語的常用說法。
+          en: The Kaowen’s old copy has 聽, “listen,” where the received text has the usual formula for citing a saying, “I have heard.”
       - lemma: 犂
         kind: textual
         text: 黎

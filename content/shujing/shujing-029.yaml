@@ -36,6 +36,13 @@ paragraphs:
         note:
           zh: 《考文》古本作「割」，是割取；「剖」則是剖開來看。
           en: The Kaowen’s old copy has 割, “cut,” where the received text has “split open.”
+      - lemma: 威
+        kind: textual
+        text: 畏
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「作畏」，下文「洪惟作威」也一樣，著眼於紂使人恐懼。
+          en: The Kaowen’s old copy has 畏 here and in the later accusation, stressing the fear that the tyrant caused.
   - first: 029-1a.29
     last: 029-1a.55
     opening: 爾其孜孜奉

@@ -55,6 +55,13 @@ paragraphs:
         note:
           zh: 《考文》古本作「翌日」，是「第二天」的通行寫法。
           en: The Kaowen’s old copy has 翌, the usual spelling for “the next day.”
+      - lemma: 豆
+        kind: textual
+        text: 梪
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「梪」，加木旁，表明這是木製的禮器，不是豆類。
+          en: Another copy in the Shiwen has 梪, marking this as a wooden offering stand rather than beans.
     famousLines:
       - {lemma: 乃偃武修文歸馬于華山之陽放牛于桃林之野, english: 'He laid aside war for the arts of peace, sent the horses back to the south of Mount Hua, and released the oxen on the plain of Taolin.'}
   - first: 031-2a.27

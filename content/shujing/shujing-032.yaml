@@ -27,6 +27,14 @@ paragraphs:
     readings:
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 斁, pinyin: dù}
+    variants:
+      - lemma: 殛
+        kind: textual
+        text: 極
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「極」，有人據此解作把鯀放逐到極遠之地，而不是處死。
+          en: Another copy in the Shiwen has 極, which some take to mean that Gun was banished to the farthest limit, not executed.
   - first: 032-2a.21
     last: 032-2a.30
     opening: 初一曰五行

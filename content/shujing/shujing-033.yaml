@@ -39,6 +39,15 @@ paragraphs:
     readings:
       - {lemma: 喪, context: 喪德, pinyin: sàng}
       - {lemma: 喪, context: 喪志, pinyin: sàng}
+    variants:
+      - lemma: 不
+        context: 不役
+        kind: textual
+        text: 無
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本把這一篇的幾個「不」都寫成別的否定詞。
+          en: placeholder
     famousLines:
       - {lemma: 玩人喪德玩物喪志, english: Toying with people destroys virtue; toying with things destroys purpose.}
   - first: 033-2a.42
@@ -47,6 +56,7 @@ paragraphs:
     vernacular: 啊！從早到晚不可有一刻不勤勉。不注重細小的行為，終究會損害大德。好比堆九仞高的山，只差一筐土也不能成功。真能照這樣做，人民就能安居，您也就能世代為王。」
     english: Ah! From morning to night, never be less than diligent. Neglect of small acts will in the end burden your great virtue. In building a mound nine fathoms high, the work may fail for want of one basket of earth. If you truly follow this, the people will keep their homes, and your line will be kings for generations.”
     readings:
+      - {lemma: 行, pinyin: xìng}
       - {lemma: 累, pinyin: lèi}
     variants:
       - lemma: 仞

@@ -24,6 +24,21 @@ paragraphs:
     english: Two years after the conquest of Shang, the king fell ill and was in distress. The two dukes said, “Let us reverently divine for the king.” The Duke of Zhou said, “We must not trouble our former kings in that way.” He then took the matter on himself. He made three altars on one cleared ground, and another to the south, facing north, where he took his stand. Setting out the jade disks and holding a jade tablet, he addressed King Tai, Wang Ji and King Wen.
     readings:
       - {lemma: 為, context: 為王, pinyin: wèi}
+    variants:
+      - lemma: 弗豫
+        kind: textual
+        text: 不豫
+        witness: jingdian-shiwen
+        note:
+          zh: 馬融本作「有疾不豫」。「不豫」後來成為帝王生病的專用說法。
+          en: Ma Rong’s text has 不豫, which later became the standard expression for a sovereign’s illness.
+      - lemma: 豫
+        kind: textual
+        text: 忬
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「忬」，是喜悅安適的意思，「弗忬」即身體不適。
+          en: Another copy in the Shiwen has 忬, “glad, at ease”; to be “not at ease” is to be ill.
   - first: 034-2a.15
     last: 034-2a.40
     opening: 史乃冊祝曰

@@ -52,6 +52,13 @@ paragraphs:
         note:
           zh: 金文「文」字中間常有「心」形，與「寧」相似，「寧王」就是由「文王」訛變而來。
           en: In bronze script 文 often encloses a heart and resembles 寧. “King Ning” arose from a misreading of “King Wen.”
+      - lemma: 威
+        kind: textual
+        text: 畏
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「天降畏」，即上天降下可畏的事，指武王去世。
+          en: 'The Kaowen’s old copy has 畏: Heaven sent down something fearful, the death of King Wu.'
       - lemma: 敉
         kind: textual
         text: 撫
@@ -73,6 +80,14 @@ paragraphs:
     english: 'So I, a young man, have thought long about the difficulty, and I say: Alas! This upheaval is indeed pitiful for widowers and widows! But I am in Heaven’s service; it has left a great task and thrown a hard one on me, and I, young as I am, may not care for myself. By rights you rulers, officers, heads of offices and officials should comfort me, saying, ‘Do not wear yourself out with care. You must not fail to complete the work that your forebear Wen planned.’ Yes! I, a little child, dare not set aside the command of the Lord on High. Heaven favored King Wen and raised up our small state of Zhou. It was by following the oracle that he could securely receive the mandate. Now that Heaven is helping the people, we too must follow the oracle. Ah! Heaven is bright and awesome. Help me with this great foundation!”'
     readings:
       - {lemma: 相, pinyin: xiàng}
+    variants:
+      - lemma: 義
+        kind: textual
+        text: 誼
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「誼」，是表示合宜、應當的「義」的古寫。
+          en: The Kaowen’s old copy has 誼, the older spelling of 義 in its sense “it is right that.”
   - first: 035-2a.77
     last: 035-2a.90
     opening: 王曰爾惟舊
@@ -90,3 +105,11 @@ paragraphs:
     english: 'The king said, “Ah! Exert yourselves, you rulers of the states and you officials! A state is made bright by wise men, and it is those ten who truly know the command of the Lord on High. Heaven helps the sincere. In those days none of you dared to slight the law; how much less now, when Heaven has sent trouble on Zhou! The makers of this great trouble call in neighbors to attack their own house. Do you too not know that the Mandate of Heaven is not to be changed? I have long reflected that Heaven is destroying Yin. I am like a farmer: how could I dare not to finish my field? Heaven also means to bless our cultured forebear. Why should I divine to the very end? Would I dare not to obey, or not to follow him in keeping his fair territories? Now, moreover, the divinations are all favorable, and so I will lead you on the eastern campaign. The Mandate of Heaven does not err. This is what the oracle shows.”'
     readings:
       - {lemma: 喪, pinyin: sàng}
+    variants:
+      - lemma: 由
+        kind: textual
+        text: 用
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「爽邦用哲」，可以讀成使國家清明要任用哲人。
+          en: The Kaowen’s old copy has 用, allowing the reading “to make a state bright, employ the wise.”

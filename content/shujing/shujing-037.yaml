@@ -70,6 +70,14 @@ paragraphs:
     readings:
       - {lemma: 要, context: 曰要, pinyin: yāo}
       - {lemma: 要, context: 蔽要, pinyin: yāo}
+    variants:
+      - lemma: 庸
+        kind: textual
+        text: 用
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「勿用」，正好說明這裡的「庸」就是「用」。
+          en: The Kaowen’s old copy has 勿用, confirming that 庸 here means “use.”
   - first: 037-2a.119
     last: 037-2a.135
     opening: 王曰封元惡
@@ -88,7 +96,16 @@ paragraphs:
     vernacular: 王說：「封！人民得到引導，才會善良安康。我因此想著殷代聖明先王的德行，用來安定治理人民，求得與他們相稱。何況現在的人民，不引導就不會向善，不引導，那個國家就沒有善政。」王說：「封，我不可不以前事為鑒，所以告訴你怎樣施德、怎樣用刑。現在人民不安靜，他們的心還沒有安定，屢次引導，仍未和同；上天如果要懲罰誅責我，我也不會怨恨。罪過不在於大，也不在於多，何況這些罪過已經明顯地上聞於天呢。」
     english: 'The king said, “Feng! When the people are guided, they are good and at peace. So I think of the virtue of Yin’s former wise kings, and seek to match it in calming and governing the people. Still more now: without guidance the people will not go the right way, and without guidance there is no government in their state.” The king said, “Feng, I cannot fail to take warning, and so I have told you the meaning of virtue and the practice of punishment. Now the people are unquiet and their hearts unsettled; though often guided, they are not yet with us. If Heaven punishes and destroys me, I shall not complain. Guilt need not be great, nor need offenses be many; how much more when they are plainly heard of in Heaven!”'
     readings:
+      - {lemma: 監, pinyin: jiàn}
       - {lemma: 說, pinyin: shuō}
+    variants:
+      - lemma: 時
+        kind: textual
+        text: 是
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「我是」。《尚書》的「時」常作「是」講，不指時間。
+          en: The Kaowen’s old copy has 是, “this.” In the Documents 時 is often this demonstrative and not “time.”
   - first: 037-2a.178
     last: 037-2a.201
     opening: 王曰嗚呼封

@@ -55,6 +55,14 @@ paragraphs:
     english: 'The king said, “Feng! In our western lands the lords, officials and young men who gave their help in the past were able to follow King Wen’s teaching and not indulge in wine. That is why we have now been able to receive the mandate of Yin.” The king said, “Feng! I have heard it said, ‘Of old the former wise kings of Yin stood in awe of Heaven and honored the common people; they kept to virtue and held to wisdom. From Tang the Victorious down to Di Yi, they fulfilled their kingship and respected their helpers. Their officials assisted with reverence and dared not take leisure or ease; how much less would they dare to glory in drink? In the outer domains, the lords and chiefs of the hou, dian, nan and wei; in the inner domain, the officials and heads of offices, their deputies, the men with duties, the officers of the royal clan, and the nobles living in their villages: none dared to steep himself in wine. Not only did they not dare; they had no time. They were busy helping to make the king’s virtue shine and governing the people so that they respected the law.’'
     readings:
       - {lemma: 相, pinyin: xiàng}
+    variants:
+      - lemma: 徂
+        kind: textual
+        text: 往
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「往」，與「徂」同義，這裡指往日。
+          en: The Kaowen’s old copy has the common word 往 for 徂, “gone,” here referring to former days.
   - first: 038-1a.81
     last: 038-1a.102
     opening: 我聞亦惟曰
@@ -63,6 +71,14 @@ paragraphs:
     readings:
       - {lemma: 喪, context: 喪威, pinyin: sàng}
       - {lemma: 喪, context: 喪于, pinyin: sàng}
+    variants:
+      - lemma: 泆
+        kind: textual
+        text: 逸
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「逸」，又作「佚」，都指放縱無度。
+          en: The Shiwen records 逸 and 佚 in other copies, both meaning unrestrained indulgence.
   - first: 038-1a.103
     last: 038-1a.122
     opening: 王曰封予不
@@ -71,6 +87,7 @@ paragraphs:
     readings:
       - {lemma: 監, context: 監當, pinyin: jiàn}
       - {lemma: 監, context: 監今, pinyin: jiàn}
+      - {lemma: 監, context: 監撫, pinyin: jiàn}
       - {lemma: 父, context: 父若, pinyin: fǔ}
       - {lemma: 父, context: 父定, pinyin: fǔ}
     variants:

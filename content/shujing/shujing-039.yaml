@@ -22,20 +22,32 @@ paragraphs:
     readings:
       - {lemma: 勞, context: 勞肆徂, pinyin: lào}
       - {lemma: 勞, context: 勞肆往, pinyin: lào}
+    variants:
+      - lemma: 民
+        kind: textual
+        text: 人
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「庶人」，今本作「庶民」，都指平民。
+          en: The Kaowen’s old copy calls the commoners 庶人 rather than 庶民.
   - first: 039-1a.18
     last: 039-1a.41
     opening: 王啟監厥亂
     vernacular: 王設立諸侯來監國，他們施政都是為了人民。王說：不要互相殘害，不要互相虐待，以至於要尊重鰥寡，以至於要體恤低微的婦女，都同樣加以寬容。王教導國君和辦事的官員，他的命令是什麼呢？是要長久地養育人民，長久地使人民安寧，自古以來的王都這樣監國，沒有必要動用刑罰。就是說：好比種田，既已辛勤地開墾，就要修整田地，做好田界和水溝；好比蓋房，既已辛勤地築起牆壁，就要塗泥蓋草；好比用上等木料做器具，既已辛勤地去皮砍削，就要塗上朱紅的顏料。
     english: 'The king sets up overseers, and their government is for the people’s sake. He says: Do not injure one another or oppress one another. Respect even widows, care even for lowly women, and treat them all alike with forbearance. When the king instructs the rulers of states and the officials, what is his charge? It is to lead the people to sustenance and to peace. Kings have overseen in this way from of old, with no need for punishments. It is like working a field: having toiled to break the ground, you must put it in order and make its borders and ditches. It is like building a house: having toiled at the walls, you must plaster and thatch it. It is like working catalpa timber: having toiled to trim and carve it, you must paint it red.'
     readings:
+      - {lemma: 監, context: 監厥, pinyin: jiàn}
       - {lemma: 為, context: 為民, pinyin: wèi}
       - {lemma: 屬, pinyin: zhǔ}
+      - {lemma: 監, context: 監罔, pinyin: jiàn}
       - {lemma: 稽, pinyin: jī}
   - first: 039-1a.42
     last: 039-1a.57
     opening: 今王惟曰先
     vernacular: 現在王要想到：先王已經努力施行光明的德政，使遠方的人歸附而親近；各國都來進貢，成為兄弟之邦，從四方前來，也是因為施行了光明的德政。後王以此為常法，安撫各國，各國就都會來進貢。上天既已把中國的人民和疆土交給先王，現在王只有用德來使先後受迷惑的人民和悅，以此告慰承受天命的先王。唉！就這樣來監國吧。就是說：希望直到萬年，王的子子孫孫永遠保有人民。
     english: 'Now let the king reflect: the former kings diligently used bright virtue to draw others close. The many states brought offerings and became brothers, coming from every side, because of that bright virtue. If their successor takes it as his rule and brings the states together, they will all bring offerings. Since august Heaven has entrusted the people of the central states and their territories to the former kings, the king should use only virtue to reconcile and gladden the misled people, early and late, and so gladden the former kings who received the mandate. Yes! Oversee in this way. It is to say: may the king’s sons and grandsons protect the people forever, for ten thousand years.'
+    readings:
+      - {lemma: 監, pinyin: jiàn}
     variants:
       - lemma: 付
         kind: textual

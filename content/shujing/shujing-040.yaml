@@ -69,6 +69,13 @@ paragraphs:
         note:
           zh: 《考文》古本作「迩」，即「邇」。「比邇」就是親近，今本的「介」可能是形近而誤。
           en: The Kaowen’s old copy has a form of 邇, “near,” which suits the sense; the received 介 may be a copyist’s misreading of it.
+      - lemma: 亦不可不監
+        kind: textual
+        text: 亦不可不鍳
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本寫作「鑑」的異體，點明是把殷的滅亡當作鏡子。
+          en: The Kaowen’s old copy writes the word for “mirror,” making explicit how Yin’s fall is to be used.
   - first: 040-2a.107
     last: 040-2a.121
     opening: 今王嗣受厥

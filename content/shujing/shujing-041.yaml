@@ -53,6 +53,15 @@ paragraphs:
     opening: 周公曰王肇
     vernacular: 周公說：「王要開始舉行盛大的典禮，在新都祭祀，都按次序進行，連祀典沒有記載的也不遺漏。我整頓百官，讓他們在周都跟隨王。我只是說：大概將有祭祀的大事。現在王就下令說：『記下功勞，按功勞的高低列入大祭。』又下令說：『你們受命盡心輔佐，好好查看記功的簿冊，你們都要親自教導百官。』年輕的王要慎於交結，年輕的王要慎於交結，從今往後都要如此。不要像火起初只有微小的火苗，燒起來蔓延開去就不能撲滅。要像我一樣遵循常法，處理政事，就帶著在周都的官員前往新都。使他們各就其職，勤勉地建立功績；敦厚寬大，成就富足，您就永遠有美名。」
     english: 'The Duke of Zhou said, “Let the king begin with grand ceremonies, sacrificing in the new city, all in order, even to the spirits not on record. I have marshaled the officials to follow the king from Zhou, saying only, ‘There may be great business.’ Now let the king give an order: ‘Record merit, and let the most deserving have a place in the great sacrifices.’ And order also, ‘You have a charge to give solid support. Look well at the record of merit, and all of you teach the officials in person.’ Young man, mind your associates; young man, mind your associates, from now on. Do not let it be like a fire that starts with a flicker, but whose burning spreads and cannot be stopped. Follow the regular ways and handle affairs as I have, and take the officials who are in Zhou to the new city. Have them go to their posts and work clearly and with effect. Be generous and bring about abundance, and you will be praised forever.”'
+    variants:
+      - lemma: 無
+        context: 無文
+        kind: textual
+        text: 罔
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「罔文」，用的是《尚書》常見的否定詞「罔」。
+          en: The Kaowen’s old copy has 罔, the characteristic negative of the Documents, for 無.
   - first: 041-2a.54
     last: 041-2a.76
     opening: 公曰已汝惟

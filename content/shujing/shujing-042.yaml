@@ -44,6 +44,14 @@ paragraphs:
         note:
           zh: 馬融本作「屑」，解作過分，與《多方》的「屑有辭」用字相同。
           en: Ma Rong has 屑, glossed “excess,” the word used in a parallel phrase of the Many Regions chapter.
+      - lemma: 泆
+        context: 泆罔
+        kind: textual
+        text: 洪
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「洪」，是大的意思；今本「泆」指放縱，與上文「大淫泆」相應。
+          en: The Kaowen’s old copy has 洪, “vast.” The received 泆, “indulgence,” echoes the charge against Xia above.
   - first: 042-2a.51
     last: 042-2a.64
     opening: 王若曰爾殷

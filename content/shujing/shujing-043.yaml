@@ -22,6 +22,15 @@ paragraphs:
     english: The Duke of Zhou said, “Ah! The gentleman in his place is never idle. If he first knows the hardship of sowing and reaping and only then takes his ease, he will know what the common people depend on. Look at the common people. The parents toil at sowing and reaping, but their sons know nothing of that hardship. They grow idle and rude and end up unruly. Or else they insult their parents, saying, ‘Those old people have heard nothing and know nothing.’”
     readings:
       - {lemma: 相, pinyin: xiàng}
+    variants:
+      - lemma: 乃
+        context: 乃不
+        kind: textual
+        text: 亦
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據宋本作「厥子亦不知」；今本的「乃」有「竟然」的語氣，責備更重。
+          en: The Song edition in the Kaowen has 亦, “also.” The received 乃, “and yet,” carries more reproach.
     famousLines:
       - {lemma: 君子所其無逸, english: The gentleman in his place is never idle.}
       - {lemma: 先知稼穡之艱難, english: First know the hardship of sowing and reaping.}

@@ -62,6 +62,13 @@ paragraphs:
       - {lemma: 見, pinyin: xiàn}
       - {lemma: 單, pinyin: dān}
     variants:
+      - lemma: 佑
+        kind: textual
+        text: 佐
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「純佐」，偏指臣子的輔佐；「佑」則多指上天的保佑。
+          en: The Kaowen’s old copy has 佐, which suggests a minister’s help; 佑 more often means Heaven’s protection.
       - lemma: 冒
         context: 冒聞
         kind: textual
@@ -83,6 +90,7 @@ paragraphs:
     vernacular: 周公說：「先王敞開他的心，詳盡地囑咐您，讓您做人民的準則。他說：『你們要勤勉地一同輔助王，在於誠信。擔起這大命，想著文王的德行，承受無窮的憂患。』」周公說：「您啊，我告訴您我的真心話，太保奭。希望您能恭敬地同我一起，以殷滅亡的大禍為鑒，長久顧念上天對我們的威嚴。我若不是出於真誠，會這樣相告嗎？我只是說：『成就大業靠我們二人，您與我心意相合吧。』您也會說：『在於這兩個人。』上天的福澤越來越多，只是我們二人承受不起。希望您能敬重德行，顯揚我們傑出的人才，在盛世把位置讓給後來的人。
     english: The duke said, “Our late king opened his heart and gave you his full charge, making you a standard for the people. He said, ‘Wisely strive together to assist the king, in sincerity. Bear this great mandate, think of King Wen’s virtue, and take up its boundless cares.’” The duke said, “My lord, I tell you my true mind, Protector Shi. May you, with me, reverently take warning from the ruin and great distress of Yin, and so keep Heaven’s terrors for us in mind. Would I speak like this if I were not sincere? I say, ‘It is for us two to complete it; you agree, do you not?’ And you will say, ‘It rests with these two.’ Heaven’s blessings come ever more, and we two are not equal to them. May you revere virtue and bring our outstanding men to light, so as to give place to successors in a time of greatness.
     readings:
+      - {lemma: 監, pinyin: jiàn}
       - {lemma: 喪, pinyin: sàng}
       - {lemma: 否, pinyin: pǐ}
   - first: 044-2a.134

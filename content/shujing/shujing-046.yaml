@@ -79,6 +79,8 @@ paragraphs:
     opening: 王曰嗚呼猷
     vernacular: 王說：『啊！告訴你們各方的眾臣和殷的眾臣，現在你們奔走臣服於我所設的監國，已經五年了。對於徭役、賦稅和大大小小的各種政令，你們沒有不能守法的。你們自己造成不和，你們要和好啊；你們的家庭不和睦，你們要使它和睦啊。你們的城邑能夠清明，就是你們能勤於職事；希望你們不要圖謀惡行，恭恭敬敬地守在你們的職位上。要能在你們的城邑裡選用人才，謀求輔助。你們從此在這洛邑，長久地努力耕種你們的田地，上天就會賜福憐憫你們。我們周國也會大大地幫助賞賜你們，把你們選拔到王庭，提升你們的職事，讓你們擔任大官。』
     english: 'The king says: ‘Ah! I tell you, officers of the regions and officers of Yin, you have now hastened about as subjects of our overseers for five years. In labor service, taxes and the many regulations small and great, let none of you fail to keep the law. If you have made discord, be reconciled! If your households are not friendly, reconcile them! If your towns can be enlightened, you will have been diligent in your work. Do not plot wickedness, but stay with dignity in your places. Look through your towns for men to help you. If from now on, in this city of Luo, you long and vigorously till your fields, Heaven will be generous and pity you. We of Zhou will greatly help and reward you, select you for the royal court, raise your duties, and give you posts among the high officials.’'
+    readings:
+      - {lemma: 監, pinyin: jiàn}
   - first: 046-2a.131
     last: 046-2a.146
     opening: 王曰嗚呼多

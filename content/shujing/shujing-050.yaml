@@ -41,6 +41,13 @@ paragraphs:
         note:
           zh: 馬融本作「詷」，解作共同；今本的「侗」是成王自謙幼稚無知。
           en: Ma Rong has 詷, “together.” With the received 侗 the king modestly calls himself ignorant.
+      - lemma: 冒
+        kind: textual
+        text: 勗
+        witness: jingdian-shiwen
+        note:
+          zh: 馬融、鄭玄、王肅的本子都作「勗」，是勉力的意思；今本「冒」解作冒進。
+          en: Ma Rong, Zheng Xuan and Wang Su all had 勗, “strive,” where the received 冒 means “rush into.”
       - lemma: 貢
         kind: textual
         text: 贛
@@ -55,6 +62,14 @@ paragraphs:
     english: When they had received the charge they withdrew, and the king’s canopy was carried out into the courtyard. On the next day, yichou, the king passed away. The grand protector ordered Zhong Huan and Nangong Mao to go with Lü Ji, Marquis of Qi, with two sets of shield and dagger-axe and a hundred guards, to meet Prince Zhao outside the south gate. They led him into the side chamber, to stay there as chief mourner. On the day dingmao he ordered the document and the order of ceremony drawn up.
     readings:
       - {lemma: 還, pinyin: xuán}
+    variants:
+      - lemma: 王崩
+        kind: textual
+        text: 成王崩
+        witness: jingdian-shiwen
+        note:
+          zh: 馬融本作「成王崩」，多出王號，並注說「安民立政曰成」。
+          en: Ma Rong’s text names the king, “King Cheng passed away,” and explains Cheng as one who settles the people and establishes government.
   - first: 050-2a.50
     last: 050-2a.64
     opening: 越七日癸酉
@@ -100,3 +115,11 @@ paragraphs:
     opening: 乃受同瑁王
     vernacular: 於是王接過酒杯和玉瑁，三次徐步向前，三次灑酒祭奠，三次放下酒杯。太宗說：「請享用。」太保接過酒杯，下堂洗手，另用一隻酒杯，握著璋柄自己斟酒回敬，把酒杯交給宗人，下拜，王回拜。太保又接過酒杯，祭奠，嘗酒，退回原位。把酒杯交給宗人，下拜，王回拜。太保下堂，眾人撤去陳設。諸侯走出廟門等候。
     english: The king then received the cup and the jade cover. Three times he advanced, three times he poured an offering, and three times he set down the cup. The master of ritual said, “Partake.” The grand protector received the cup, went down, and washed his hands. Taking another cup and holding the half tablet, he made the answering libation. He gave the cup to an assistant and bowed, and the king bowed in return. The grand protector received the cup, poured an offering, tasted the wine, and returned to his place. He gave the cup to the assistant and bowed, and the king bowed in return. The grand protector went down, and everything was cleared away. The lords went out of the temple gate and waited.
+    variants:
+      - lemma: 咤
+        kind: textual
+        text: 宅
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「宅」，與下文太保「祭，嚌，宅」同字，兩處或許是同一個儀節。
+          en: Another copy in the Shiwen has 宅, the word used below of the grand protector, so the two may be the same ritual act.

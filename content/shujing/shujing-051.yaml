@@ -33,6 +33,13 @@ paragraphs:
     vernacular: 王這樣說：「侯、甸、男、衛各國的諸侯們，我姬釗答覆你們。從前的君主文王、武王十分公平，使人民富足，不專事懲罰，做到極其公正誠信，因而光照天下。他們也有像熊羆一樣的勇士、忠貞不二的臣子，保衛治理王室，因而從上帝那裡得到正命。上天因此順應他們的治道，把四方交給他們。先王於是分封諸侯，樹立屏障，為的是顧念我們後人。現在希望我的各位伯父互相照顧，像你們的先公臣服於先王那樣安守本分。雖然你們身在外地，你們的心卻要無時不在王室。要擔憂並做好你們該做的事，不要給我這孩子留下羞辱。」眾位公卿都聽完了命令，互相作揖，快步退出。王脫下冕服，重新穿上喪服。
     english: 'The king spoke thus: “Lords of the hou, dian, nan and wei domains, I, the One Man, Zhao, make this announcement in reply. Our former rulers Wen and Wu were most fair and enriched the people, and were not intent on finding fault. They attained perfect justice and good faith, and so shone throughout the world. They also had warriors like bears and ministers of undivided heart, who protected and governed the royal house, and so they received the true mandate from the Lord on High. August Heaven approved their way and gave them the four quarters. They then appointed lords and set up screens, for the sake of us, their successors. Now, my uncles, may you look after one another and continue your ancestors’ service to the former kings. Though your persons are far away, let your hearts never be absent from the royal house. Take care to do what is fitting, and leave no shame on me, a child.” When all the dukes had heard the charge, they saluted one another and hurried out. The king took off his crown and returned to his mourning clothes.'
     variants:
+      - lemma: 昔
+        kind: textual
+        text: 其
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「其君文武」，沒有表示追述往事的「昔」字。
+          en: The Kaowen’s old copy has 其, losing the word “formerly” that marks the king’s look back.
       - lemma: 不
         context: 不二
         kind: textual

@@ -43,14 +43,6 @@ paragraphs:
     opening: 既歷三紀世
     vernacular: 如今已經過了三十六年，世代變了，風俗改了，四方沒有憂患，我因此得到安寧。世道有升有降，政令要隨著風俗而改革，不獎勵那些善良的人，百姓就無從得到勉勵。您德行盛大，連細小的事也能勤勉對待，輔佐了四代君王，神色莊重地統率下屬，沒有人不敬重並效法您的話。您的美好功績在先王的時代就已很多，我這年輕人只是垂衣拱手，仰仗您的成就。」
     english: “Thirty-six years have now passed. The generations have changed and customs have shifted; there is no alarm in the four quarters, and I, the One Man, am at peace. The Way has its rises and falls, and government must change with custom. If the good are not treated as good, the people have nothing to encourage them. You are rich in virtue and diligent in small things. You have assisted four reigns and led your subordinates with a grave face, and all respect and follow your words. Your fine achievements were many under the former kings. I, a little child, let my robes hang, fold my hands, and look to you for success.”
-    variants:
-      - lemma: 勸
-        kind: textual
-        text: 觀
-        witness: sbck-shujing
-        note:
-          zh: 《四部叢刊》本作「民罔攸觀」，是說百姓沒有榜樣可看；今本「勸」是說得不到勉勵。
-          en: 'The Sibu congkan edition has 觀: the people have nothing to look up to. The received 勸 says they have no encouragement.'
   - first: 052-2a.36
     last: 052-2a.57
     opening: 王曰嗚呼父

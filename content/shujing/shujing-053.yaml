@@ -45,6 +45,14 @@ paragraphs:
         note:
           zh: 《禮記．緇衣》引作「小民惟曰怨，資冬祁寒」，鄭玄把「資」解作「至」，屬下句；本篇作「咨」，成了歎息。
           en: The Rites quotes the line with 資, which Zheng Xuan joins to the next clause as “when winter comes.” This chapter’s 咨 means “to sigh.”
+      - lemma: 艱
+        context: 艱哉
+        kind: textual
+        text: 難
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「難」，下句「思其艱以圖其易」正以艱難與容易相對。
+          en: The Kaowen’s old copy has the commoner 難, “hard,” the usual opposite of the “ease” sought in the next sentence.
       - lemma: 佑
         kind: textual
         text: 佐
@@ -52,3 +60,10 @@ paragraphs:
         note:
           zh: 《考文》所據古本作「啟佐」，「佐」與「佑」同有扶助的意思。
           en: The Kaowen’s old copy has 佐, which like 佑 means “to assist.”
+      - lemma: 攸
+        kind: textual
+        text: 道
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「道行」；今本的「攸」相當於「所」，「攸行」即所作所為。
+          en: 'The Kaowen’s old copy has 道, “way.” The received 攸 is a particle: “what they did.”'

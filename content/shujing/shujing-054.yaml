@@ -42,10 +42,3 @@ paragraphs:
         note:
           zh: 《考文》所據古本作「暱」，是「昵」的另一寫法，指親近。
           en: The Kaowen’s old copy has 暱, another way of writing 昵, “to be intimate with.”
-      - lemma: 典
-        kind: textual
-        text: 法
-        witness: siku-shujing
-        note:
-          zh: 《四庫》本作「非先王之法」，「法」與「典」意思相近，都指先王留下的準則。
-          en: The Siku edition has 法, “laws,” close in sense to the received 典, “statutes.”

@@ -26,8 +26,16 @@ paragraphs:
     english: When Lü received the charge, the king had enjoyed the realm to his hundredth year. In great old age he took thought and made punishments with which to discipline the four quarters. The king said, “There is a lesson from antiquity. Chiyou first made disorder, and it spread to the common people. All became robbers and killers, reckless and treacherous within and without, seizing, stealing, cheating and extorting. The Miao did not use goodness but controlled by punishment. They made five cruel punishments and called them law. They slaughtered the innocent. They began the wanton cutting off of noses and ears, castration and tattooing. All who were caught up in a case were condemned alike, with no distinction for those who had a defense. The people began to infect one another, in darkness and confusion. With no good faith within them, they broke their oaths and covenants. The multitudes who suffered under this terror all declared their innocence to Heaven. The Lord on High surveyed the people and found no fragrance of virtue, only the stench that rose from punishments.
     readings:
       - {lemma: 度, pinyin: duó}
+      - {lemma: 麗, pinyin: lí}
       - {lemma: 漸, pinyin: jiān}
     variants:
+      - lemma: 義
+        kind: textual
+        text: 誼
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「誼」，是「義」的古寫；「鴟義」舊注解作像鴟梟一樣的行徑。
+          en: Another copy in the Shiwen has 誼, an older spelling of 義. The old commentary takes the phrase as behaving like owls.
       - lemma: 靈
         kind: textual
         text: 命
@@ -35,6 +43,22 @@ paragraphs:
         note:
           zh: 《禮記．緇衣》引作「苗民匪用命」，說的是不聽命令；今本「弗用靈」，舊注解作不用善道。
           en: 'The Rites quotes the line with 命: the Miao would not obey commands. The received 靈 is traditionally glossed “goodness.”'
+      - lemma: 辜
+        context: 辜爰
+        kind: textual
+        text: 罪
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「亡罪」，與「無辜」同義。
+          en: The Kaowen’s old copy says “without crime,” 亡罪, for the received “without guilt.”
+      - lemma: 刑
+        context: 刑并
+        kind: textual
+        text: 戮
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「麗戮」，指遭到殺戮，比泛指刑罰的「刑」更重。
+          en: The Kaowen’s old copy has 戮, “slaughter,” harsher than the general word for punishment.
   - first: 055-2a.30
     last: 055-2a.44
     opening: 皇帝哀矜庶
@@ -60,6 +84,7 @@ paragraphs:
     english: The king said, “Ah, you who direct government and have charge of cases in the four quarters! Are you not Heaven’s shepherds? What should you now take as your model? Is it not Bo Yi’s way of applying punishments? And what should you take as your warning? It is the Miao, who did not examine how cases were brought. They did not choose good men to see that the five punishments were just. Instead, bullies who seized people’s goods decided the five punishments and harried the innocent. The Lord on High did not excuse them and sent down calamity on the Miao. They had no plea against the penalty, and their line was cut off.”
     readings:
       - {lemma: 監, pinyin: jiàn}
+      - {lemma: 麗, pinyin: lí}
   - first: 055-2a.87
     last: 055-2a.107
     opening: 王曰嗚呼念
@@ -84,6 +109,13 @@ paragraphs:
       - {lemma: 度, pinyin: duó}
       - {lemma: 稽, pinyin: jī}
     variants:
+      - lemma: 吁
+        kind: textual
+        text: 于
+        witness: jingdian-shiwen
+        note:
+          zh: 馬融本作「于」，解作「於」；今本「吁」是嘆詞。
+          en: Ma Rong’s text has 于, which he glosses as 於; the received 吁 is a sigh.
       - lemma: 來
         context: 來其
         kind: textual
@@ -116,6 +148,7 @@ paragraphs:
     english: The king said, “Ah! Be reverent, you chiefs of office and men of every clan! I speak in great fear. I am reverent about punishments; only the virtuous should apply them. Heaven now aids the people and has made a counterpart for itself below. Be clear and unbiased when there is only one side’s plea. Good order among the people always comes from hearing both pleas fairly. Never enrich your own house from the two sides of a case. Wealth from a lawsuit is no treasure. It only stores up guilt and is repaid with every kind of ill. Forever fear that penalty. It is not that Heaven is unjust; men bring their fate on themselves. If Heaven’s penalties did not reach them, the common people would have no good government anywhere in the world.”
     readings:
       - {lemma: 相, pinyin: xiàng}
+      - {lemma: 單, pinyin: dān}
   - first: 055-2a.206
     last: 055-2a.216
     opening: 王曰嗚呼嗣

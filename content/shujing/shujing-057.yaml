@@ -17,6 +17,7 @@ paragraphs:
     english: The duke said, “Ah! Let no one make a noise! Hear my commands! The Huai Yi and the Xú Rong have now risen together. Stitch your armor and helmets well and fasten the straps of your shields. Do not dare leave them unsound! Ready your bows and arrows, forge your dagger-axes and spears, and whet your points and blades. Do not dare leave them unfit! We are now going to let the penned oxen and horses range freely. Shut your traps and fill your pits. Do not dare injure the animals. If they are injured, you will suffer the regular punishment.
     readings:
       - {lemma: 弔, pinyin: dì, reason: {zh: 《釋文》音的，意為至、完善，不是弔唁。, en: 'The Shiwen reads dì, “complete, in good order,” not diào, “to condole.”'}}
+      - {lemma: 舍, pinyin: shě}
     variants:
       - lemma: 無
         context: 無譁

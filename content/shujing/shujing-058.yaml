@@ -20,6 +20,13 @@ paragraphs:
     vernacular: 穆公說：「喂！我的將士們！聽著，不要喧嘩！我要向你們宣告千言萬語中最要緊的話。古人有句話說：『人總是順著自己的心意，這樣就多耽於安樂。』責備別人並不難，受到別人責備而能像流水一樣順從，這才艱難啊！我心裡憂慮的是，日子一天天過去，好像不會再回來。對從前那些謀臣，我說他們不順從我，就忌恨他們；對如今這些謀臣，我卻一時把他們當作親信。雖說過去是這樣，今後我還是要向這些白髮轉黃的老人請教，才不會有過失。
     english: The duke said, “Ah, my officers! Listen, and make no noise! I solemnly tell you the chief of all sayings. The ancients said, ‘People all follow their own bent, and so are much given to pleasure.’ To reprove others is not hard. To take reproof and let it flow like water, that is hard! What grieves my heart is that the days and months pass on, as if never to return. Of my old counselors I said that they did not fall in with me, and I resented them. My new counselors I took, for the moment, as my friends. Though that was so, I will now seek the advice of these gray heads, and then I shall not go wrong.
     variants:
+      - lemma: 艱
+        kind: textual
+        text: 難
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本和宋本作「是惟難哉」，與上句「責人斯無難」用字相應。
+          en: The Kaowen’s old copy and Song edition have 難, repeating the word from “to blame others is not hard.”
       - lemma: 云
         context: 云來
         kind: textual
@@ -56,6 +63,13 @@ paragraphs:
     vernacular: 我默默地思考：如果有一位臣子，誠實專一，沒有別的本領；他的心胸寬厚，能夠容納別人。別人有本領，就像他自己有一樣；別人才德出眾，他由衷地喜愛，不只是像他口頭上稱讚的那樣。這樣能夠容人的人，用來保護我的子孫和百姓，該是很有利的啊！別人有本領，就妒忌而厭惡他；別人才德出眾，就加以阻撓，使他不能上達。這樣不能容人的人，是不能保護我的子孫和百姓的，也可以說很危險啊！國家動盪不安，是由於一個人；國家繁榮安寧，也往往是由於一個人的善。」
     english: “In silence I have thought about it. Suppose there is one minister, plain and sincere, with no other skill, but with a generous heart that has room for others. When another has a skill, it is as though he had it himself. When another is accomplished and wise, he loves him in his heart, more than his mouth can say. Such a man can make room for others, and in protecting my descendants and my people he will surely be of benefit! But suppose that when another has a skill, he is jealous and hates him, and when another is accomplished and wise, he thwarts him and keeps him from advancing. Such a man cannot make room for others. He cannot protect my descendants and my people, and he is a danger indeed! A state’s unsteadiness may come from one man, and its glory and peace may likewise be the blessing of one man.”
     variants:
+      - lemma: 介
+        kind: textual
+        text: 个
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「个」，「一个臣」就是一位臣子；馬融則把「介」解作耿介。
+          en: Another copy in the Shiwen has the counting word 个, “a single minister.” Ma Rong takes 介 as “steadfast.”
       - lemma: 猗
         kind: textual
         text: 兮
@@ -63,3 +77,11 @@ paragraphs:
         note:
           zh: 《大學》引作「斷斷兮」，可知「猗」在此是語氣詞，相當於「兮」。
           en: The Great Learning quotes the phrase with 兮, showing that 猗 is simply an exclamatory particle here.
+      - lemma: 技
+        context: 技若
+        kind: textual
+        text: 伎
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「伎」，古書常用它表示技能。
+          en: Another copy in the Shiwen has 伎, often used in early books for “skill.”
