@@ -205,6 +205,7 @@ paragraphs:
     readings:
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 大, pinyin: tài}
+      - {lemma: 共, pinyin: gòng}
     variants:
       - lemma: 大
         kind: textual
@@ -456,8 +457,6 @@ paragraphs:
     opening: 平王錫晉文
     vernacular: 平王把黑黍香酒和玉柄的酒勺賜給晉文侯，因此作《文侯之命》。
     english: King Ping granted Marquis Wen of Jin fragrant black millet wine and a jade-handled ladle. The “Charge to Marquis Wen” was composed.
-    readings:
-      - {lemma: 錫, pinyin: cì, reason: {zh: 通「賜」, en: 'For 賜: to bestow'}}
   - first: 057-1a.3
     last: 057-1a.6
     opening: 魯侯伯禽宅
