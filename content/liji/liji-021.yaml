@@ -118,6 +118,7 @@ paragraphs:
     readings:
       - {lemma: 揄, pinyin: yáo}
       - {lemma: 絞, pinyin: xiáo}
+      - {lemma: 屬, pinyin: zhǔ}
   - first: 020-5a.38
     last: 020-5a.44
     opening: 大夫附於

@@ -131,6 +131,8 @@ paragraphs:
     readings:
       - {lemma: 比, pinyin: bì}
       - {lemma: 奉, context: 服奉, pinyin: pěng}
+      - {lemma: 屬, context: 乎屬, pinyin: zhǔ}
+      - {lemma: 屬, context: 屬乎, pinyin: zhǔ}
       - {lemma: 勝, pinyin: shēng}
       - {lemma: 與, context: 與薦, pinyin: yú}
       - {lemma: 奉, context: 官奉, pinyin: pěng}
@@ -154,6 +156,8 @@ paragraphs:
     vernacular: 孝子對父母有深切的愛，就必定有和順的氣度；有和順的氣度，就必定有愉快的臉色；有愉快的臉色，就必定有溫婉的儀容。孝子好像手拿著玉，好像捧著盛滿的水，虔誠專注，好像拿不動，又好像怕失手掉落。威嚴莊重的樣子，不是用來事奉父母的，那是成年人在外立身的態度。
     readings:
       - {lemma: 奉, pinyin: pěng}
+      - {lemma: 屬, context: 洞屬, pinyin: zhǔ}
+      - {lemma: 屬, context: 屬然, pinyin: zhǔ}
       - {lemma: 勝, pinyin: shēng}
     variants:
       - lemma: 玉

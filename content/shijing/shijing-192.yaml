@@ -32,6 +32,8 @@ paragraphs:
       - {last: 019-15a.7, translation: 12-13}
       - {last: 019-16a.1, translation: 14-15}
     vernacular: 初夏的月份降下濃霜，我的心裡憂傷。民間的謠言，也傳得十分厲害。想到我孤單一人，憂愁的心無法排解。可憐我小心謹慎，鬱悶憂愁得生了病。
+    readings:
+      - {lemma: 痒, pinyin: yáng, reason: {zh: 病, en: Illness; to be harmed}}
   - first: 019-16a.2
     last: 019-17a.1
     opening: 父母生我

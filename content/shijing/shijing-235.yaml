@@ -54,6 +54,7 @@ paragraphs:
       - {last: 023-5a.1, translation: 26-27}
     vernacular: 勤勉不倦的文王，美好的名聲永不止息。上帝厚賜周朝，施及文王的子孫。文王的子孫，嫡系旁支百代相傳。所有周朝的臣子，也世世代代顯貴。
     readings:
+      - {lemma: 聞, pinyin: wèn}
       - {lemma: 不, context: 不顯, pinyin: pī, reason: {zh: 通「丕」, en: 'For 丕: greatly'}}
   - first: 023-5a.2
     last: 023-5a.9

@@ -74,6 +74,8 @@ paragraphs:
       - {last: 024-67a.4, translation: 49-51}
       - {last: 024-67a.6, translation: 52-53}
     vernacular: 溫和恭敬，氣宇軒昂，像玉圭，像玉璋，有好名聲，有好威望。和樂平易的君子，四方都以您為綱領。
+    readings:
+      - {lemma: 聞, pinyin: wèn}
   - first: 024-68a.2
     last: 024-69a.1
     opening: 鳳皇于飛

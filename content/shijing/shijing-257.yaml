@@ -122,6 +122,8 @@ paragraphs:
       - {last: 025-35a.7, translation: '84'}
       - {last: 025-36a.1, translation: 85-86}
     vernacular: 上天降下死喪禍亂，要滅掉我們所立的王。降下這些害蟲，莊稼全都遭了病。可哀可痛啊，這國中，到處接連著一片荒蕪。我已經沒有力氣，來感動那蒼天。
+    readings:
+      - {lemma: 痒, pinyin: yáng, reason: {zh: 病, en: Illness; to be harmed}}
   - first: 025-36a.2
     last: 025-36a.9
     opening: 維此惠君

@@ -87,6 +87,8 @@ paragraphs:
       - {last: 025-95a.7, translation: 73-74}
       - {last: 025-96a.1, translation: 75-76}
     vernacular: 召虎下拜叩頭，答謝並頌揚王的美意。製作了祭祀召公的禮器，祝天子萬壽。英明的天子，美好的名聲永不止息。願您施行文德，使這四方各國和睦。
+    readings:
+      - {lemma: 聞, pinyin: wèn}
     variants:
       - lemma: 矢
         kind: textual

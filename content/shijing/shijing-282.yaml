@@ -26,6 +26,7 @@ paragraphs:
     readings:
       - {lemma: 於, pinyin: wū}
       - {lemma: 相, context: 相予, pinyin: xiàng}
+      - {lemma: 假, pinyin: xià, reason: {zh: 通「嘉」, en: 'For 嘉: admirable'}}
     variants:
       - lemma: 雝雝
         kind: textual

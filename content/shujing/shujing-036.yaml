@@ -22,6 +22,8 @@ paragraphs:
     opening: 王若曰猷殷
     vernacular: 王這樣說：「啊！殷王的長子！考察古代的做法，要尊崇有德的人，讓能效法先賢的後代繼承先王的統緒，修明他們的禮儀文物，做王室的賓客；與國家同享福澤，世世代代沒有窮盡。啊！你的祖先成湯能夠莊敬、聖明、廣大、深遠。上天眷顧保佑他，他於是承受了天命。他用寬厚安撫人民，除去邪惡暴虐的人，功績施於當時，恩德留給後代。你能實踐他的治道，早就有美好的名聲。你恭謹慎重，能盡孝道，對神對人都嚴肅恭敬。
     english: 'The king spoke thus: “Ah! Eldest son of the king of Yin! We look to antiquity, which honored virtue and had heirs who resembled their worthy forebears continue the line of former kings, maintain their rituals and insignia, and be guests of the royal house, sharing the state’s good fortune for endless generations. Ah! Your ancestor Tang the Victorious was reverent and sagely, broad and deep. August Heaven favored and helped him, and he received its mandate. He cared for the people with leniency and removed their wicked oppressors. His achievements benefited his own time, and his virtue has come down to his descendants. You have practiced his ways and have long had a good name. You are careful and filial, and respectful toward spirits and men.'
+    readings:
+      - {lemma: 聞, pinyin: wèn}
   - first: 036-2a.24
     last: 036-2a.44
     opening: 予嘉乃德曰

@@ -25,6 +25,7 @@ paragraphs:
     vernacular: 當初，衛宣公和庶母夷姜私通，生了急子，把他託付給右公子。宣公為急子從齊國娶妻，那女子很美，宣公就自己娶了她。她生了壽和朔。宣公把壽託付給左公子。夷姜上吊自殺。宣姜和公子朔一起誣陷急子。宣公派急子出使齊國。又派強盜在莘地等候，要殺掉他。壽子把這事告訴急子，叫他逃走。急子不肯，說：「背棄父親的命令，還要兒子做什麼？如果世上有沒有父親的國家，才可以逃去。」臨行時，壽子用酒把他灌醉。壽子車上插著急子的旗幟先走，強盜殺了他。急子趕到，說：「你們要找的是我，他有什麼罪？請殺我吧！」強盜又殺了急子。兩位公子因此怨恨惠公朔。十一月，左公子洩、右公子職立公子黔牟為君。惠公逃到齊國。
     english: 'Earlier, Duke Xuan of Wey had lain with his father’s concubine Yi Jiang. She bore Jizi, whom he entrusted to the Prince of the Right. He found Jizi a bride in Qi, but she was beautiful, and he took her himself. She bore Shou and Shuo. Shou was entrusted to the Prince of the Left. Yi Jiang hanged herself. Xuan Jiang and Prince Shuo framed Jizi. The duke sent him on a mission to Qi and had bandits wait at Shen to kill him. Shouzi told him and urged him to flee. He refused: “If I reject my father’s command, what use am I as a son? If there were a country without fathers, I could go there.” When he was to leave, Shouzi made him drunk, took his banner and went ahead, and the bandits killed him. Jizi arrived and said, “It is me you want. What has he done? Kill me!” They killed him too. The two princes therefore hated Shuo, now Duke Hui. In the eleventh month, Xie, Prince of the Left, and Zhi, Prince of the Right, established Prince Qianmou. Duke Hui fled to Qi.'
     readings:
+      - {lemma: 屬, context: 屬諸, pinyin: zhǔ}
       - {lemma: 為, pinyin: wèi}
       - {lemma: 惡, pinyin: wū}
       - {lemma: 飲, pinyin: yìn}

@@ -27,6 +27,7 @@ paragraphs:
     english: 'In autumn, in the seventh month, on the day wuxu, the Viscount of Chu fought the Ruo’ao at Gaohu. Ziyue, or Bofen, shot at the king. The arrow skimmed the chariot pole, passed through the drum stand and struck the gong. He shot again; the arrow skimmed the pole and pierced the hub of the canopy. The troops fell back in fear. The king sent word around the army: “When our former ruler King Wen conquered Xi, he obtained three arrows. Bofen stole two of them, and now he has used them up.” He beat the drum, advanced, and destroyed the Ruo’ao lineage. Earlier, Ruo’ao had taken a wife from Yun, who bore Dou Bobi. When Ruo’ao died, the boy went with his mother and was raised in Yun. There he had an affair with the daughter of the Viscount of Yun, and she bore Ziwen. The lady of Yun had the child abandoned in the Meng marshes.'
     readings:
       - {lemma: 著, pinyin: zhuó}
+      - {lemma: 夢, pinyin: méng, reason: {zh: 地名, en: A place name}}
     variants:
       - lemma: 䢵
         context: 䢵生

@@ -87,6 +87,7 @@ paragraphs:
     readings:
       - {lemma: 從, pinyin: zòng}
       - {lemma: 相, context: 相也, pinyin: xiàng}
+      - {lemma: 勝, pinyin: shēng}
       - {lemma: 契, pinyin: qì}
       - {lemma: 相, context: 相王, pinyin: xiàng}
     variants:

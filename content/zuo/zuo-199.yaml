@@ -23,6 +23,7 @@ paragraphs:
     vernacular: 十五年春，宋國的向戌來聘問，同時重溫舊盟。他見到孟獻子，責備他的房屋，說：「您有好名聲，卻把房屋修得這樣華美，這不是人們對您的期望。」孟獻子回答說：「我在晉國的時候，是我哥哥修的。拆掉它又要再費一番勞力，而且我也不敢說哥哥的不是。」周朝的一位官師跟隨單靖公到齊國迎接王后。卿沒有親自去，這是不合於禮的。
     english: 'In the fifteenth year, in spring, Xiang Xu of Song came on a friendly mission and to renew the covenant. Visiting Meng Xianzi, he found fault with his house: “You have a good name, and yet you make your house so fine. This is not what I expected.” Xianzi replied, “My elder brother built it while I was in Jin. To pull it down would double the labor, and besides I dare not criticize him.” A lesser royal officer accompanied Duke Jing of Shan to meet the queen in Qi. No minister made the journey, which was contrary to ritual.'
     readings:
+      - {lemma: 聞, pinyin: wèn}
       - {lemma: 重, pinyin: chóng}
       - {lemma: 間, pinyin: jiàn}
   - first: 009-348a.2

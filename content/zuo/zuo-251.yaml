@@ -79,6 +79,7 @@ paragraphs:
     english: Xun Ying of Jin went to Qi to fetch a bride, and on his way back, in the sixth month, died at Xiyang. He lay in his coffin at Jiang, not yet buried. The Marquis of Jin was drinking, with music. The chief cook Tu Kuai hurried in and asked to help serve the wine, which was allowed. He poured a cup for the musician and said, “You are the ruler’s ears, charged with keeping them sharp. The days jiazi and yimao are called ill days. The ruler gives up feasts and music, and students leave their practice, because of the ill. A ruler’s ministers are called his arms and legs. If an arm or leg is lost, what pain can compare? You did not let him hear of it, but made music. Your hearing is not sharp.” He next gave a cup to the favorite Bishu and said, “You are the ruler’s eyes, charged with keeping them clear. Dress displays ritual, and ritual conducts affairs. Affairs have their kinds, and each kind its demeanor. The ruler’s demeanor now is not of the right kind, and you do not see it. Your sight is not clear.”
     readings:
       - {lemma: 戲, pinyin: xī, reason: {zh: 地名, en: A place name}}
+      - {lemma: 樂, context: 樂膳, pinyin: lè}
       - {lemma: 飲, context: 飲工, pinyin: yìn}
       - {lemma: 女, context: 工曰女, pinyin: rǔ}
       - {lemma: 舍, pinyin: shě}

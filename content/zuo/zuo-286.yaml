@@ -96,5 +96,6 @@ paragraphs:
     vernacular: 從前的成季友，是桓公的小兒子，文姜的愛子。文姜剛懷孕時就占卜，卜人報告說：『生下來就有好名聲，他的名字叫友，會成為公室的輔佐。』等到出生，果然像卜人所說的，手上有個『友』字的紋路，就用它來取名，後來他對魯國有大功，受封費邑，做了上卿。傳到文子、武子，世世代代擴大家業，不廢棄過去的功績。魯文公去世，東門遂殺死嫡子，改立庶子，魯君從這時起失去國政，政權落在季氏手中，到這位國君已經是第四代了。百姓不知道有國君，他憑甚麼保有國家？因此做國君的要慎重對待禮器和名分，不可以把它們借給別人。」
     english: 'Long ago Cheng Jiyou was the youngest son of Duke Huan and the beloved child of Wen Jiang. When she first conceived she had a divination made, and the diviner reported, ‘He will be born to good fame. His name will be You, and he will be a support to the ducal house.’ When he was born it was as the diviner had said: the lines on his hand formed the character You, and so he was named. Later he did Lu great service, received Bi and became high minister. Down to Wenzi and Wuzi, each generation added to the inheritance and did not let the old achievements lapse. When Duke Wen of Lu died, Dongmen Sui killed the rightful heir and installed a concubine’s son. It was then that Lu’s ruler lost the state and the government passed to the Ji, and this ruler is the fourth since. If the people do not know their ruler, how can he hold the state? That is why a ruler must be careful with regalia and titles. They cannot be lent to others.”'
     readings:
+      - {lemma: 聞, pinyin: wèn}
       - {lemma: 費, pinyin: bì, reason: {zh: 地名, en: A place name}}
       - {lemma: 適, pinyin: dí}
