@@ -22,6 +22,8 @@ export const WIDGET_DIMENSIONS: Record<WidgetSize, { width: number; height: numb
 export const MAX_ROW_COUNT = 6;
 const MAX_DUE_ROW_COUNT = 4;
 const MAX_CLAUSE_ROW_COUNT = 3;
+/** The characters that fit one row of a medium widget on the narrowest phone. */
+const MAX_MEDIUM_ROW_LENGTH = 13;
 const MAX_CELL_SIZE = 48;
 const CELL_FONT_RATIO = 0.78;
 
@@ -82,10 +84,11 @@ export function createQuotationLayouts(quotation: Quotation): Layouts {
   const largeFooter = [createSerifText(title, 18, 2), createCaption(source)];
   const clauses = splitVerticalColumns(line);
   if (!clauses) {
+    const mayWrap = Array.from(line).length > MAX_MEDIUM_ROW_LENGTH;
     return {
       small,
       medium: createLayout(heading, [
-        [createSerifText(line, 17, 2), createTranslation(translation, 13, 2)],
+        [createSerifText(line, 17, 2), createTranslation(translation, 13, mayWrap ? 1 : 2)],
         [createCaption(title)],
       ]),
       large: createLayout(heading, [
