@@ -224,6 +224,7 @@ paragraphs:
     vernacular: 孟獻子行過除服的禫祭，樂器掛起來了卻不演奏，到了可以讓婦人侍寢的時候卻不進內室。夫子說：「獻子比別人高出一等啊！」
     readings:
       - {lemma: 縣, pinyin: xuán}
+      - {lemma: 比, pinyin: bì}
   - first: 003-23a.2
     last: 003-24a.1
     opening: 孔子既祥

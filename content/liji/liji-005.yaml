@@ -387,6 +387,8 @@ paragraphs:
     opening: 司寇正刑
     translation: '152'
     vernacular: 司寇審定刑律，申明罪名，來審理訴訟。定罪一定要向群臣、群吏、百姓三方面徵詢。只有犯罪的意圖而沒有確實的行為，不予受理。量刑可輕可重的從輕，赦免則連罪重的也予以考慮。
+    readings:
+      - {lemma: 辟, pinyin: pì}
   - first: 005-44a.2
     last: 005-44a.16
     opening: 凡制五刑

@@ -410,6 +410,8 @@ paragraphs:
     opening: 孔子曰廢
     translation: '173'
     vernacular: 孔子說：「停止。從去世到停殯，從起柩到葬後回來哭泣，都遵照天子的做法。」
+    readings:
+      - {lemma: 比, pinyin: bì}
   - first: 007-25a.2
     last: 007-25a.7
     opening: 曾子問曰

@@ -484,6 +484,7 @@ paragraphs:
       - {lemma: 報, context: 服報, pinyin: fù, reason: {zh: 通「赴」, en: 'For 赴: promptly'}}
       - {lemma: 免, context: 免如, pinyin: wèn}
       - {lemma: 報, context: 如不報, pinyin: fù, reason: {zh: 通「赴」, en: 'For 赴: promptly'}}
+      - {lemma: 比, pinyin: bì}
       - {lemma: 免, context: 免反, pinyin: wèn}
   - first: 015-55a.15
     last: 015-55a.21

@@ -20,6 +20,7 @@ paragraphs:
     translation: '4'
     vernacular: 諸侯出行而死在別國的館舍裡，為他招魂的儀式和死在本國一樣。如果死在路上，招魂的人就登上他所乘車子的左輪軸頭，用車上旗竿頂端的旄飾來招魂。載屍的車上有頂篷，篷的四周有垂邊，用黑布做圍帷，裡面用白錦做成小屋罩住，然後上路。到了殯宮門前，不拆除圍帷，就直接進去，來到停殯的地方，只有頂篷要卸在門外。
     readings:
+      - {lemma: 乘, pinyin: shèng}
       - {lemma: 綏, pinyin: ruí}
       - {lemma: 說, pinyin: tuō}
     variants:
@@ -43,6 +44,7 @@ paragraphs:
     translation: '7'
     vernacular: 大夫、士死在路上，招魂的人就登上他所乘車子的左輪軸頭，用旗竿頂端的旄飾招魂。如果死在館舍裡，招魂的儀式就和死在家中一樣。大夫用布做載屍車的頂篷，然後上路，到家後卸下頂篷，改用輪子低矮的輲車載著，從大門進去，到東階下撤去車子，從東階抬上堂，送到停殯的地方。士的載屍車，用葦席做小屋，用蒲席做圍帷。
     readings:
+      - {lemma: 乘, pinyin: shèng}
       - {lemma: 綏, pinyin: ruí}
       - {lemma: 說, context: 說輤, pinyin: tuō}
       - {lemma: 說, context: 說車, pinyin: tuō}

@@ -119,7 +119,6 @@ paragraphs:
     translation: '46'
     vernacular: 服三年之喪的人，只說自己必須說的事而不和人談論，只回答而不發問；在倚廬、堊室裡，不和別人同坐；住在堊室期間，不是按時去問候母親，就不進內門。服齊衰的人都住堊室，不住倚廬。倚廬是最哀痛肅敬的地方。
     readings:
-      - {lemma: 與, pinyin: yù}
       - {lemma: 見, pinyin: xiàn}
     variants:
       - lemma: 堊

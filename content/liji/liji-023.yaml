@@ -50,6 +50,7 @@ paragraphs:
       - {lemma: 稅, pinyin: tuàn, reason: {zh: 通「褖」, en: 'For 褖: black robe'}}
       - {lemma: 號, pinyin: háo}
       - {lemma: 捲, pinyin: juǎn}
+      - {lemma: 乘, pinyin: shèng}
     variants:
       - lemma: 卷
         kind: textual
@@ -282,7 +283,6 @@ paragraphs:
       - {lemma: 期, context: 期終, pinyin: jī}
       - {lemma: 為, context: 為母, pinyin: wèi}
       - {lemma: 為, context: 為妻, pinyin: wèi}
-      - {lemma: 與, pinyin: yù}
       - {lemma: 樂, pinyin: lè}
   - first: 022-30a.2
     last: 022-31a.1
@@ -291,7 +291,6 @@ paragraphs:
     vernacular: 服五個月、三個月的喪，起初一頓不吃或兩頓不吃就可以了。到下葬之前，可以吃肉喝酒，但不和別人一起作樂。為叔母、伯母、舊日的主君和宗子服喪，可以吃肉喝酒。喝不下粥的人，配些菜羹是可以的；有病的人，吃肉喝酒也是可以的。五十歲的人不必做足居喪的禮節，七十歲的人只要把喪服穿在身上就行了。
     readings:
       - {lemma: 比, pinyin: bì}
-      - {lemma: 與, pinyin: yù}
       - {lemma: 樂, pinyin: lè}
   - first: 022-31a.2
     last: 022-32a.1
@@ -460,8 +459,6 @@ paragraphs:
     opening: 既練居堊
     translation: '151'
     vernacular: 小祥以後，搬進不加塗飾的堊室，不和別人同住。這時國君可以謀劃國政，大夫、士可以謀劃家事。大祥以後，把地面整治成黑色，把牆壁塗白。大祥以後，中門之外就沒有哭的人了；禫祭以後，門內也沒有哭的人了，因為已經可以奏樂。禫祭以後可以讓妻妾侍寢，吉祭以後才回到平日的寢室。
-    readings:
-      - {lemma: 與, pinyin: yù}
   - first: 023-20a.4
     last: 023-21a.1
     opening: 期居廬終

@@ -103,5 +103,6 @@ paragraphs:
     vernacular: 有人問：「喪杖是做什麼用的？」回答說：「孝子失去父母，哭泣無數次，憂勞三年，身體病弱消瘦，要用杖來支撐病體。可是父親在世就不敢拄杖，因為有尊者在；在堂上不拄杖，是避開尊者所在的地方；在堂上不快步走，是表示不慌張，免得觸動父親的傷心。這是孝子的心意，是人的真情，是禮義的常道；它不是從天上掉下來的，不是從地裡冒出來的，只是人情罷了。」
     readings:
       - {lemma: 為, pinyin: wèi}
+      - {lemma: 處, pinyin: chù}
     famousLines:
       - {lemma: 非從天降也非從地出也人情而已矣, english: It does not fall from Heaven or spring from the Earth; it is human feeling and nothing more.}

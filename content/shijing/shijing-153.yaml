@@ -44,3 +44,4 @@ paragraphs:
     vernacular: 黍苗長得多麼茂盛，有陰雨來滋潤它。四方各國有天子可朝見，又有郇伯來慰勞他們。
     readings:
       - {lemma: 膏, pinyin: gào}
+      - {lemma: 勞, pinyin: lào}

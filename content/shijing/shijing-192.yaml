@@ -161,6 +161,7 @@ paragraphs:
     vernacular: 他們有美酒，又有佳餚。同鄰里結交親近，同姻親周旋往來。想到我孤單一人，憂愁的心十分痛苦。
     readings:
       - {lemma: 殽, pinyin: yáo}
+      - {lemma: 比, pinyin: bì}
   - first: 019-27a.2
     last: 019-28a.1
     opening: 佌佌彼有

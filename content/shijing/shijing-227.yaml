@@ -18,6 +18,7 @@ paragraphs:
     vernacular: 黍苗長得多麼茂盛，有陰雨來滋潤它。向南走的路多麼遙遠，有召伯來慰勞我們。
     readings:
       - {lemma: 膏, pinyin: gào}
+      - {lemma: 勞, pinyin: lào}
   - first: 022-50a.2
     last: 022-51a.1
     opening: 我任我輦

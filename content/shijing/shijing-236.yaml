@@ -84,6 +84,7 @@ paragraphs:
       - {last: 023-20a.1, translation: 71-72}
     vernacular: 殷商的軍隊，聚集得像樹林一樣。武王在牧野誓師：「只有我們將要興起。上帝正看著你們，你們不要懷有二心。」
     readings:
+      - {lemma: 會, pinyin: kuài, reason: {zh: 通「旝」, en: 'For 旝: a banner'}}
       - {lemma: 女, pinyin: rǔ}
     variants:
       - lemma: 會

@@ -54,6 +54,7 @@ paragraphs:
     vernacular: 那柞樹棫樹多麼茂密，是百姓用來燒的柴。和樂平易的君子，是神明所慰勞的人。
     readings:
       - {lemma: 燎, pinyin: liǎo}
+      - {lemma: 勞, pinyin: lào}
   - first: 023-49a.2
     last: 023-50a.1
     opening: 莫莫葛藟

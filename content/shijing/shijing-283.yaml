@@ -27,6 +27,7 @@ paragraphs:
       - {last: 027-32a.1, translation: 21-22}
     vernacular: 諸侯初次來朝見君王，來求取那典章法度。蛟龍旗多麼鮮明，車上和旗上的鈴叮噹作響。馬籠頭的銅飾鏘鏘有聲，多麼美好而有光彩。王率領他們拜見先父武王，來盡孝心，來獻祭品。來祈求長壽，永遠保有它。多麼盛大而多福，有功業、有文德的諸侯們。用許多福來安定我，使我在大福之中永保光明。
     readings:
+      - {lemma: 見, context: 見辟, pinyin: xiàn}
       - {lemma: 鶬, pinyin: qiāng, reason: {zh: 通「鏘」, en: 'For 鏘: to jingle'}}
     variants:
       - lemma: 鶬

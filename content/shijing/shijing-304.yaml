@@ -51,6 +51,8 @@ paragraphs:
       - {last: 030-16a.6, translation: {lines: 1345-1346, startsAt: He followed, endsBefore: (Then}}
       - {last: 030-17a.1, translation: {lines: 1346-1348, startsAt: (Then came)}}
     vernacular: 玄王契威武而善於治理，受封小國，政令通達；受封大國，政令也通達。他遵循禮法，從不逾越，到處巡視，教令都已施行。相土威風凜凜，連海外的人都整齊地歸服。
+    readings:
+      - {lemma: 相, pinyin: xiàng}
     variants:
       - lemma: 履
         kind: textual

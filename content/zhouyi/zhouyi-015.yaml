@@ -45,6 +45,8 @@ paragraphs:
     kind: commentary
     translation: '10'
     vernacular: 《象傳》說：地中藏著山，這就是謙卦。君子因此取多餘的補不足的，衡量事物，公平地施予。
+    readings:
+      - {lemma: 稱, pinyin: chèn}
     variants:
       - lemma: 裒
         kind: textual

@@ -48,6 +48,7 @@ paragraphs:
     translation: '10'
     vernacular: 《象傳》說：木的上面有水，這就是井卦。君子因此慰勞百姓，勸勉他們互相幫助。
     readings:
+      - {lemma: 勞, pinyin: lào}
       - {lemma: 相, pinyin: xiàng}
   - first: 048-5a.2
     last: 048-5a.4

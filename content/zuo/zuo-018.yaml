@@ -54,6 +54,7 @@ paragraphs:
     readings:
       - {lemma: 拒, pinyin: jǔ, reason: {zh: 通「矩」, en: 'For 矩: square formation'}}
       - {lemma: 中, pinyin: zhòng}
+      - {lemma: 勞, pinyin: lào}
     variants:
       - lemma: 旝
         kind: textual

@@ -28,6 +28,7 @@ paragraphs:
     english: Deng Man said, “The grandee surely does not mean numbers. He means that you should reassure the common people with good faith, instruct the officials with virtue, and awe the mo’ao with punishments. Complacent after Pusao, the mo’ao will follow his own ideas and belittle Luo. Unless you restrain him, he will take no precautions! What the grandee really means is that you should instruct the troops and take care to steady them, summon the officials and encourage them with fine virtue, and see the mo’ao and tell him that Heaven grants no indulgence. Otherwise, how could he not know that the whole Chu army has already gone?” The viscount sent a man of Lai after Qu Xia, but he did not catch up. The mo’ao had it proclaimed through the army, “Anyone who remonstrates will be punished!” At the Yan River they crossed in disorder, and thereafter kept no order. Nor did they take precautions. When they reached Luo, Luo and the Lu Rong attacked from both sides and defeated them utterly. The mo’ao hanged himself at Huanggu. The other commanders confined themselves at Yefu to await punishment. The viscount said, “The fault is mine,” and pardoned them all.
     readings:
       - {lemma: 夫, context: 夫固, pinyin: fú}
+      - {lemma: 好, pinyin: hào}
       - {lemma: 夫, context: 夫豈, pinyin: fú}
       - {lemma: 父, pinyin: fǔ}
     variants:

@@ -32,6 +32,7 @@ paragraphs:
     readings:
       - {lemma: 為, context: 為管, pinyin: wèi}
       - {lemma: 為, context: 為楚, pinyin: wèi}
+      - {lemma: 見, pinyin: xiàn}
   - first: 003-375a.2
     last: 003-378a.1
     opening: 秋七月有

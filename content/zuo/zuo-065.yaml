@@ -33,6 +33,8 @@ paragraphs:
     opening: 元年春不
     vernacular: 元年春季，《春秋》不記即位，是因為國內動亂。狄人攻打邢國。管敬仲對齊侯說：「戎狄像豺狼一樣，不能讓他們滿足；中原各國是親近的，不能拋棄。安逸享樂好比毒酒，不能貪戀。《詩》說：『難道不想回家？只因敬畏這告急的簡書。』簡書，就是同仇敵愾、互相救助的意思。請救援邢國，以響應簡書。」齊國人便救援邢國。夏季六月，安葬莊公。因為動亂，所以葬得遲了。秋季八月，閔公和齊侯在落姑結盟，是請求讓季友回國。齊侯答應了，派人從陳國召回季友，閔公駐在郎地等候他。經文寫「季子來歸」，是讚許他。
     english: In the first year, in spring, no accession is recorded, because of the disorder. The Di attacked Xing. Guan Jingzhong said to the Marquis of Qi, “The Rong and Di are jackals and wolves and must not be allowed their fill. The central states are close kin and must not be abandoned. Ease and comfort are poison and must not be cherished. The Songs say, ‘Do we not long to go home? But we fear these orders on bamboo.’ The orders on bamboo mean sharing one another’s enemies and caring for one another. Please rescue Xing in obedience to them.” The men of Qi went to Xing’s aid. In summer, in the sixth month, Duke Zhuang was buried, late because of the disorder. In autumn, in the eighth month, the duke made a covenant with the Marquis of Qi at Luogu to ask for Jiyou’s return. The marquis agreed and sent to summon him from Chen, and the duke waited for him at Lang. “Jizi came home” is written to commend him.
+    readings:
+      - {lemma: 惡, pinyin: wù}
     variants:
       - lemma: 宴
         kind: textual
@@ -67,3 +69,5 @@ paragraphs:
     opening: 卜偃曰畢
     vernacular: 卜偃說：「畢萬的後代一定昌大。萬是滿數，魏是高大的名號。用這個地方作最初的封賞，是上天在為他開路。天子的百姓稱兆民，諸侯的百姓稱萬民。現在高大的名號配上滿數，他一定會得到大眾。」當初，畢萬為到晉國做官而占筮，得到《屯》卦變為《比》卦。辛廖解釋說：「吉利。《屯》是堅固，《比》是進入，還有什麼比這更吉利？他一定繁衍昌盛。《震》變成了土，車跟隨著馬，腳踏在地上，兄長撫育他，母親庇護他，眾人歸附他，這六種卦象不可改變，能聚合又能堅固，能安定又能威嚴，這是公侯的卦。公侯的子孫，一定會恢復他祖先當初的地位。」
     english: 'Diviner Yan said, “Bi Wan’s descendants will surely be great. Wan, ‘ten thousand,’ is a full number, and Wei, ‘lofty,’ is a great name. With this as his first reward, Heaven is opening the way for him. The Son of Heaven speaks of the million people, and lords of the ten thousand people. With a great name added to a full number, he will surely have a multitude.” Earlier, Bi Wan had consulted the stalks about serving in Jin and obtained Zhun changing to Bi. Xin Liao interpreted: “Auspicious. Zhun is firmness and Bi is entering; what could be more auspicious? He will surely multiply and flourish. Zhen becomes earth; the carriage follows the horse; the feet rest on the ground; the elder brother raises him; the mother shelters him; the multitude turns to him. These six figures do not change. United yet able to be firm, at peace yet able to kill: it is the hexagram of a lord. The descendants of a lord will surely return to their beginnings.”'
+    readings:
+      - {lemma: 比, context: 比辛, pinyin: bì}

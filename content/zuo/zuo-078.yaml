@@ -38,6 +38,7 @@ paragraphs:
     vernacular: 夏季，諸侯在葵丘會見，重申舊盟，並且加強友好，這是合禮的。周王派宰孔賜給齊侯祭肉，說：「天子祭祀了文王、武王，派我把祭肉賜給伯舅。」齊侯準備下階跪拜。宰孔說：「還有後面的命令。天子派我說：『因為伯舅年紀大了，加上有功勞，賜爵一級，不必下階跪拜！』」齊侯回答說：「天子的威嚴離我的臉面不到咫尺，我小白怎敢貪受天子的命令而不下階跪拜？只怕在下面栽倒失禮，給天子帶來羞辱。怎敢不下階跪拜？」他走下臺階，跪拜；登上廳堂，接受祭肉。
     english: In summer, they met at Kuiqiu to renew the covenant and confirm their friendship. This accorded with ritual. The king sent the chief minister Kong to give the Marquis of Qi sacrificial meat, saying, “The Son of Heaven has sacrificed to Wen and Wu, and sends me to give his elder uncle the meat.” The marquis was about to descend and bow. Kong said, “There is a further command. The Son of Heaven bids me say, ‘Because my elder uncle is aged, and has labored besides, I raise him one grade. Let him not descend and bow.’” He replied, “Heaven’s majesty is not a foot from my face. Dare I, Xiaobai, presume on the Son of Heaven’s command and not descend to bow? I fear I should stumble and fall here below, and bring shame on him. How dare I not descend and bow?” He descended and bowed; he ascended and received.
     readings:
+      - {lemma: 勞, pinyin: lào}
       - {lemma: 遺, pinyin: wèi}
   - first: 005-145a.2
     last: 005-147a.1

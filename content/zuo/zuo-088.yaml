@@ -20,7 +20,6 @@ paragraphs:
     vernacular: 十八年春季，宋襄公率領諸侯攻打齊國。三月，齊國人殺了無虧。鄭伯第一次到楚國朝見。楚王賜給他銅，不久又後悔了，和他盟誓說：「不要用來鑄造兵器！」所以鄭伯用它鑄了三口鐘。齊國人準備立孝公，卻抵不住四位公子的黨羽，那些人便和宋國人交戰。夏季五月，宋軍在甗地打敗齊軍，立了孝公後回國。秋季八月，安葬齊桓公。冬季，邢國人、狄人攻打衛國，包圍菟圃。衛侯要把國家讓給父兄子弟。又在朝廷上召集眾人，說：「誰如果能治理國家，我燬就跟從他。」眾人不答應，然後在訾婁擺開陣勢。狄軍撤回去了。
     english: In the eighteenth year, in spring, Duke Xiang of Song led the lords against Qi. In the third month, the men of Qi killed Wukui. The Earl of Zheng paid his first court visit to Chu. The Viscount of Chu gave him bronze, then regretted it and made him swear, “Do not cast weapons with it!” So he cast three bells. The men of Qi were about to establish Duke Xiao, but could not prevail over the followers of the four other princes, who then fought the men of Song. In summer, in the fifth month, Song defeated the Qi army at Yan, established Duke Xiao and withdrew. In autumn, in the eighth month, Duke Huan of Qi was buried. In winter, the men of Xing and the Di attacked Wey and besieged Tupu. The Marquis of Wey offered to yield the state to his kinsmen. He assembled the people at court and said, “If anyone can govern it, I, Hui, will follow him.” They refused, and then took the field at Zilou. The Di army withdrew.
     readings:
-      - {lemma: 勝, pinyin: shēng}
       - {lemma: 菟, pinyin: tú, reason: {zh: 地名, en: A place name}}
     variants:
       - lemma: 鍾

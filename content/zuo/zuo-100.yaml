@@ -58,6 +58,7 @@ paragraphs:
     vernacular: 魏犨捆緊胸口出來見使者，說：「託國君的福，我不是很安好嗎！」說著向前跳了許多次，又向上跳了許多次。文公便饒了他。殺了顛頡，在軍中示眾，任命舟之僑為車右。宋國人派門尹般到晉軍中告急。文公說：「宋國人來告急，丟下不管，它就會和我們斷絕關係，請楚國解圍，楚國不會答應。我想打一仗，齊、秦兩國又不同意，怎麼辦？」先軫說：「讓宋國撇開我們，去給齊、秦送禮，借他們出面請楚國解圍。我們捉住曹君，把曹、衛的田地分給宋國人。楚國捨不得曹、衛，一定不答應。齊、秦喜歡宋國的禮物，又惱怒楚國的頑固，能不參戰嗎？」
     english: Wei Chou bound his chest and received the messenger, saying, “By our ruler’s blessing, am I not well?” He leaped forward many times and sprang up many times. So he was spared. Dian Xie was killed and displayed to the army, and Zhou Zhiqiao was made spearman on the right. Song sent Ban, keeper of the gates, to the Jin army to report its emergency. The duke said, “Song is in peril. If we abandon it, it will break with us; if we appeal to Chu, Chu will refuse. I want to fight, but Qi and Qin are not willing. What shall we do?” Xian Zhen said, “Have Song bypass us, bribe Qi and Qin, and appeal to Chu through them. We will seize the ruler of Cao and give Song some of the lands of Cao and Wey. Chu cares for those two and will surely refuse. Pleased with the bribes and angry at its obstinacy, can Qi and Qin fail to fight?”
     readings:
+      - {lemma: 見, pinyin: xiàn}
       - {lemma: 百, context: 百曲, pinyin: mò, reason: {zh: 舊注解作勉力，讀如「陌」；一說「三百」泛指多次。, en: 'Traditionally read mò, “an effort”; others take the phrase simply as “many times.”'}}
       - {lemma: 百, context: 百乃, pinyin: mò, reason: {zh: 舊注解作勉力，讀如「陌」；一說「三百」泛指多次。, en: 'Traditionally read mò, “an effort”; others take the phrase simply as “many times.”'}}
       - {lemma: 舍, context: 乃舍, pinyin: shě}

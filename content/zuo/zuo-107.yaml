@@ -71,6 +71,8 @@ paragraphs:
     opening: 齊國莊子
     vernacular: 齊國的國莊子來聘問，從郊外迎接慰勞直到臨別贈送禮物，他都行禮周全，而且審慎得當。臧文仲對僖公說：「國子執政，齊國還是有禮的，您去朝見吧！臣聽說：服從有禮的國家，是社稷的保障。」
     english: Guo Zhuangzi of Qi came on a friendly mission. From the welcome in the outskirts to the parting gifts, he completed the rites and was alert besides. Zang Wenzhong told the duke, “With Guozi in charge, Qi still has ritual. You should visit its court! I have heard that submitting to those who have ritual is a defense for the altars.”
+    readings:
+      - {lemma: 勞, pinyin: lào}
   - first: 005-578a.2
     last: 005-578a.28
     opening: 晉原軫曰

@@ -50,6 +50,7 @@ paragraphs:
     english: '“He raised the Eight Excellent Ones and had them spread the five teachings to the four quarters: that fathers be just, mothers loving, elder brothers friendly, younger brothers respectful and sons filial. There was peace within and concord without. In the past, Dihong had a worthless descendant who suppressed the right, sheltered villains and loved wickedness. Vile creatures, the stubborn, the deceitful and the unfriendly were his close companions. The people of the world called him Hundun. Shaohao had a worthless descendant who destroyed good faith, cast off loyalty and dressed up evil words. He was at ease with slander, employed the crooked, practiced calumny and hid vice, to malign those of great virtue. The people of the world called him Qiongqi. Zhuanxu had a worthless descendant who could not be taught and did not know good words. When instructed he was stubborn; when left alone he was deceitful. He scorned and defied bright virtue and disturbed Heaven’s constant order. The people of the world called him Taowu. These three lineages sustained their wickedness from generation to generation and added to their evil name. So it was down to Yao, but Yao could not remove them.'
     readings:
       - {lemma: 好, pinyin: hào}
+      - {lemma: 比, pinyin: bì}
       - {lemma: 渾, pinyin: hùn, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
       - {lemma: 敦, pinyin: dùn, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
       - {lemma: 舍, pinyin: shě}

@@ -30,6 +30,7 @@ paragraphs:
       - {lemma: 行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
       - {lemma: 衵, pinyin: nì}
       - {lemma: 辟, context: 辟無, pinyin: pì}
+      - {lemma: 辟, context: 辟其, pinyin: pì}
       - {lemma: 為, pinyin: wèi}
     variants:
       - lemma: 辟

@@ -36,6 +36,7 @@ paragraphs:
       - {lemma: 夫, context: 夫三, pinyin: fú}
       - {lemma: 好, pinyin: hào}
       - {lemma: 為, pinyin: wèi}
+      - {lemma: 難, pinyin: nàn}
   - first: 007-328a.2
     last: 007-329a.1
     opening: 范武子將

@@ -62,6 +62,7 @@ paragraphs:
     vernacular: 解張說：「全軍的耳朵和眼睛，都在我們的旗和鼓上，前進後退都跟著它。這輛車只要有一個人鎮守，就可以成事。怎麼能因為傷重就敗壞國君的大事呢？披上鎧甲，拿起兵器，本來就是去赴死的，傷重還沒到死的地步，您努力吧！」他把韁繩併到左手，右手拿過鼓槌擊鼓。馬狂奔起來停不住，全軍跟著衝上去。齊軍大敗。晉軍追趕他們，繞著華不注山跑了三圈。韓厥前一夜夢見父親子輿對自己說：「明天早晨不要站在車的左右兩邊！」所以他站在中間駕車，追趕齊侯。邴夏說：「射那個駕車的，他是個君子。」齊侯說：「說他是君子卻又射他，不合禮。」於是射車左，車左墜落車下。射車右，車右倒在車中。綦毋張丟了戰車，跟上韓厥說：「請讓我搭車！」
     english: Zhang said, “The army’s ears and eyes are on our flag and drum, and it advances or retreats by them. As long as one man holds this chariot, we can succeed. How can you ruin our ruler’s great enterprise because you are hurt? To put on armor and take up arms is to go to meet death. You are hurt, but not yet dead. Make the effort, sir!” He gathered the reins in his left hand, took the drumstick in his right and beat the drum. The horses bolted and could not be stopped, and the army followed. The Qi army was routed and was chased three times around Mount Huafuzhu. Han Jue had dreamed that his father Ziyu told him, “In the morning keep away from the left and right!” So he took the driver’s place in the middle, and pursued the Marquis of Qi. Bing Xia said, “Shoot the driver; he is a gentleman.” The marquis said, “To call him a gentleman and shoot him is contrary to ritual.” He shot the man on the left, who fell from the chariot, and the man on the right, who collapsed inside it. Qiwu Zhang, who had lost his own chariot, ran after Han Jue, saying, “Let me ride with you!”
     readings:
+      - {lemma: 喪, pinyin: sàng}
       - {lemma: 乘, pinyin: shèng}
     variants:
       - lemma: 旦

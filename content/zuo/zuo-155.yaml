@@ -82,4 +82,5 @@ paragraphs:
       - {lemma: 屬, pinyin: zhǔ}
       - {lemma: 見, context: 見公曰, pinyin: xiàn}
       - {lemma: 見, context: 見勞, pinyin: xiàn}
+      - {lemma: 勞, pinyin: lào}
       - {lemma: 見, context: 見公亦, pinyin: xiàn}

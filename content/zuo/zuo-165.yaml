@@ -50,6 +50,8 @@ paragraphs:
     opening: 晉郤至與
     vernacular: 晉國的郤至與周王室爭奪鄇地的田地，周王命令劉康公、單襄公到晉國申訴。郤至說：「溫地本來是我家的，所以不敢放棄。」劉子、單子說：「從前周朝戰勝商朝，讓諸侯各自據有封地，蘇忿生憑溫地擔任司寇，與檀伯達一同封在黃河邊。蘇氏投靠狄人，又和狄人處不好，逃到了衛國。襄王為了慰勞晉文公，把溫地賜給他，狐氏、陽氏先住在那裡，然後才輪到您。如果追究它的來歷，那本是天子屬官的封邑，您怎麼能得到它？」晉侯叫郤至不要再爭。
     english: Xi Zhi of Jin disputed the fields of Hou with Zhou, and the king ordered Duke Kang of Liu and Duke Xiang of Shan to plead the case in Jin. Xi Zhi said, “Wen has long been mine, so I dare not give any of it up.” They said, “When Zhou conquered Shang, it had the lords take possession of their fiefs. Su Fensheng held Wen as minister of justice, and he and Da, Earl of Tan, were enfeoffed on the Yellow River. The Su family went over to the Di, could not get on with them either, and fled to Wey. King Xiang gave Wen to Duke Wen as a reward. The Hu and Yang families held it first, and only then did it come to you. If we go into its past, it is the town of a royal officer. How did you come by it?” The Marquis of Jin told Xi Zhi not to presume to dispute it.
+    readings:
+      - {lemma: 勞, pinyin: lào}
   - first: 008-259a.2
     last: 008-260a.1
     opening: 宋華元善

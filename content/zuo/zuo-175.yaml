@@ -55,6 +55,7 @@ paragraphs:
       - {lemma: 舍, pinyin: shě}
       - {lemma: 責, pinyin: zhài, reason: {zh: 通「債」, en: 'For 債: debt'}}
       - {lemma: 相, pinyin: xiàng}
+      - {lemma: 行, pinyin: háng}
     variants:
       - lemma: 孝弟
         kind: textual
@@ -90,6 +91,7 @@ paragraphs:
     vernacular: 成公從晉國回來。晉國的范宣子來聘問，並且答謝成公的朝見。君子認為晉國在這件事上有禮。秋天，杞桓公來朝見，慰勞成公，並且打聽晉國的情況。成公把晉君的事告訴了他。杞伯於是趕緊到晉國朝見，並請求通婚。七月，宋國的老佐、華喜包圍彭城，老佐死在那裡。八月，邾宣公來朝見，是即位後前來相見。修築鹿苑，記載它是因為不合時令。己丑日，成公在正寢去世，這是說合乎常道。
     english: The duke returned from Jin. Fan Xuanzi of Jin came on a friendly mission and to give thanks for the court visit. The gentleman says that in this Jin observed ritual. In autumn Duke Huan of Qǐ paid a court visit, to inquire after the duke’s journey and ask about Jin. The duke told him about its ruler, and he thereupon hurried to Jin’s court and asked for a marriage alliance. In the seventh month Lao Zuo and Hua Xi of Song besieged Pengcheng, and Lao Zuo died there. In the eighth month Duke Xuan of Zhu paid a court visit, presenting himself on his accession. The building of the deer park is recorded because it was out of season. “On the day jichou the duke expired in the main chamber” means that he died as was proper.
     readings:
+      - {lemma: 勞, pinyin: lào}
       - {lemma: 見, pinyin: xiàn}
   - first: 008-441a.2
     last: 008-442a.1

@@ -57,6 +57,7 @@ paragraphs:
     vernacular: 祁奚請求告老，晉侯問誰可以接替他。他推舉解狐，那是他的仇人，正要任命，解狐卻死了。晉侯又問他。他回答說：「我的兒子祁午可以。」這時羊舌職也死了，晉侯說：「誰可以接替他？」他回答說：「他的兒子羊舌赤可以。」於是任命祁午為中軍尉，羊舌赤輔佐他。君子認為祁奚「在這件事上能夠舉薦好人。推舉自己的仇人，不是諂媚；立自己的兒子，不是偏私；舉薦自己的副手，不是結黨。《商書》說：『不偏私，不結黨，王道多麼寬廣』，說的就是祁奚吧。解狐得到推舉，祁午得到職位，羊舌赤得到官職，設立一個官職而成就了三件事，這是能夠舉薦好人。正因為自己好，所以能舉薦與自己同類的人。《詩》說：『正因為他有這樣的德行，所以舉薦的人也像他』，祁奚就是這樣。」
     english: 'Qi Xi asked to retire, and the Marquis of Jin asked who should succeed him. He named Xie Hu, who was his enemy; but Xie Hu died as he was about to be appointed. Asked again, he replied, “My son Wu will do.” At this time Yangshe Zhi died, and the marquis said, “Who can replace him?” He replied, “His son Chi will do.” So Qi Wu was made commandant of the central army, with Yangshe Chi as his second. The gentleman says of Qi Xi, “In this he was able to recommend the good. In naming his enemy he was not flattering, in advancing his son he was not partial, and in recommending his deputy he was not forming a faction. The Documents of Shang says, ‘No partiality, no faction: broad is the royal way.’ That describes Qi Xi. Xie Hu was recommended, Qi Wu gained a position and Yangshe Chi an office. In filling one post he accomplished three things, because he could recommend the good. Only because he was good could he recommend his own kind. The Songs says, ‘It is because he has it in him that they are like him.’ Qi Xi had it.”'
     readings:
+      - {lemma: 比, pinyin: bì}
       - {lemma: 夫, pinyin: fú}
     variants:
       - lemma: 諂

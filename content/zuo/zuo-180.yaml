@@ -55,6 +55,7 @@ paragraphs:
       - {lemma: 員, pinyin: yún, reason: {zh: 人名, en: A personal name}}
       - {lemma: 舍, pinyin: shě}
       - {lemma: 重, context: 而重, pinyin: chóng}
+      - {lemma: 勞, pinyin: lào}
       - {lemma: 重, context: 重拜皇, pinyin: chóng}
       - {lemma: 華, pinyin: huā}
       - {lemma: 度, pinyin: duó}

@@ -34,6 +34,8 @@ paragraphs:
     opening: 八年春公
     vernacular: 八年春，襄公前往晉國朝見，同時聽取晉國對朝見聘問數額的規定。鄭國的公子們因為僖公之死，謀劃除掉子駟。子駟搶先下手。夏四月庚辰日，他假借罪名殺了子狐、子熙、子侯、子丁。孫擊、孫惡逃奔衛國。
     english: In the eighth year, in spring, the duke went to Jin to pay a court visit and to hear the quotas for court visits and missions. The princes of Zheng, because of Duke Xi’s death, plotted against Zisi. Zisi struck first. In summer, in the fourth month, on the day gengchen, he had Zihu, Zixi, Zihou and Ziding charged and put to death. Sun Ji and Sun E fled to Wey.
+    readings:
+      - {lemma: 辟, pinyin: pì}
   - first: 009-173a.2
     last: 009-174a.1
     opening: 庚寅鄭子
@@ -83,6 +85,7 @@ paragraphs:
       - {lemma: 知, pinyin: zhì, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 員, pinyin: yún, reason: {zh: 人名, en: A personal name}}
       - {lemma: 將, pinyin: jiāng}
+      - {lemma: 見, pinyin: xiàn}
     variants:
       - lemma: 个
         kind: textual

@@ -30,6 +30,7 @@ paragraphs:
       - {lemma: 乘, pinyin: shèng}
       - {lemma: 女, pinyin: rǔ, reason: {zh: 人名, en: A personal name}}
       - {lemma: 父, pinyin: fǔ}
+      - {lemma: 辟, pinyin: pì}
   - first: 009-240a.5
     last: 009-241a.1
     opening: 大夫諸司

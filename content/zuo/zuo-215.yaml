@@ -26,6 +26,7 @@ paragraphs:
       - {lemma: 員, context: 員行, pinyin: yún, reason: {zh: 人名, en: A personal name}}
       - {lemma: 暴, pinyin: pù}
       - {lemma: 員, context: 員道, pinyin: yún, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 道, pinyin: dǎo}
   - first: 009-639a.2
     last: 009-639a.30
     opening: 衛獻公使

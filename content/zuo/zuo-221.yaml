@@ -32,6 +32,7 @@ paragraphs:
     english: In the ninth month, on the day gengchen, Cui Cheng and Cui Qiang killed Dongguo Yan and Tang Wujiu in the Cui audience hall. Master Cui came out in a rage. His men had all fled, and he could find no one to harness his carriage. He had a groom harness it and a eunuch drive, and left saying, “If the Cuis are fortunate, this will stop with me.” He went to Qing Feng, who said, “Cui and Qing are one. How dare they do this? Let me punish them for you.” He sent Lupu Pie with armored men to attack the Cui house. The Cuis raised parapets on their walls and held out. Unable to take it, he had the people of the capital help. He then wiped out the Cuis, killed Cheng and Qiang, and carried off the whole household. Cui’s wife hanged herself. Pie reported back to Master Cui and even drove him home. When he arrived, there was no home to return to, and he hanged himself. Cui Ming hid overnight among the family tombs. On the day xinsi he came in flight to Lu. Qing Feng took charge of the state.
     readings:
       - {lemma: 為, pinyin: wèi}
+      - {lemma: 辟, pinyin: pì}
     variants:
       - lemma: 帥
         kind: textual

@@ -80,6 +80,7 @@ paragraphs:
     english: Duke Ping of Jin was born of a woman of Qǐ, and so he took Qǐ’s affairs in hand. In the sixth month Zhi Daozi assembled the grandees of the states to wall Qǐ. Meng Xiaobo joined them, and Zitaishu and Boshi went from Zheng. Zitaishu met Taishu Wenzi and talked with him. Wenzi said, “This walling of Qǐ goes too far!” Zitaishu said, “What can be done? Jin cares nothing for the decay of the Zhou lineage, but shelters a remnant of Xia. One can see that it will abandon the states of the Ji surname. If it abandons them, who will turn to it? I have heard that to abandon one’s own and go over to strangers is called estranged virtue. The Songs say, ‘They draw close to their neighbors, and their in-laws throng about them.’ Jin is no longer neighborly. Who will throng about it?”
     readings:
       - {lemma: 知, context: 知悼, pinyin: zhì, reason: {zh: 姓氏, en: A surname}}
+      - {lemma: 比, pinyin: bì}
   - first: 009-750a.2
     last: 009-751a.1
     opening: 齊高子容

@@ -51,6 +51,7 @@ paragraphs:
     english: Wenbo reported back. Zhao Wenzi said, “It is true. We have been lacking in virtue, receiving the lords within walls fit for menials. The fault is ours.” He sent Shi Wenbo to apologize. The Marquis of Jin received the Earl of Zheng with extra courtesy and sent him home after lavish feasts and gifts. A guesthouse for the lords was then built. Shuxiang said, “So indispensable is eloquence! Zichan has it, and all the lords benefit. How could one give it up? The Songs say, ‘When words are harmonious, the people are united; when words are pleasing, the people are settled.’ The poet understood this.”
     readings:
       - {lemma: 好, pinyin: hào}
+      - {lemma: 夫, pinyin: fú}
     variants:
       - lemma: 協
         kind: textual

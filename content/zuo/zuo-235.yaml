@@ -68,6 +68,7 @@ paragraphs:
     english: Mushu recited “The Magpie’s Nest.” Zhao Meng said, “I am not worthy of it.” Mushu then recited “Gathering Artemisia,” saying, “The small states are the artemisia. If the great state uses them sparingly, what command will they not obey?” Zipi recited the last stanza of “A Dead Deer in the Wilds.” Zhao Meng recited “The Cherry Tree” and added, “If we brothers are close and at peace, the shaggy dog can be kept from barking.” Mushu, Zipi and the grandee of Cao rose, bowed, and raised their horn cups, saying, “With you to rely on, we small states know that we shall escape blame.” They drank happily. As he left, Zhao Meng said, “I shall not know this again.”
     readings:
       - {lemma: 省, pinyin: shěng}
+      - {lemma: 比, pinyin: bì}
       - {lemma: 樂, pinyin: lè}
     variants:
       - lemma: 尨

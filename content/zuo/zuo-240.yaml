@@ -72,5 +72,6 @@ paragraphs:
     readings:
       - {lemma: 燕, context: 燕簡, pinyin: yān}
       - {lemma: 燕, context: 燕大, pinyin: yān}
+      - {lemma: 比, pinyin: bì}
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 喪, pinyin: sàng}

@@ -63,6 +63,7 @@ paragraphs:
       - {lemma: 遺, context: 遺之, pinyin: wèi}
       - {lemma: 敖, pinyin: ào}
       - {lemma: 勞, pinyin: lào}
+      - {lemma: 見, pinyin: xiàn}
   - first: 010-140a.2
     last: 010-141a.1
     opening: 鄭罕虎如

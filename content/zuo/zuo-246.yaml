@@ -75,6 +75,7 @@ paragraphs:
     vernacular: 宋國的宦官柳受到寵信，太子佐厭惡他。華合比說：「我去殺了他。」柳聽說了，就挖坑、殺牲、埋下盟書，然後報告宋平公說：「合比要把流亡在外的人接回來，已經在北城結盟了。」平公派人去看，果然有這些東西，就驅逐華合比。合比逃到衛國。當時華亥想取代合比做右師，就和宦官柳勾結，跟著為他作證，說：「這事早就聽說了。」平公讓他接替了合比。他去拜見左師向戌，左師說：「你這個人一定會逃亡。你毀掉自己的宗族，對別人又會怎樣？別人對你又會怎樣？《詩》說：『嫡長子就是城牆，不要讓城牆毀壞，不要孤立而擔驚受怕。』你該害怕啊！」
     english: 'The eunuch Liu of Song was a favorite, and the heir Zuo hated him. Hua Hebi said, “I will kill him.” Hearing of it, Liu dug a pit, killed a victim, buried a document, and told the duke, “Hebi is going to bring back the exiles’ clan. They have already made a covenant at the north wall.” The duke sent men to look, and there it was. So he expelled Hua Hebi, who fled to Wey. Hua Hai wanted to replace him as preceptor of the right, so he had joined with the eunuch Liu and testified for him: “I have long heard of it.” The duke gave him the post. He called on the preceptor of the left, who said, “A fellow like you is sure to end in exile. You have destroyed the head of your own lineage. What will others be to you, and what will you be to others? The Songs say, ‘The heir of the lineage is a wall. Do not let the wall decay; do not be left alone and afraid.’ You should be afraid!”'
     readings:
+      - {lemma: 比, context: 比從, pinyin: bì}
       - {lemma: 為, pinyin: wèi}
       - {lemma: 見, pinyin: xiàn}
       - {lemma: 女, context: 女夫, pinyin: rǔ}

@@ -87,6 +87,7 @@ paragraphs:
       - {lemma: 賈, context: 賈人, pinyin: gǔ}
       - {lemma: 賈, context: 賈矣, pinyin: jià}
       - {lemma: 夫, context: 夫環, pinyin: fú}
+      - {lemma: 比, pinyin: bì}
       - {lemma: 艾, pinyin: yì}
       - {lemma: 共, context: 共處, pinyin: gòng}
       - {lemma: 強, context: 強賈, pinyin: qiǎng}

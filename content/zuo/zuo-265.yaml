@@ -28,7 +28,7 @@ paragraphs:
     english: Earlier, Qi Bao had introduced Zong Lu to Gongmeng, and he became his chariot companion. On the eve of the revolt Qi Bao told him, “You know how bad Gongmeng is. Do not ride with him. I am going to kill him.” He replied, “I serve Gongmeng through you. You lent me a good name, and so he has kept me close. I know that he is bad, but for the sake of profit I could not leave him. That is my fault. If I now ran away on hearing of trouble, I would make a liar of you. Do what you must. I shall die in it, keeping faith with you to the end and giving my death to Gongmeng. That should do.”
     readings:
       - {lemma: 見, pinyin: xiàn}
-      - {lemma: 與, pinyin: yù}
+      - {lemma: 難, pinyin: nàn}
   - first: 010-484a.2
     last: 010-485a.12
     opening: 丙辰衛侯

@@ -111,4 +111,5 @@ paragraphs:
     readings:
       - {lemma: 勞, context: 勞王, pinyin: lào}
       - {lemma: 歸, pinyin: kuì, reason: {zh: 通「饋」, en: 'For 饋: to present'}}
+      - {lemma: 乘, pinyin: shèng}
       - {lemma: 幾, pinyin: jǐ}

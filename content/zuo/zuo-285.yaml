@@ -18,7 +18,7 @@ paragraphs:
     vernacular: 三十一年春季，周曆正月，昭公在乾侯。季孫意如在適歷會見晉國的荀躒。夏季四月丁巳日，薛伯穀去世。晉侯派荀躒到乾侯慰問昭公。秋季，安葬薛獻公。冬季，黑肱帶著濫邑來投奔。十二月初一辛亥日，發生日食。
     english: In the thirty-first year, in spring, in the king’s first month, the duke was at Ganhou. Jisun Yiru met Xun Li of Jin at Dili. In summer, in the fourth month, on the day dingsi, Gu, Earl of Xue, died. The Marquis of Jin sent Xun Li to console the duke at Ganhou. In autumn Duke Xian of Xue was buried. In winter Heigong came in flight, bringing Lan. In the twelfth month, on xinhai, the first day, there was an eclipse of the sun.
     readings:
-      - {lemma: 適, pinyin: dí, reason: {zh: 地名, en: A place name}}
+      - {lemma: 適, pinyin: dí}
     variants:
       - lemma: 躒
         context: 躒唁
@@ -46,7 +46,7 @@ paragraphs:
     vernacular: 晉侯準備用軍隊送昭公回國。范獻子說：「如果召見季孫而他不來，那就確實不守臣道了，然後再討伐他，怎麼樣？」晉國人召見季孫。獻子派人私下對他說：「您一定要來，我擔保您沒有事。」季孫意如在適歷會見晉國的荀躒。荀躒說：「我們國君派我對您說：『為什麼趕走國君？有國君而不事奉，周朝有常設的刑罰。您還是考慮一下！』」季孫戴著練冠，穿著麻衣，光著腳走來，伏在地上回答說：「事奉國君，是臣求之不得的，怎敢逃避處罰的命令？國君如果認為臣有罪，請把臣囚禁在費邑，等候國君審查，也聽憑國君。如果因為先臣的緣故，不斷絕季氏，而只賜臣一死，也聽憑國君。如果不殺，也不讓臣流亡，那是國君的恩惠，臣死了也不會忘記。如果能跟隨國君回國，那本來就是臣的願望，怎敢有別的念頭？」
     english: 'The Marquis of Jin was going to restore the duke with an army. Fan Xianzi said, “If we summon Jisun and he does not come, he is truly no subject, and we can attack him then. How would that be?” Jin summoned Jisun. Xianzi sent him a private message: “Be sure to come. I guarantee that you will suffer no harm.” Jisun Yiru met Xun Li of Jin at Dili. Xun Li said, “Our ruler has sent me to say to you, ‘Why did you expel your ruler? For one who has a ruler and does not serve him, Zhou has a regular punishment. Consider it!’” Jisun came barefoot, in a mourning cap and hemp robe, prostrated himself, and replied, “To serve my ruler is what I have not been allowed to do. How dare I flee a sentence? If he thinks me guilty, let me be confined at Bi to await his investigation, as he wishes. Or for my forebears’ sake he may spare the Ji line and grant me death. If he neither kills nor banishes me, it will be his kindness, and though I die it will not perish. If I may follow him home, that has always been my wish. How dare I have any other thought?”'
     readings:
-      - {lemma: 適, pinyin: dí, reason: {zh: 地名, en: A place name}}
+      - {lemma: 適, pinyin: dí}
       - {lemma: 費, pinyin: bì}
   - first: 010-718a.2
     last: 010-719a.1

@@ -47,6 +47,7 @@ paragraphs:
     readings:
       - {lemma: 父, context: 父將, pinyin: fǔ}
       - {lemma: 父, context: 父子, pinyin: fǔ}
+      - {lemma: 舍, pinyin: shě}
   - first: 012-96a.37
     last: 012-98a.1
     opening: 與子西子
@@ -84,6 +85,7 @@ paragraphs:
     english: Chen Qi, known as Chen Xizi, sent for Prince Yangsheng. Yangsheng harnessed his carriage and called on Nanguo Juyu, saying, “I once presented horses to Jisun, but they were not ranked among his best. So I am presenting these. Please try them with me.” Once outside the Lai Gate, he told him the real reason. Kan Zhi had learned of it and was waiting outside the city. The prince said, “There is no knowing how this will go. Turn back and stay with my son Ren.” He gave him his instructions and set out. He reached Qi after nightfall, and the people of the capital knew of it. Xizi had Zishi’s mother look after him and got him into the palace along with the servers of food.
     readings:
       - {lemma: 且, pinyin: jū, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 乘, context: 乘故, pinyin: shèng}
   - first: 012-102a.2
     last: 012-103a.1
     opening: 冬十月丁

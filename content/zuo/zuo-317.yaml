@@ -46,7 +46,7 @@ paragraphs:
     vernacular: 吳國召衛國參加會見。當初，衛國人殺了吳國的行人且姚，因而害怕，就與行人子羽商量。子羽說：「吳國正當無道，恐怕會羞辱我們國君，不如不去。」子木說：「吳國正當無道，國家無道，一定會把禍害加在別人身上。吳國雖然無道，還是足以成為衛國的禍患。去吧！高大的樹倒下，沒有不砸到東西的；最好的狗發了瘋，沒有不咬人的，何況是大國呢！」
     english: Wu summoned Wey to a meeting. Wey had earlier killed Wu’s envoy Ju Yao and was afraid, so it consulted its own envoy Ziyu. He said, “Wu is lawless just now and may well insult our ruler. Better to stay away.” Zimu said, “Wu is lawless just now, and a lawless state is sure to vent its ills on others. Lawless as it is, it is still strong enough to harm Wey. Go! When a tall tree falls, it strikes everything near. When the best dog in the land goes mad, it bites everyone. How much more a great state!”
     readings:
-      - {lemma: 且, pinyin: jū, reason: {zh: 姓氏, en: A surname}}
+      - {lemma: 且, pinyin: jū, reason: {zh: 人名, en: A personal name}}
       - {lemma: 長, pinyin: cháng}
       - {lemma: 摽, pinyin: biāo}
   - first: 012-211a.2

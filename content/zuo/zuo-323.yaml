@@ -25,6 +25,7 @@ paragraphs:
     readings:
       - {lemma: 乘, context: 乘寺, pinyin: shèng}
       - {lemma: 強, pinyin: qiǎng}
+      - {lemma: 召, pinyin: shào, reason: {zh: 人名, en: A personal name}}
       - {lemma: 乘, context: 乘車, pinyin: shèng}
     variants:
       - lemma: 孔悝

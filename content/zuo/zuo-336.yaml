@@ -68,6 +68,7 @@ paragraphs:
     english: 'In the fourth year of Duke Dao, Xun Yao of Jin led an army to besiege Zheng. Before he arrived, Si Hong of Zheng said, “Zhi Bo is obstinate and loves to win. If we humble ourselves early, he can be got to leave.” So they first secured Nanli and waited for him. Zhi Bo entered Nanli and attacked the Jiedie Gate. The men of Zheng captured Xi Kuilei and tried to buy him with a share in the government; he refused, and they stopped his mouth until he died. As they were about to attack the gate, Zhi Bo said to Zhao Meng, “Go in!” He replied, “The commander is here.” Zhi Bo said, “Ugly and without courage: how were you ever made heir?” He replied, “Because I can endure shame. Perhaps I shall do the house of Zhao no harm!” Zhi Bo did not mend his ways. From then on Zhao Xiangzi hated him, and in the end destroyed him. Zhi Bo was greedy and obstinate, and so Han and Wei turned against him and destroyed him.'
     readings:
       - {lemma: 知, context: 曰知, pinyin: zhì}
+      - {lemma: 好, pinyin: hào}
       - {lemma: 知, context: 知伯入, pinyin: zhì}
       - {lemma: 知, context: 門知, pinyin: zhì}
       - {lemma: 知, context: 此知, pinyin: zhì}
