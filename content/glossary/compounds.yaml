@@ -2313,3 +2313,387 @@
   en: Ceaselessly striving.
   usage:
     - { passage: zhouyi-001, lemma: 故乾乾因 }
+- head: 卒哭
+  reading: zú kū
+  zh: 葬後之祭，自此停止不定時的哭泣。
+  en: The rite after burial that ends continual wailing.
+  usage:
+    - { passage: zuo-108, lemma: 薨卒哭而 }
+- head: 三年之喪
+  reading: sān nián zhī sāng
+  zh: 為父母或君主所服最長的喪期。
+  en: The three years’ mourning, for a parent or ruler.
+  usage:
+    - { passage: zuo-259, lemma: 三年之喪雖 }
+- head: 衰絰
+  reading: cuī dié
+  zh: 麻布喪服與繫在頭、腰的麻帶。
+  en: "Sackcloth and hempen bands: mourning dress."
+  usage:
+    - { passage: zuo-252, lemma: 在衰絰之 }
+- head: 稽顙
+  reading: qǐ sǎng
+  zh: 以額觸地，居喪或請罪的拜禮。
+  en: To touch the forehead to the ground, in mourning or submission.
+  usage:
+    - { passage: liji-023, lemma: 拜稽顙于 }
+    - { passage: zuo-250, lemma: 子稽顙曰 }
+- head: 齊戒
+  reading: zhāi jiè
+  zh: 即齋戒，祭祀前潔淨身心。
+  en: To fast and purify oneself before a rite.
+  usage:
+    - { passage: liji-006, lemma: 妃齊戒親 }
+- head: 同盟
+  reading: tóng méng
+  zh: 共同結盟；結盟的國家。
+  en: To make a covenant together; covenant allies.
+  usage:
+    - { passage: zuo-142, lemma: 人同盟于 }
+- head: 附庸
+  reading: fù yōng
+  zh: 附屬於諸侯的小國。
+  en: A small dependent state.
+  usage:
+    - { passage: liji-005, lemma: 為附庸間 }
+- head: 宗伯
+  reading: zōng bó
+  zh: 掌禮儀祭祀的官。
+  en: The minister of rites.
+  usage:
+    - { passage: shujing-048, lemma: 宗伯掌 }
+- head: 虎賁
+  reading: hǔ bēn
+  zh: 護衛君王的勇士。
+  en: The royal guards.
+  usage:
+    - { passage: liji-020, lemma: 而虎賁之 }
+- head: 三公
+  reading: sān gōng
+  zh: 天子最高的三位輔臣，即太師、太傅、太保。
+  en: "The king’s three highest ministers: grand preceptor, grand tutor and grand protector."
+  usage:
+    - { passage: liji-006, lemma: 推三公五 }
+- head: 九族
+  reading: jiǔ zú
+  zh: 自高祖至玄孫的親屬；泛指親族。
+  en: Kin of nine generations; the whole clan.
+  usage:
+    - { passage: shujing-001, lemma: 親九族九 }
+- head: 兆民
+  reading: zhào mín
+  zh: 天子治下的億萬民眾。
+  en: The myriad people of the realm.
+  usage:
+    - { passage: liji-006, lemma: 及兆民 }
+- head: 匹夫
+  reading: pǐ fū
+  zh: 平民男子。
+  en: A common man.
+  usage:
+    - { passage: zuo-024, lemma: 之匹夫無 }
+- head: 百工
+  reading: bǎi gōng
+  zh: 百官；各種工匠。
+  en: All the officials; artisans of every craft.
+  usage:
+    - { passage: shujing-041, lemma: 齊百工伻 }
+    - { passage: liji-005, lemma: 儒百工各 }
+- head: 世婦
+  reading: shì fù
+  zh: 位次於夫人的宮中女官；大夫之妻。
+  en: A palace lady ranking below the consorts; a grandee’s wife.
+  usage:
+    - { passage: liji-002, lemma: 有世婦有 }
+- head: 舅姑
+  reading: jiù gū
+  zh: 丈夫的父母。
+  en: A husband’s parents.
+  usage:
+    - { passage: liji-045, lemma: 舅姑入 }
+- head: 昆弟
+  reading: kūn dì
+  zh: 兄弟。
+  en: Brothers.
+  usage:
+    - { passage: shujing-059, lemma: 邦昆弟五 }
+- head: 征夫
+  reading: zhēng fū
+  zh: 遠行服役或出使的人。
+  en: A man away on campaign or a mission.
+  usage:
+    - { passage: shijing-234, lemma: 我征夫朝 }
+- head: 伊人
+  reading: yī rén
+  zh: 那個人，指所思念者。
+  en: That person, the one longed for.
+  usage:
+    - { passage: shijing-129, lemma: 謂伊人在 }
+- head: 良人
+  reading: liáng rén
+  zh: 好人，賢良的人；女子稱丈夫。
+  en: A good person; a woman’s husband.
+  usage:
+    - { passage: shijing-131, lemma: 我良人 }
+    - { passage: shijing-118, lemma: 此良人 }
+- head: 棲遲
+  reading: qī chí
+  zh: 遊息，閒居。
+  en: To rest at leisure.
+  usage:
+    - { passage: shijing-138, lemma: 以棲遲 }
+- head: 經營
+  reading: jīng yíng
+  zh: 測量營建；奔走治理。
+  en: To survey and build; to work at putting in order.
+  usage:
+    - { passage: shujing-040, lemma: 則經營 }
+    - { passage: shijing-205, lemma: 剛經營四 }
+- head: 權輿
+  reading: quán yú
+  zh: 起初。
+  en: The beginning.
+  usage:
+    - { passage: shijing-135, lemma: 于嗟乎不承權輿 }
+- head: 綿蠻
+  reading: mián mán
+  zh: 小鳥的樣子；一說鳥鳴聲。
+  en: Tiny; or, twittering.
+  usage:
+    - { passage: shijing-230, lemma: 綿蠻黃鳥止于丘隅 }
+- head: 桑扈
+  reading: sāng hù
+  zh: 鳥名，即青雀。
+  en: The hawfinch.
+  usage:
+    - { passage: shijing-196, lemma: 交桑扈率 }
+- head: 鴛鴦
+  reading: yuān yāng
+  zh: 雌雄成對的水鳥。
+  en: Mandarin ducks, which keep in pairs.
+  usage:
+    - { passage: shijing-216, lemma: 鴛鴦于 }
+- head: 羔裘
+  reading: gāo qiú
+  zh: 羔羊皮袍，大夫的朝服。
+  en: A lambskin robe, a grandee’s court dress.
+  usage:
+    - { passage: shijing-146, lemma: 羔裘逍 }
+- head: 四牡
+  reading: sì mǔ
+  zh: 駕一車的四匹公馬。
+  en: A chariot team of four stallions.
+  usage:
+    - { passage: shijing-177, lemma: 四牡既 }
+- head: 旨酒
+  reading: zhǐ jiǔ
+  zh: 美酒。
+  en: Fine wine.
+  usage:
+    - { passage: shijing-299, lemma: 飲旨酒永 }
+- head: 純嘏
+  reading: chún gǔ
+  zh: 大福。
+  en: Abundant blessing.
+  usage:
+    - { passage: shijing-300, lemma: 公純嘏眉 }
+- head: 黃耇
+  reading: huáng gǒu
+  zh: 年老長壽；老人。
+  en: Ripe old age; the aged.
+  usage:
+    - { passage: shijing-302, lemma: 壽黃耇無 }
+    - { passage: shijing-246, lemma: 祈黃耇 }
+- head: 皇考
+  reading: huáng kǎo
+  zh: 對亡父的尊稱；也指曾祖或先祖。
+  en: “August father,” said of the dead; also an earlier ancestor.
+  usage:
+    - { passage: liji-002, lemma: 曰皇考母 }
+    - { passage: shijing-287, lemma: 矣皇考以 }
+- head: 陟降
+  reading: zhì jiàng
+  zh: 升降，多指神靈往來於天人之間。
+  en: To ascend and descend, as spirits do.
+  usage:
+    - { passage: zuo-227, lemma: 王陟降在 }
+- head: 疾威
+  reading: jí wēi
+  zh: 暴虐可畏。
+  en: Fierce and terrible.
+  usage:
+    - { passage: shijing-265, lemma: 天疾威天 }
+- head: 饑饉
+  reading: jī jǐn
+  zh: 穀菜歉收，荒年。
+  en: Famine.
+  usage:
+    - { passage: zuo-234, lemma: 有饑饉必 }
+- head: 殄瘁
+  reading: tiǎn cuì
+  zh: 困病凋敝。
+  en: Stricken and wasted.
+  usage:
+    - { passage: shijing-264, lemma: 國殄瘁 }
+- head: 不弔
+  reading: bù diào
+  zh: 不憐恤，不善；不去弔唁。
+  en: Pitiless, unkind; not to condole.
+  usage:
+    - { passage: shijing-191, lemma: 不弔昊 }
+    - { passage: zuo-276, lemma: 天不弔周 }
+- head: 無乃
+  reading: wú nǎi
+  zh: 恐怕是，豈不是，表委婉推測。
+  en: “Is it not rather…?”, a polite way to object.
+  usage:
+    - { passage: liji-003, lemma: 館無乃已 }
+- head: 庶幾
+  reading: shù jī
+  zh: 差不多；或許可以，表希望。
+  en: Almost there; it may be hoped.
+  usage:
+    - { passage: zhouyi-066, lemma: 殆庶幾乎 }
+    - { passage: zuo-240, lemma: 吉庶幾焉 }
+- head: 是以
+  reading: shì yǐ
+  zh: 因此。
+  en: Therefore.
+  usage:
+    - { passage: zuo-268, lemma: 政是以和 }
+- head: 若之何
+  reading: ruò zhī hé
+  zh: 怎麼辦；怎麼能。
+  en: What is to be done? How could one?
+  usage:
+    - { passage: zuo-257, lemma: 盟若之何 }
+    - { passage: zuo-043, lemma: 盛若之何不 }
+- head: 昧爽
+  reading: mèi shuǎng
+  zh: 天將亮的時候。
+  en: Daybreak.
+  usage:
+    - { passage: shujing-030, lemma: 子昧爽王 }
+- head: 洪範
+  reading: hóng fàn
+  zh: 治國的大法，共九類；《尚書》篇名。
+  en: The Great Plan, in nine divisions; a chapter of the Documents.
+  usage:
+    - { passage: shujing-032, lemma: 禹洪範九 }
+    - { passage: shujing-059, lemma: 作洪範 }
+- head: 皇極
+  reading: huáng jí
+  zh: 君王所立大中至正的準則。
+  en: The sovereign standard set by the king.
+  usage:
+    - { passage: shujing-032, lemma: 用皇極 }
+- head: 稽古
+  reading: jī gǔ
+  zh: 考察古事。
+  en: To examine antiquity.
+  usage:
+    - { passage: shujing-003, lemma: 若稽古大 }
+- head: 慎其獨
+  reading: shèn qí dú
+  zh: 在獨處、無人知曉時也謹慎。
+  en: To be watchful over oneself when alone.
+  usage:
+    - { passage: liji-043, lemma: 外故君子必慎其獨也 }
+- head: 格物
+  reading: gé wù
+  zh: 推究事物之理；鄭玄解為招來事物。
+  en: To investigate things; for Zheng Xuan, to draw things to oneself.
+  usage:
+    - { passage: liji-043, lemma: 在格物 }
+- head: 致知
+  reading: zhì zhī
+  zh: 推極自己的知識。
+  en: To extend one’s knowledge.
+  usage:
+    - { passage: liji-043, lemma: 知致知在 }
+- head: 中和
+  reading: zhōng hé
+  zh: 情感未發為中，發而合度為和。
+  en: Balance before feelings arise and harmony when they do.
+  usage:
+    - { passage: liji-032, lemma: 致中和天 }
+- head: 兩儀
+  reading: liǎng yí
+  zh: 太極所生的陰陽或天地。
+  en: "The two modes: yin and yang, or Heaven and earth."
+  usage:
+    - { passage: zhouyi-065, lemma: 生兩儀兩 }
+- head: 四象
+  reading: sì xiàng
+  zh: 兩儀所生的太陽、少陰、少陽、太陰；一說四時。
+  en: "The four images: greater and lesser yang and yin, or the four seasons."
+  usage:
+    - { passage: zhouyi-065, lemma: 生四象四 }
+- head: 既濟
+  reading: jì jì
+  zh: 第六十三卦，象事已成；已經渡河。
+  en: Hexagram 63, Already Across; having crossed a river.
+  usage:
+    - { passage: zhouyi-068, lemma: 以既濟 }
+    - { passage: zuo-092, lemma: 未既濟也 }
+- head: 未濟
+  reading: wèi jì
+  zh: 第六十四卦，象事未成。
+  en: Hexagram 64, Not Yet Across.
+  usage:
+    - { passage: zhouyi-069, lemma: 未濟男 }
+- head: 无妄
+  reading: wú wàng
+  zh: 第二十五卦，義為不虛妄；也指意料之外。
+  en: Hexagram 25, freedom from falseness; also the unexpected.
+  usage:
+    - { passage: zhouyi-025, lemma: 无妄元 }
+    - { passage: zhouyi-069, lemma: 也无妄災 }
+- head: 明夷
+  reading: míng yí
+  zh: 第三十六卦，象光明受傷。
+  en: Hexagram 36, light wounded.
+  usage:
+    - { passage: zhouyi-036, lemma: 獲明夷之 }
+- head: 歸妹
+  reading: guī mèi
+  zh: 嫁出少女；第五十四卦。
+  en: To marry off a younger sister; hexagram 54.
+  usage:
+    - { passage: zhouyi-054, lemma: 乙歸妹其 }
+- head: 噬嗑
+  reading: shì hé
+  zh: 第二十一卦，義為咬合，象用刑除梗。
+  en: Hexagram 21, biting through, an image of punishment.
+  usage:
+    - { passage: zhouyi-021, lemma: 電噬嗑 }
+- head: 中孚
+  reading: zhōng fú
+  zh: 第六十一卦，義為心中誠信。
+  en: Hexagram 61, inner trust.
+  usage:
+    - { passage: zhouyi-061, lemma: 風中孚 }
+- head: 大壯
+  reading: dà zhuàng
+  zh: 第三十四卦，象陽剛盛壯。
+  en: Hexagram 34, great strength.
+  usage:
+    - { passage: zhouyi-034, lemma: 上大壯 }
+- head: 黃帝
+  reading: huáng dì
+  zh: 傳說中的上古帝王。
+  en: The Yellow Emperor, a legendary ruler.
+  usage:
+    - { passage: zhouyi-066, lemma: 黃帝堯舜垂 }
+- head: 夫差
+  reading: fū chāi
+  zh: 吳國末代君主，敗越而終為越所滅。
+  en: Fuchai, the last king of Wu, who defeated Yue and was destroyed by it.
+  usage:
+    - { passage: zuo-304, lemma: 王夫差敗 }
+- head: 句踐
+  reading: gōu jiàn
+  zh: 越王，忍辱圖強而滅吳。
+  en: Goujian, the king of Yue who destroyed Wu.
+  usage:
+    - { passage: zuo-302, lemma: 子句踐禦 }
