@@ -37,7 +37,7 @@ module.exports = defineConfig([
       'assets/generated/',
       '**/.expo/',
       '.cache/',
-      'dist/',
+      '**/dist/',
       'dev/public/',
       'src/i18n/locales/',
       'android/',

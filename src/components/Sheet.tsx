@@ -8,7 +8,7 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/theme/theme-context';
@@ -57,6 +57,15 @@ function Background({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
 }
 
+/** As a sibling of the screens, this keeps VoiceOver inside the sheet. */
+function ModalContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View aria-modal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
 function Handle() {
   return <View style={useStyles().handle} />;
 }
@@ -67,6 +76,7 @@ function SheetModal({ isOpen, onClose, title, overline, isContentDraggable = tru
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<View>(null);
   const isFocused = useIsFocused();
   const [isSettled, setIsSettled] = useState(false);
   const isShown = isOpen && isFocused;
@@ -101,6 +111,13 @@ function SheetModal({ isOpen, onClose, title, overline, isContentDraggable = tru
     if (isOpen && !isFocused) onClose();
   }, [isOpen, isFocused, onClose]);
 
+  // TalkBack has no modal views, and would stay on the screen beneath.
+  useEffect(() => {
+    if (isSettled && Platform.OS === 'android' && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }, [isSettled]);
+
   useBackHandler(isShown, onClose);
 
   return (
@@ -117,6 +134,7 @@ function SheetModal({ isOpen, onClose, title, overline, isContentDraggable = tru
       maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
       enableContentPanningGesture={isContentDraggable}
       keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -124,13 +142,12 @@ function SheetModal({ isOpen, onClose, title, overline, isContentDraggable = tru
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
         >
           {content.title && (
             <View style={styles.header}>
-              <View style={styles.titles}>
+              <View ref={titleRef} accessible style={styles.titles}>
                 {content.overline && (
                   <AppText variant="overline" color="accent">
                     {content.overline}
@@ -158,6 +175,7 @@ export function Sheet(props: SheetProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   scrim: { backgroundColor: colors.scrim },
   background: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet, pointerEvents: 'none' },
   handle: {

@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +32,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
 
+  const position = Keyboard.isVisible() ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET };
+
   useEffect(() => {
     if (!message) return;
     AccessibilityInfo.announceForAccessibility(message.text);
@@ -46,7 +48,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     <SnackbarContext value={setMessage}>
       {children}
       {message && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.container, position]}>
           <Animated.View entering={FadeInDown.duration(DURATION_MS.short)} style={styles.snackbar}>
             <AppText variant="supporting" color="onInverseSurface" style={styles.text}>
               {message.text}

@@ -27,6 +27,14 @@ test('highlights the line that is being spoken', async () => {
   expect(screen.getByRole('button', { name: THIRD_LINE })).toBeSelected();
 });
 
+test('the reader highlights the same line', async () => {
+  const { listenFor } = await openPlayer({ url: '/passage/shijing-001' });
+  await press('Recite');
+  await press('Close the player');
+  await listenFor(4500);
+  expect(screen.getByRole('button', { name: THIRD_LINE })).toBeSelected();
+});
+
 test('starts at the line of the link', async () => {
   await openPlayer({ url: '/recite?passageIds=shijing-001&line=2' });
   expect(screen.getByRole('button', { name: THIRD_LINE })).toBeSelected();
