@@ -103,7 +103,9 @@ paragraphs:
     readings:
       - {lemma: 見, context: 見於, pinyin: xiàn}
       - {lemma: 勞, pinyin: lào}
+      - {lemma: 還, context: 還辟再, pinyin: xuán}
       - {lemma: 辟, context: 辟再, pinyin: pì}
+      - {lemma: 還, context: 還辟不, pinyin: xuán}
       - {lemma: 辟, context: 辟不, pinyin: pì}
       - {lemma: 見, context: 見國, pinyin: xiàn}
   - first: 002-8a.51

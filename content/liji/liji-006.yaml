@@ -105,7 +105,6 @@ paragraphs:
     readings:
       - {lemma: 藉, pinyin: jí}
       - {lemma: 大, context: 大寢, pinyin: tài}
-      - {lemma: 大, context: 大夫皆, pinyin: tài}
       - {lemma: 勞, pinyin: lào}
   - first: 006-8a.2
     last: 006-9a.1

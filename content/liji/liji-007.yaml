@@ -351,6 +351,7 @@ paragraphs:
     vernacular: 孔子說：「天子、諸侯將要出行，一定用束帛、獸皮和玉圭向祖廟、父廟稟告，然後就捧著這些東西出來，載在齋車上同行。每到一處歇宿，先向它們設奠，然後才去休息。回來一定要稟告，設奠，完畢以後，收起帛和玉，埋在東西兩階之間，這才出廟。這就是尊重祖先的命令。」
     readings:
       - {lemma: 齊, pinyin: zhāi}
+      - {lemma: 舍, context: 舍奠, pinyin: shì}
   - first: 007-18a.2
     last: 007-18a.4
     opening: 子游問曰
@@ -601,6 +602,7 @@ paragraphs:
     readings:
       - {lemma: 夫, context: 曰夫, pinyin: fú}
       - {lemma: 數, pinyin: sù, reason: {zh: 通「速」, en: 'For 速: quick'}}
+      - {lemma: 舍, context: 舍奠, pinyin: shì}
       - {lemma: 夫, context: 舍夫, pinyin: fú}
       - {lemma: 蚤, pinyin: zǎo, reason: {zh: 通「早」, en: 'For 早: early'}}
       - {lemma: 莫, pinyin: mù}

@@ -110,6 +110,7 @@ paragraphs:
     readings:
       - {lemma: 琢, pinyin: zhuàn, reason: {zh: 通「瑑」, en: 'For 瑑: to carve in relief'}}
       - {lemma: 越, pinyin: huó}
+      - {lemma: 犧, pinyin: suō}
     variants:
       - lemma: 琢
         kind: textual
@@ -261,8 +262,10 @@ paragraphs:
     translation: '85'
     vernacular: 天道是最高的教導，聖人有最高的德行。在廟堂上面，畫雲雷紋的罍樽放在東階，牛形的犧樽放在西邊。在廟堂下面，懸掛的大鼓在西邊，應和的小鼓在東邊。國君站在東階，夫人在西房。太陽從東方升起，新月在西方出現，這是陰陽的分別，也是夫婦的位置。國君往西邊從犧樽、象樽中酌酒，夫人往東邊從罍樽中酌酒，禮儀在堂上交互進行，音樂在堂下交相應和，是和諧到了極點。
     readings:
+      - {lemma: 犧, context: 犧尊, pinyin: suō}
       - {lemma: 縣, pinyin: xuán}
       - {lemma: 分, pinyin: fèn}
+      - {lemma: 犧, context: 犧象, pinyin: suō}
   - first: 010-31a.2
     last: 010-32a.1
     opening: 禮也者反

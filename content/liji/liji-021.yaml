@@ -212,6 +212,8 @@ paragraphs:
     translation: '86'
     vernacular: 喪冠用一條繩子繞成冠圈，再垂下來做冠纓，以此區別吉冠和凶冠。三年之喪小祥後戴的練冠，也是圈纓相連，冠梁的褶縫向右；小功以下的喪冠，褶縫向左。緦麻的喪冠，用漂洗過的麻布做纓。大功以上的喪服，起初腰絰的末端散垂著。
     readings:
+      - {lemma: 屬, context: 屬以, pinyin: zhǔ}
+      - {lemma: 屬, context: 屬右, pinyin: zhǔ}
       - {lemma: 繰, pinyin: zǎo, reason: {zh: 通「澡」, en: 'For 澡: to rinse'}}
       - {lemma: 散, pinyin: sǎn}
   - first: 020-12a.24
@@ -451,3 +453,4 @@ paragraphs:
     vernacular: 士的喪禮有三處和天子相同：遷柩那一夜通宵點著火炬，柩車用人來拉，出葬時獨佔道路前行。
     readings:
       - {lemma: 燎, pinyin: liào}
+      - {lemma: 乘, pinyin: shèng}

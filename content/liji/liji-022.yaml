@@ -334,6 +334,7 @@ paragraphs:
     readings:
       - {lemma: 與, pinyin: yù}
       - {lemma: 聞, pinyin: wèn}
+      - {lemma: 辟, pinyin: pì}
   - first: 021-31a.2
     last: 021-32a.1
     opening: 姑姊妹其

@@ -530,6 +530,10 @@ paragraphs:
     opening: 君大棺八
     translation: '187'
     vernacular: 國君最外層的大棺厚八寸，中層的屬棺厚六寸，貼身的椑棺厚四寸；上大夫的大棺厚八寸，屬棺厚六寸；下大夫的大棺厚六寸，屬棺厚四寸；士的棺厚六寸。國君的棺，裡面襯朱色和綠色的帛，用各色金屬釘釘住；大夫的棺，裡面襯黑色和綠色的帛，用牛骨釘釘住；士的棺不襯綠色。國君的棺蓋用漆合縫，每邊三個榫，捆三道皮帶；大夫的棺蓋用漆合縫，每邊兩個榫，捆兩道皮帶；士的棺蓋不用漆，每邊兩個榫，捆兩道皮帶。
+    readings:
+      - {lemma: 屬, context: 屬六寸椑, pinyin: zhǔ}
+      - {lemma: 屬, context: 屬六寸下, pinyin: zhǔ}
+      - {lemma: 屬, context: 屬四, pinyin: zhǔ}
   - first: 023-35a.2
     last: 023-37a.1
     opening: 君大夫鬊

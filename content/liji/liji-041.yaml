@@ -26,9 +26,12 @@ paragraphs:
     readings:
       - {lemma: 奉, context: 奉矢, pinyin: pěng}
       - {lemma: 奉, context: 奉中, pinyin: pěng}
+      - {lemma: 哨, context: 哨壺請, pinyin: qiào, reason: {zh: 歪斜不正, en: Crooked}}
       - {lemma: 樂, context: 樂賓, pinyin: lè}
       - {lemma: 樂, context: 樂敢辭, pinyin: lè}
+      - {lemma: 哨, occurrence: 2, pinyin: qiào, reason: {zh: 歪斜不正, en: Crooked}}
       - {lemma: 樂, context: 樂敢固, pinyin: lè}
+      - {lemma: 哨, occurrence: 3, pinyin: qiào, reason: {zh: 歪斜不正, en: Crooked}}
       - {lemma: 般, context: 人般, pinyin: pán, reason: {zh: 通「盤」, en: 'For 盤: to turn'}}
       - {lemma: 還, context: 人般還, pinyin: xuán}
       - {lemma: 般, context: 賓般, pinyin: pán, reason: {zh: 通「盤」, en: 'For 盤: to turn'}}

@@ -418,3 +418,4 @@
 樸 pú: { zh: 叢生的樹木, en: Trees growing in a thicket }
 縕 yūn: { zh: 「絪縕」，二氣交融, en: 'In 絪縕: the mingling of the two forces' }
 鍼 qián: { zh: 人名、地名, en: A personal or place name }
+犧 suō: { zh: 「犧尊」，有雕飾的酒器, en: 'In 犧尊: an ornamented wine vessel' }

@@ -40,6 +40,8 @@ paragraphs:
       - {last: 023-82a.3, translation: 28-29}
       - {last: 023-83a.1, translation: 30-31}
     vernacular: 大家愛戴這位天子，用和順的德行來響應。永遠懷著孝心，多麼光明啊，他繼承了先人的事業。
+    readings:
+      - {lemma: 應, pinyin: yīng}
     variants:
       - lemma: 順
         kind: textual

@@ -135,6 +135,8 @@ paragraphs:
       - {last: 029-30a.15, translation: {lines: 2652-2653, startsAt: 'Unwaning, unfallen,', endsBefore: They will}}
       - {last: 029-30a.17, translation: {lines: 2653-2654, startsAt: They will}}
     vernacular: 秋天要舉行嘗祭，夏天就先給牛角綁上橫木。有白色的公牛，有赤色的公牛，牛形的酒尊相碰，鏘鏘作響。有去毛烤熟的小豬，有肉塊和肉湯，還有竹籩、木豆和大俎。萬舞場面盛大，孝順的子孫得到福慶。願神使您興旺而昌盛，使您長壽而安好，保有那東方的土地，使魯國長久存在。它不虧損，不崩塌，不震盪，不翻騰。願您與最長壽的人為伴，像山岡、像丘陵一樣長久。
+    readings:
+      - {lemma: 犧, pinyin: suō}
   - first: 029-31a.2
     last: 029-32a.1
     opening: 公車千乘

@@ -57,6 +57,13 @@ paragraphs:
     opening: 王曰君陳爾
     vernacular: 王說：「君陳！你要弘揚周公的偉大教導，不要倚仗權勢作威，不要倚仗法律苛刻侵害。要寬大而有節制，從容而和順。殷民犯了法，我說要懲罰，你不要就懲罰；我說要寬恕，你不要就寬恕，只依公正來判斷。有不順從你的政令、不接受你的教導的，如果懲罰他可以制止別人犯法，才懲罰。慣於作奸犯科的，敗壞常道的，擾亂風俗的，這三種人即使罪小也不寬恕。你不要對頑固的人憤恨，不要對一個人求全責備，一定要有所忍耐，才能成功。能夠包容，德行才會廣大。
     english: 'The king said, “Junchen! Enlarge the great teaching of the Duke of Zhou. Do not rely on power to terrify, or on the law to oppress. Be generous but with limits, and bring harmony without haste. When people of Yin are liable to punishment, if I say ‘Punish,’ do not simply punish; if I say ‘Pardon,’ do not simply pardon. Do only what is fair. If some do not obey your government or are not changed by your teaching, punish them only when punishing will put an end to punishments. Those who are habitually treacherous, who ruin the norms, or who disorder customs: these three are not to be pardoned even in small things. Do not be angry with the stubborn, and do not demand perfection of any one man. You must have patience if you are to succeed. With tolerance, virtue becomes great.'
+    readings:
+      - {lemma: 辟, context: 在辟, pinyin: pì}
+      - {lemma: 辟, context: 辟爾, pinyin: pì}
+      - {lemma: 辟, context: 勿辟, pinyin: pì}
+      - {lemma: 辟, context: 辟以, pinyin: pì}
+      - {lemma: 辟, context: 辟乃, pinyin: pì}
+      - {lemma: 辟, context: 辟狃, pinyin: pì}
     famousLines:
       - {lemma: 有容德乃大, english: 'With tolerance, virtue becomes great.'}
   - first: 049-2a.69

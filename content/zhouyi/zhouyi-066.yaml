@@ -261,6 +261,7 @@ paragraphs:
     english: The Master said, “When virtue is thin and position high, wisdom small and plans large, strength slight and the load heavy, few escape disaster. The Changes says, ‘The cauldron breaks a leg and spills the duke’s stew; its body is soaked; misfortune.’ This speaks of being unequal to one’s task.”
     readings:
       - {lemma: 知, pinyin: zhì}
+      - {lemma: 少, pinyin: shǎo}
       - {lemma: 勝, pinyin: shēng}
   - first: 066-4a.78
     last: 066-4a.97

@@ -39,6 +39,7 @@ paragraphs:
     vernacular: 冬季，齊侯派管夷吾使戎人和周王講和，派隰朋使戎人和晉國講和。周王用上卿的禮節宴請管仲。管仲辭謝說：「臣是個低賤的官員。齊國有天子任命的兩位守臣國氏、高氏在，如果他們按春秋的時節來接受王命，又用什麼禮節對待他們呢？陪臣冒昧辭謝。」周王說：「舅氏！我讚賞你的功勳！領受你的美德，可說是深厚難忘。去履行你的職責吧，不要違背我的命令！」管仲接受了下卿的禮節就回國了。君子說：「管氏世代享有祭祀，是應該的啊！他謙讓而不忘地位在他之上的人。《詩》說：『和樂平易的君子，是神所保佑的。』」
     english: 'In winter, the Marquis of Qi sent Guan Yiwu to make peace between the Rong and the king, and Xi Peng to make peace between the Rong and Jin. The king offered Guan Zhong a banquet with the rites for a senior minister. He declined: “I am a lowly official. There are the Son of Heaven’s two wardens, Guo and Gao. If they come in spring or autumn to receive the king’s commands, with what rites will you treat them? As a subject’s subject, I venture to decline.” The king said, “Uncle! I commend your merit and acknowledge your fine virtue, deep and not to be forgotten. Go and fulfill your office. Do not oppose my command!” Guan Zhong accepted the rites for a junior minister and went home. The gentleman says, “How fitting that the Guan family should have sacrifices for generations! In yielding he did not forget his superiors. The Songs say, ‘The gracious, easy gentleman is one whom the spirits reward.’”'
     readings:
+      - {lemma: 應, pinyin: yīng}
       - {lemma: 勞, pinyin: lào}
     variants:
       - lemma: 悌

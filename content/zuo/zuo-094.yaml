@@ -16,6 +16,7 @@ paragraphs:
     vernacular: 晉國公子重耳遭到禍難的時候，晉國人到蒲城攻打他。蒲城人想要迎戰，重耳不同意，說：「依靠國君和父親的命令，才享有養生的俸祿，因此得到百姓擁護。有了百姓就來對抗，沒有比這更大的罪。我還是逃走吧。」於是逃到狄人那裡。跟隨他的有狐偃、趙衰、顛頡、魏武子、司空季子。狄人攻打廧咎如，俘獲了它的兩個女子叔隗、季隗，送給公子。公子娶了季隗，生下伯鯈、叔劉，把叔隗嫁給趙衰，生下趙盾。重耳要到齊國去，對季隗說：「等我二十五年，我不回來，你再改嫁。」她回答說：「我已經二十五歲了，再過這麼多年改嫁，就該進棺材了。請讓我等您。」重耳在狄住了十二年才離開。
     english: When trouble overtook Prince Chong’er of Jin, the men of Jin attacked him at Pucheng. Its people wanted to fight, but he would not allow it, saying, “It is by my ruler and father’s command that I enjoy my living, and so have gained these people. To use them to resist him would be the greatest of crimes. I will flee.” He fled to the Di. Those who followed him were Hu Yan, Zhao Cui, Dian Xie, Wei Wuzi and Sikong Jizi. The Di attacked the Qianggaoru, captured two of their daughters, Shu Wei and Ji Wei, and presented them to the prince. He took Ji Wei, who bore Bochou and Shuliu, and gave Shu Wei to Zhao Cui; she bore Dun. About to leave for Qi, he told Ji Wei, “Wait for me twenty-five years. If I have not come, then marry.” She replied, “I am twenty-five now. If I marry after as long again, I shall be going to my coffin. Let me wait for you.” He had lived among the Di twelve years when he left.
     readings:
+      - {lemma: 鯈, pinyin: chóu, reason: {zh: 人名, en: A personal name}}
       - {lemma: 妻, pinyin: qì}
   - first: 005-367a.2
     last: 005-368a.21

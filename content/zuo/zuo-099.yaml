@@ -32,8 +32,6 @@ paragraphs:
     opening: 楚子將圍
     vernacular: 楚王準備包圍宋國，派子文在睽地練兵，一個早上就結束了，沒有懲罰一個人。子玉又在蒍地練兵，一整天才結束，鞭打了七個人，用箭穿了三個人的耳朵。國中的元老都向子文道賀。子文請他們喝酒。蒍賈年紀還小，來得晚，也不道賀。子文問他緣故。他回答說：「我不知道有什麼可賀的。您把政權交給子玉，說是『用來安定國家』。在國內求得安定，卻在國外招致失敗，得到的有多少？子玉的失敗，是由於您的舉薦。舉薦的人使國家失敗，有什麼可賀的？子玉剛愎而無禮，不可以治理百姓，率領的戰車超過三百輛，恐怕就不能全軍回國了。如果他能回來，那時再道賀，又哪裡算晚？」
     english: Preparing to besiege Song, the Viscount of Chu had Ziwen drill the troops at Kui. He finished in a morning without punishing a single man. Ziyu then drilled them at Wei. He took all day, whipped seven men and pierced the ears of three. The elders of the state all congratulated Ziwen, who gave them wine. Wei Jia, still a boy, came late and offered no congratulations. Ziwen asked why. He replied, “I see nothing to congratulate you on. You handed the government to Ziyu, saying, ‘It is to keep the state quiet.’ If you have quiet at home and defeat abroad, how much have you gained? Ziyu’s defeat will be due to your recommendation. Why congratulate you on a recommendation that ruins the state? Ziyu is rigid and lacks ritual, and cannot govern the people. With more than three hundred chariots, he will not bring them home. If he does, it will not be too late to congratulate you then.”
-    readings:
-      - {lemma: 賈, pinyin: gǔ, reason: {zh: 人名, en: A personal name}}
   - first: 005-450a.2
     last: 005-450a.22
     opening: 冬楚子及

@@ -58,7 +58,6 @@ paragraphs:
     readings:
       - {lemma: 沈, pinyin: chén}
       - {lemma: 漸, pinyin: qián, reason: {zh: 通「潛」, en: 'For 潛: subdued'}}
-      - {lemma: 華, pinyin: huā}
       - {lemma: 難, pinyin: nàn}
     variants:
       - lemma: 漸

@@ -18,6 +18,7 @@ paragraphs:
     english: In winter, Duke Mu of Zheng died. Earlier, Duke Wen of Zheng had a lowly concubine called Yan Ji. She dreamed that a messenger of Heaven gave her an orchid, saying, “I am Bochou. I am your ancestor. Let this be your son. As the orchid has the finest fragrance in the land, people will hold him close and love him as they do it.” Soon afterward Duke Wen saw her, gave her an orchid, and took her to his bed. She said, “I am unworthy. If I am fortunate enough to have a child, I shall not be believed. May I use the orchid as proof?” The duke said, “Yes.” She bore Duke Mu and named him Lan, “Orchid.” Duke Wen had an affair with Chen Gui, the consort of his uncle Zhengzi, and she bore Zihua and Zizang. Zizang committed an offense and left the state. The duke lured Zihua to Nanli and killed him, and had ruffians kill Zizang between Chen and Song. He also took a wife from Jiang, who bore Gongzi Shi. When Shi went to the Chu court, the men of Chu poisoned him, and he died on reaching She.
     readings:
       - {lemma: 燕, pinyin: yān, reason: {zh: 國名、族名, en: The name of a state or people}}
+      - {lemma: 鯈, pinyin: chóu, reason: {zh: 人名, en: A personal name}}
       - {lemma: 葉, pinyin: shè, reason: {zh: 地名, en: A place name}}
     variants:
       - lemma: 而

@@ -198,6 +198,7 @@ paragraphs:
       - {lemma: 乘, context: 乘廣, pinyin: shèng}
       - {lemma: 廣, context: 廣先, pinyin: guàng}
       - {lemma: 廣, context: 廣隊, pinyin: guàng}
+      - {lemma: 少, pinyin: shǎo}
       - {lemma: 還, pinyin: xuán}
       - {lemma: 數, pinyin: shuò}
       - {lemma: 逢, pinyin: páng, reason: {zh: 姓氏, en: A surname}}

@@ -89,7 +89,6 @@ paragraphs:
     english: Ji Wuzi had the weapons taken from Qi cast into a bell of the linzhong pitch and inscribed it with Lu’s achievement. Zang Wuzhong told him, “This is contrary to ritual. In inscriptions the Son of Heaven records fine virtue, a lord speaks of timely action and counts his achievements, and a grandee names his campaigns. If you name a campaign, you take the lowest grade. If you count an achievement, it was borrowed from others. If you speak of timeliness, the people were much hindered. What is there to inscribe? Moreover, when a great state attacks a small one, it makes ritual vessels from the spoils and inscribes its deeds for its descendants, to display bright virtue and warn against the breach of ritual. But we borrowed another’s strength to save our lives. How can we inscribe that? For a small state that has been lucky against a great one to flaunt its spoils and anger it is the way to ruin.”
     readings:
       - {lemma: 夫, context: 夫銘, pinyin: fú}
-      - {lemma: 夫, context: 夫稱, pinyin: fú}
   - first: 009-441a.2
     last: 009-444a.1
     opening: 齊侯娶于

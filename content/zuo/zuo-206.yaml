@@ -54,6 +54,7 @@ paragraphs:
     vernacular: 這時祁奚已經告老了，聽說這件事，乘坐驛車去見宣子，說：「《詩》說：『賜給我們的恩惠沒有止境，子孫永遠保有它。』《書》說：『聖哲有謀略和功勳，應當明白地信任他，使他安定。』謀劃而很少有過失、教誨別人而不知疲倦的，叔向就是這樣的人，他是社稷的柱石，即使他十代的子孫有罪也還要寬恕，以勉勵有才能的人。如今因為一件事連他自身都不能倖免，從而拋棄社稷，不是太糊塗了嗎？鯀被處死，他的兒子禹卻得到起用；伊尹放逐太甲，後來又做他的相，太甲始終沒有怨恨的神色；管叔、蔡叔被懲處，他們的兄弟周公卻輔佐成王。怎麼能因為羊舌虎而拋棄社稷之臣？您做善事，誰敢不努力？多殺人做甚麼？」宣子很高興，與他同乘一輛車，去向晉侯進言，赦免了叔向。祁奚不見叔向就回去了，叔向也不向他報告獲釋，就去上朝。
     english: 'By this time Qi Xi had retired. Hearing the news, he took a post carriage to see Xuanzi and said, “The Songs says, ‘Their kindness to us has no bounds; our descendants will preserve it.’ The Documents says, ‘The sage who has counsels and merit should be openly trusted and kept secure.’ To plan with few mistakes and to teach kindly without tiring: Shuxiang has these qualities. He is a bulwark of the altars. Even his descendants for ten generations should be pardoned, to encourage the able. Now for a single matter he himself is not to be spared, and the altars are thrown away. Is that not deluded? Gun was executed, yet Yu was raised up. Yi Yin banished Taijia and then served as his minister, and Taijia never showed resentment. Guan and Cai were punished, yet the Duke of Zhou aided the king. How can you throw away the altars because of Hu? If you do good, who will dare not strive? Why kill so many?” Xuanzi was pleased, rode with him to speak to the marquis, and had Shuxiang released. Qi Xi went home without seeing Shuxiang, and Shuxiang went to court without telling him of his release.'
     readings:
+      - {lemma: 夫, pinyin: fú}
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 乘, context: 乘以, pinyin: shèng}
     variants:
@@ -78,8 +79,6 @@ paragraphs:
     opening: 欒盈過於
     vernacular: 欒盈經過周地，周的西部邊境的人搶劫了他。他向周王的行人申訴說：「天子的陪臣盈，得罪了天子的守土之臣，打算逃避懲罰。如今又在天子的郊甸再次獲罪，沒有地方躲藏，謹冒死陳述：從前陪臣欒書能為王室效力，天子給了他恩惠。他的兒子欒黶不能保全父親的功勞。天子如果不忘欒書的效力，逃亡的臣子還有地方可逃。如果丟開欒書的效力，而只想著欒黶的罪過，那麼下臣本是刑戮之下的倖存者，將到刑官那裡去領死，不敢再回去了。謹把全身呈上，聽憑天子發落。」周王說：「責備別人的過錯卻去仿效，過錯就更大了。」他派司徒制止搶劫欒氏的人，歸還所搶的東西，派迎送賓客的候人把欒盈送出轘轅山。
     english: 'As Luan Ying passed through Zhou, people on its western border robbed him. He appealed to the king’s envoy: “Ying, a servant of the Son of Heaven’s servant, has offended the king’s warden and is fleeing punishment. Having offended again in the royal domain, I have nowhere to hide, and so I speak at the risk of my life. In the past your servant’s servant Shu was able to work for the royal house, and the king showed him favor. His son Yan could not maintain his father’s service. If the great ruler has not cast aside Shu’s work, this fugitive still has somewhere to flee. If you cast aside Shu’s work and think of Yan’s offenses, then I, who am only what the executioner has left, will go to die at the hands of your judges and not dare return. I lay my four limbs before you, to do with as you command.” The king said, “To fault a thing and then copy it is worse still.” He had the minister of the multitude stop those who were robbing the Luan and return what they had taken, and had an escort see him out through Huanyuan.'
-    readings:
-      - {lemma: 重, pinyin: chóng}
   - first: 009-494a.2
     last: 009-497a.1
     opening: 冬曹武公

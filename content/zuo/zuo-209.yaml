@@ -70,6 +70,7 @@ paragraphs:
     english: Yue Wangfu was sitting with Fan Xuanzi when someone reported, “The Luans have come.” Xuanzi was frightened. Huanzi, that is, Yue Wangfu, said, “Hurry the ruler to the fortified palace, and no harm can come. Besides, the Luans have many enemies. You head the government; they come from outside, while you hold office. Your advantages are many. With advantage and authority, and the power to direct the people, what have you to fear? The Luans have won over only the Weis, and those can be taken by force. Quelling a revolt depends on authority. Do not slacken!”
     readings:
       - {lemma: 強, pinyin: qiǎng}
+      - {lemma: 夫, pinyin: fú}
       - {lemma: 解, pinyin: xiè}
   - first: 009-538a.2
     last: 009-539a.1

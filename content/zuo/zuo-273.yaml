@@ -77,7 +77,6 @@ paragraphs:
     english: In summer they met at Huangfu to plan for the royal house. Zhao Jianzi ordered the grandees of the states to send the king grain and provide garrison troops, saying, “Next year we shall install the king.” Zitaishu called on Zhao Jianzi, who asked him about the ritual of bowing, yielding and turning. He replied, “That is ceremony, not ritual.” Jianzi said, “May I ask what ritual is?” He replied, “I heard our late grandee Zichan say, ‘Ritual is the constant thread of heaven, the rightness of earth, and the conduct of the people.’ It is the constant thread of heaven and earth, and the people take it as their model. They model themselves on heaven’s lights and follow earth’s nature, which produce the six influences and employ the five phases. The influences become the five flavors, issue as the five colors, and are displayed as the five tones. In excess they bring confusion, and the people lose their nature. So ritual was made to sustain it. The six domestic animals, five game animals and three sacrificial victims sustain the five flavors. The nine emblems, six hues and five patterns sustain the five colors. The nine songs, eight winds, seven notes and six pitches sustain the five tones.
     readings:
       - {lemma: 父, pinyin: fǔ}
-      - {lemma: 夫, context: 夫子, pinyin: fú}
       - {lemma: 夫, context: 夫禮, pinyin: fú}
     famousLines:
       - {lemma: 夫禮天之經也地之義也民之行也, english: 'Ritual is the constant thread of heaven, the rightness of earth, and the conduct of the people.'}

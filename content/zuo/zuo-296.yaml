@@ -49,6 +49,8 @@ paragraphs:
     opening: 夫陽虎有
     vernacular: 陽虎受到季氏的寵信，卻要殺季孫，危害魯國，來討好我們以求容身。他親近財富而不親近仁義，您哪裡用得著他？您比季氏富有，齊國比魯國強大，這正是陽虎想要顛覆的。魯國免除了這個禍患，您卻又收留他，恐怕有害吧？」齊侯拘捕了陽虎，準備把他送到東部。陽虎表示願意去東部，齊侯就把他囚禁在西部邊境。他把當地人的車全部借來，在車軸上刻出深痕，用麻纏好再還回去。他在一輛有帷蔽的車上裝滿衣物，躺在裡面逃走。齊國人追上去捉住他，把他囚禁在齊都。他又用這種車逃走，逃到宋國，接著逃到晉國，投靠趙氏。孔子說：「趙氏恐怕世世代代都要有禍亂了吧！」
     english: “Yang Hu was favored by the Ji family, yet he tried to kill Jisun, and he would harm Lu to win a place here. He loves wealth and not benevolence. What use is he to you? You are richer than the Ji family, and your state is greater than Lu. That is just what Yang Hu would like to overturn. Lu is rid of its disease, and you take it in. Will that not do harm?” The marquis seized Yang Hu and meant to send him east. Yang Hu said he would like to go east, so he was confined on the western border. He borrowed all the townspeople’s carts, notched the axles, wrapped them in hemp, and returned them. Then he loaded a covered baggage wagon, lay down inside, and fled. He was caught and imprisoned in the Qi capital. He escaped in a baggage wagon again and fled to Song, and then to Jin, where he joined the Zhao family. Confucius said, “The Zhao will have turmoil for generations!”
+    readings:
+      - {lemma: 夫, pinyin: fú}
   - first: 011-169a.2
     last: 011-170a.1
     opening: 秋齊侯伐

@@ -53,6 +53,8 @@ paragraphs:
     english: 'Hearing this, the Marquis of Qi hastily sent the men away. As the covenant was about to be made, Qi added to the document: “If Qi’s army crosses its borders and you do not follow us with three hundred armored chariots, may this covenant be witness against you!” Kong Qiu had Zi Wuxuan bow and reply, “If you do not return our lands north of the Wen, with which we are to meet your commands, may the same befall you!” The Marquis of Qi then planned a banquet for the duke. Kong Qiu said to Liangqiu Ju, “Have you not heard the precedents of Qi and Lu? The business is finished, and a banquet now would only burden your staff. Besides, the ox and elephant vessels do not leave the gates, and fine music is not played in the fields. To feast with everything in place would abandon ritual; to feast without would be serving chaff and weeds. Chaff and weeds disgrace the ruler, and abandoning ritual earns a bad name. Why not think it over? A banquet is meant to display virtue. If it does not, it is better dropped.” In the end there was no banquet.'
     readings:
       - {lemma: 還, pinyin: xuán, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 犧, pinyin: suō}
+      - {lemma: 夫, pinyin: fú}
     variants:
       - lemma: 秕
         context: 秕稗君

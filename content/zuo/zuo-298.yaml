@@ -63,3 +63,4 @@ paragraphs:
     english: Wushu went on a friendly mission to Qi. The Marquis of Qi gave him a banquet and said, “Master Shusun! Had Hou lain on another of your ruler’s borders, what would I have had to do with it? It happens to adjoin our humble state, so I ventured to share his concern.” He answered, “That is not what our ruler looked for. We serve you for the sake of our borders and our altars. Would we dare trouble your officers over a household servant? A disobedient subject is hated by all the world. Do you really count this as a favor to our ruler?”
     readings:
       - {lemma: 屬, pinyin: zhǔ}
+      - {lemma: 夫, pinyin: fú}

@@ -37,6 +37,8 @@ paragraphs:
     opening: 十五年春
     vernacular: 十五年春季，邾隱公前來朝見。子貢在一旁觀禮。邾子把玉拿得很高，臉向上仰；定公接玉接得很低，臉向下俯。子貢說：「從禮來看，這兩位國君都有死亡的徵兆。禮是死生存亡的根本，人的左右、周旋、進退、俯仰，都從這裡取得準則；朝會、祭祀、喪事、軍事，都從這裡加以觀察。如今在正月互相朝見，卻都不合法度，他們心裡已經沒有禮了。朝會這樣的吉事不合禮，怎麼能長久？高而仰，是驕傲；低而俯，是衰頹。驕傲近於禍亂，衰頹近於疾病，我們國君是主人，恐怕要先去世吧！」
     english: In the fifteenth year, in spring, Duke Yin of Zhu came on a court visit, and Zigong watched. The Viscount of Zhu held the jade high, with his face turned up; the duke received it low, with his face turned down. Zigong said, “Judged by ritual, both rulers are marked for death or exile. Ritual is the very frame of life and death, survival and ruin. From it we take our moving left and right, our turning, advancing and retiring, bowing and looking up. By it we observe court visits, sacrifices, mourning and war. Now they meet in the first month, and both miss the measure. Their hearts are already lost. If a happy occasion lacks its proper form, how can they last? High and upturned is pride; low and downcast is decline. Pride is close to disorder, and decline to illness. Our ruler is the host. He will be the first to go!”
+    readings:
+      - {lemma: 夫, pinyin: fú}
   - first: 011-287a.2
     last: 011-294a.1
     opening: 吳之入楚

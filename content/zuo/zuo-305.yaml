@@ -45,6 +45,7 @@ paragraphs:
     english: In autumn, in the eighth month, Qi sent grain to the Fan family, escorted by Ziyao and Ziban of Zheng. Shi Jiyi went to meet it, and Zhao Yang to intercept it; they met at Qi in Wey. Yang Hu said, “We have few chariots. Let us mount the great banners on them and form our line first, facing the chariots of Han and Si. When those two come up from behind and see how we look, they will surely be afraid. If we engage then, we will rout them.” This was agreed. They divined about the battle, and the tortoise shell was scorched. Yue Ding said, “The Songs say, ‘So we began, so we planned, so we notched our tortoise shell.’ Our plans agree, and we may go by the earlier omen.”
     readings:
       - {lemma: 射, pinyin: yì, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 少, pinyin: shǎo}
       - {lemma: 陳, pinyin: zhèn}
       - {lemma: 契, pinyin: qì}
   - first: 012-28a.25

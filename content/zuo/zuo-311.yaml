@@ -83,6 +83,8 @@ paragraphs:
     opening: 吳人行成
     vernacular: 吳國人求和，將要結盟，景伯說：「楚國人包圍宋國，宋國人交換孩子來吃，劈開屍骨當柴燒，尚且沒有訂立城下之盟；我們還沒有受到大的損失，就訂立城下之盟，這是拋棄國家。吳軍輕率而又遠離本土，不能持久，就要回去了，請稍微等一等。」執政的人不聽。景伯背著盟書，來到萊門。魯國於是請求把景伯留在吳國做人質，吳國人答應了；魯國又要求用王子姑曹來相抵，結果雙方都作罷。吳國人訂了盟約就回去了。
     english: Wu proposed peace. As the covenant was about to be made, Jingbo said, “When Chu besieged Song, people exchanged their children to eat and split bones for fuel, and still they made no covenant beneath their walls. To make one before we have even been weakened is to throw the state away. Wu is rash and far from home. It cannot last and will soon go back. Please wait a little.” He was not heeded. Jingbo carried the covenant document on his back to the Lai Gate. Lu then proposed to leave him with Wu as a hostage, and Wu agreed; but when Lu asked for Prince Gucao in exchange, the matter was dropped. The men of Wu made the covenant and went home.
+    readings:
+      - {lemma: 少, pinyin: shǎo}
     variants:
       - lemma: 骸
         kind: textual

@@ -17,7 +17,7 @@ paragraphs:
       - {lemma: 夫, context: 夫其, pinyin: fú}
       - {lemma: 共, pinyin: gōng, reason: {zh: 通「恭」, en: 'For 恭: reverent'}}
       - {lemma: 屬, context: 屬其, pinyin: zhǔ}
-      - {lemma: 屬, context: 屬鏤, pinyin: zhǔ, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+      - {lemma: 屬, context: 屬鏤, pinyin: zhǔ}
     variants:
       - lemma: 饋
         kind: textual

@@ -16,7 +16,7 @@ paragraphs:
     english: In the fourteenth year, in spring, a unicorn was caught on a hunt in the west. Yi of Little Zhu fled to us, bringing Gouyi. In summer, in the fourth month, Chen Heng of Qi seized his ruler and placed him at Shuzhou. On the day gengxu, Shu Xuan died. In the fifth month, on the day gengshen, the first of the month, the sun was eclipsed. Zong Shu of Chen fled to Chu. Xiang Tui of Song entered Cao and rebelled. Kuang, Viscount of Ju, died.
     readings:
       - {lemma: 射, pinyin: yì, reason: {zh: 人名, en: A personal name}}
-      - {lemma: 還, pinyin: xuán, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 還, pinyin: xuán}
     variants:
       - lemma: 寘
         kind: graphic
