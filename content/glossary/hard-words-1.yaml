@@ -1463,3 +1463,1451 @@
   usage:
     - { passage: shujing-039, lemma: 胥戕無 }
     - { passage: zuo-151, lemma: 秋邾人戕鄫子于 }
+- head: 漿
+  reading: jiāng
+  zh: 帶酸味的飲料。
+  en: A sour drink.
+  usage:
+    - { passage: shijing-203, lemma: 其漿 }
+- head: 戢
+  reading: jí
+  zh: 收藏，收斂。
+  en: To put away, restrain.
+  usage:
+    - { passage: shijing-273, lemma: 載戢干 }
+- head: 幅
+  reading: fú
+  zh: 布帛的寬度；「邪幅」，綁腿。
+  en: A width of cloth; in 邪幅, leggings.
+  usage:
+    - { passage: zuo-223, lemma: 有幅焉 }
+    - { passage: shijing-222, lemma: 邪幅在 }
+- head: 幅
+  reading: bī
+  zh: 綁腿。
+  en: Leggings.
+  usage:
+    - { passage: zuo-015, lemma: 裳幅舄 }
+- head: 隘
+  reading: ài
+  zh: 狹窄；險要之處。
+  en: Narrow; a defile.
+  usage:
+    - { passage: shijing-245, lemma: 之隘巷 }
+    - { passage: zuo-202, lemma: 於隘以 }
+- head: 糧
+  reading: liáng
+  zh: 糧食，行路的乾糧。
+  en: Provisions.
+  usage:
+    - { passage: shijing-250, lemma: 餱糧于 }
+- head: 櫛
+  reading: zhì
+  zh: 梳篦；梳頭。
+  en: A comb; to comb.
+  usage:
+    - { passage: shijing-291, lemma: 如櫛以 }
+    - { passage: liji-013, lemma: 盥漱櫛縰拂 }
+- head: 雒
+  reading: luò
+  zh: 同「洛」，水名；白鬣黑馬。
+  en: The Luo River; a black horse with a white mane.
+  usage:
+    - { passage: zuo-131, lemma: 於雒觀 }
+    - { passage: shijing-297, lemma: 有雒以 }
+- head: 細
+  reading: xì
+  zh: 微小，低微。
+  en: Small, petty.
+  usage:
+    - { passage: shujing-033, lemma: 矜細行 }
+- head: 藟
+  reading: lěi
+  zh: 藤蔓。
+  en: A creeping vine.
+  usage:
+    - { passage: shijing-239, lemma: 葛藟施 }
+- head: 尨
+  reading: máng
+  zh: 多毛的狗；雜色；人名。
+  en: A shaggy dog; motley; a personal name.
+  usage:
+    - { passage: shijing-023, lemma: 使尨也 }
+    - { passage: zuo-067, lemma: 而尨命 }
+    - { passage: zuo-117, lemma: 子尨及 }
+- head: 尨
+  reading: méng
+  zh: 「尨茸」，蓬亂。
+  en: In 尨茸, shaggy and disordered.
+  usage:
+    - { passage: zuo-073, lemma: 裘尨茸 }
+- head: 翟
+  reading: dí
+  zh: 長尾雉，雉羽；樂吏；姓氏。
+  en: A pheasant or its plumes; a minor music officer; a surname.
+  usage:
+    - { passage: shijing-038, lemma: 秉翟 }
+    - { passage: liji-026, lemma: 胞翟閽 }
+    - { passage: zuo-269, lemma: 翟僂 }
+- head: 茀
+  reading: fú
+  zh: 車蔽；福；通「紼」，引棺繩。
+  en: A carriage screen; blessing; a coffin rope (for 紼).
+  usage:
+    - { passage: shijing-261, lemma: 簟茀錯 }
+    - { passage: shijing-252, lemma: 矣茀祿 }
+    - { passage: zuo-138, lemma: 葛茀 }
+- head: 瑤
+  reading: yáo
+  zh: 美玉；人名。
+  en: A fine gem; a personal name.
+  usage:
+    - { passage: shijing-064, lemma: 瓊瑤 }
+    - { passage: zuo-336, lemma: 荀瑤帥 }
+- head: 憎
+  reading: zēng
+  zh: 厭惡。
+  en: To hate.
+  usage:
+    - { passage: liji-001, lemma: 惡憎而 }
+- head: 刺
+  reading: cì
+  zh: 刺殺，處死；諷刺。
+  en: To stab, put to death; to criticize.
+  usage:
+    - { passage: zuo-100, lemma: 戍刺之 }
+    - { passage: shijing-107, lemma: 為刺 }
+- head: 袞
+  reading: gǔn
+  zh: 王公繡龍的禮服。
+  en: The dragon robe of a king or duke.
+  usage:
+    - { passage: liji-012, lemma: 被袞以 }
+- head: 衎
+  reading: kàn
+  zh: 和樂；衛獻公名。
+  en: Joyful; the name of Duke Xian of Wey.
+  usage:
+    - { passage: shijing-171, lemma: 以衎 }
+    - { passage: zuo-215, lemma: 侯衎復 }
+- head: 奭
+  reading: shì
+  zh: 召公名；赤色。
+  en: Shi, the Duke of Shao; red.
+  usage:
+    - { passage: shujing-044, lemma: 保奭 }
+    - { passage: shijing-178, lemma: 有奭簟 }
+- head: 妣
+  reading: bǐ
+  zh: 亡母；女性祖先。
+  en: Deceased mother; ancestress.
+  usage:
+    - { passage: liji-002, lemma: 曰妣曰 }
+    - { passage: zhouyi-062, lemma: 其妣 }
+- head: 拳
+  reading: quán
+  zh: 勇力；「拳拳」，牢牢奉持；人名。
+  en: Strength; in 拳拳, holding fast; a personal name.
+  usage:
+    - { passage: shijing-198, lemma: 無拳無 }
+    - { passage: liji-032, lemma: 則拳拳 }
+    - { passage: zuo-334, lemma: 盟拳彌 }
+- head: 攘
+  reading: rǎng
+  zh: 竊取，奪取；除去；通「禳」，祭以除災。
+  en: To steal, take; to remove; to avert by sacrifice (for 禳).
+  usage:
+    - { passage: shujing-057, lemma: 寇攘踰 }
+    - { passage: liji-006, lemma: 磔攘以 }
+- head: 莘
+  reading: shēn
+  zh: 國名，地名；長貌。
+  en: A state or place name; long.
+  usage:
+    - { passage: zuo-064, lemma: 于莘 }
+    - { passage: shijing-221, lemma: 有莘其 }
+- head: 秬
+  reading: jù
+  zh: 黑黍，可釀祭酒。
+  en: Black millet, used for sacrificial wine.
+  usage:
+    - { passage: liji-033, lemma: 盛秬鬯 }
+- head: 鳳
+  reading: fèng
+  zh: 鳳凰，祥瑞之鳥。
+  en: The phoenix, a bird of good omen.
+  usage:
+    - { passage: shijing-252, lemma: 鳳皇鳴 }
+- head: 滿
+  reading: mǎn
+  zh: 充滿；自滿；人名。
+  en: Full; complacent; a personal name.
+  usage:
+    - { passage: zhouyi-003, lemma: 動滿盈 }
+    - { passage: shujing-003, lemma: 滿招 }
+    - { passage: zuo-131, lemma: 孫滿勞 }
+- head: 兕
+  reading: sì
+  zh: 野牛，一說犀類；「兕觥」，角形酒器。
+  en: Wild buffalo or rhinoceros; in 兕觥, a horn cup.
+  usage:
+    - { passage: liji-003, lemma: 水兕革 }
+    - { passage: shijing-154, lemma: 彼兕觥 }
+- head: 鵲
+  reading: què
+  zh: 喜鵲。
+  en: Magpie.
+  usage:
+    - { passage: liji-006, lemma: 鄉鵲始 }
+- head: 濱
+  reading: bīn
+  zh: 水邊，邊際。
+  en: Shore, edge.
+  usage:
+    - { passage: shijing-015, lemma: 之濱 }
+- head: 縫
+  reading: féng
+  zh: 縫紉，縫合之處；「彌縫」，補救。
+  en: To sew, a seam; in 彌縫, to patch up.
+  usage:
+    - { passage: shijing-107, lemma: 以縫裳 }
+    - { passage: zuo-238, lemma: 彌縫敝 }
+- head: 縫
+  reading: fèng
+  zh: 衣縫。
+  en: A seam.
+  usage:
+    - { passage: liji-040, lemma: 要縫半 }
+- head: 洵
+  reading: xún
+  zh: 確實。
+  en: Truly.
+  usage:
+    - { passage: shijing-083, lemma: 姜洵美 }
+- head: 洵
+  reading: xuàn
+  zh: 遙遠。
+  en: Far apart.
+  usage:
+    - { passage: shijing-031, lemma: 嗟洵兮 }
+- head: 涇
+  reading: jīng
+  zh: 水名，渭水支流。
+  en: The Jing River, a tributary of the Wei.
+  usage:
+    - { passage: shujing-006, lemma: 西涇屬 }
+- head: 貽
+  reading: yí
+  zh: 贈給；遺留。
+  en: To give; to bring upon, leave to.
+  usage:
+    - { passage: shijing-137, lemma: 荍貽我 }
+    - { passage: liji-013, lemma: 思貽父 }
+- head: 揆
+  reading: kuí
+  zh: 測度；「百揆」，總理百事之官，各種政務。
+  en: To measure; in 百揆, the general administrator or all affairs of state.
+  usage:
+    - { passage: shijing-050, lemma: 揆之 }
+    - { passage: zuo-127, lemma: 百揆百 }
+- head: 眉
+  reading: méi
+  zh: 眉毛；「眉壽」，長壽。
+  en: Eyebrow; in 眉壽, long life.
+  usage:
+    - { passage: zuo-295, lemma: 中眉退 }
+    - { passage: shijing-302, lemma: 我眉壽 }
+- head: 覺
+  reading: jué
+  zh: 醒，察覺；正直高大。
+  en: To wake, notice; upright and great.
+  usage:
+    - { passage: shijing-070, lemma: 無覺 }
+    - { passage: zuo-206, lemma: 有覺德 }
+- head: 覺
+  reading: jiào
+  zh: 睡醒。
+  en: To wake up.
+  usage:
+    - { passage: zuo-164, lemma: 公覺召 }
+- head: 園
+  reading: yuán
+  zh: 種果木的園地。
+  en: Garden, orchard.
+  usage:
+    - { passage: zhouyi-022, lemma: 丘園束 }
+- head: 洧
+  reading: wěi
+  zh: 鄭國水名。
+  en: The Wei River of Zheng.
+  usage:
+    - { passage: shijing-087, lemma: 涉洧 }
+- head: 緌
+  reading: ruí
+  zh: 帽帶下垂的部分。
+  en: The hanging ends of cap strings.
+  usage:
+    - { passage: liji-014, lemma: 垂緌五 }
+- head: 苑
+  reading: yuān
+  zh: 齊國姓氏。
+  en: A surname in Qi.
+  usage:
+    - { passage: zuo-265, lemma: 苑何 }
+- head: 苑
+  reading: yuàn
+  zh: 有文采。
+  en: Patterned.
+  usage:
+    - { passage: shijing-128, lemma: 有苑 }
+- head: 苑
+  reading: yù
+  zh: 鬱結。
+  en: Pent up.
+  usage:
+    - { passage: shijing-225, lemma: 心苑結 }
+- head: 苑
+  reading: yùn
+  zh: 積滯。
+  en: Congested.
+  usage:
+    - { passage: liji-010, lemma: 不苑並 }
+- head: 菅
+  reading: jiān
+  zh: 茅類，可編繩、鞋；宋地名。
+  en: A grass for ropes and sandals; a place in Song.
+  usage:
+    - { passage: shijing-139, lemma: 漚菅 }
+- head: 候
+  reading: hòu
+  zh: 守望，偵察；迎送賓客的官。
+  en: To keep watch, scout; an officer who escorts guests.
+  usage:
+    - { passage: zuo-192, lemma: 斥候禁 }
+    - { passage: shijing-151, lemma: 彼候人 }
+- head: 棗
+  reading: zǎo
+  zh: 棗子。
+  en: Jujube.
+  usage:
+    - { passage: shijing-154, lemma: 剝棗十 }
+- head: 騑
+  reading: fēi
+  zh: 「騑騑」，馬行不止；人名。
+  en: In 騑騑, running on and on; a personal name.
+  usage:
+    - { passage: shijing-162, lemma: 牡騑騑 }
+    - { passage: zuo-185, lemma: 楚騑也 }
+- head: 玁
+  reading: xiǎn
+  zh: 「玁狁」，周代北方部族。
+  en: In 玁狁, the Xianyun, a northern people.
+  usage:
+    - { passage: shijing-177, lemma: 伐玁狁 }
+- head: 旐
+  reading: zhào
+  zh: 畫龜蛇的旗。
+  en: A banner with turtle and snake.
+  usage:
+    - { passage: shijing-257, lemma: 旟旐有 }
+- head: 櫜
+  reading: gāo
+  zh: 弓箭、鎧甲的套子；收入套中。
+  en: A case for bows or armor; to put in a case.
+  usage:
+    - { passage: zuo-234, lemma: 垂櫜而 }
+    - { passage: shijing-175, lemma: 言櫜之 }
+- head: 膾
+  reading: kuài
+  zh: 細切的魚、肉。
+  en: Finely sliced fish or meat.
+  usage:
+    - { passage: shijing-177, lemma: 鱉膾鯉 }
+- head: 羆
+  reading: pí
+  zh: 棕熊。
+  en: Brown bear.
+  usage:
+    - { passage: shijing-261, lemma: 有羆有 }
+- head: 緝
+  reading: qī
+  zh: 「緝熙」，光明，持續發揚。
+  en: In 緝熙, continuously bright.
+  usage:
+    - { passage: shijing-288, lemma: 有緝熙 }
+- head: 塵
+  reading: chén
+  zh: 塵土。
+  en: Dust.
+  usage:
+    - { passage: zuo-171, lemma: 且塵上 }
+- head: 堇
+  reading: jǐn
+  zh: 野菜名；「木堇」，木槿；人名。
+  en: A wild herb; in 木堇, hibiscus; a personal name.
+  usage:
+    - { passage: shijing-237, lemma: 膴堇荼 }
+    - { passage: liji-006, lemma: 木堇榮 }
+    - { passage: zuo-189, lemma: 布堇父 }
+- head: 歆
+  reading: xīn
+  zh: 神靈享用祭品；羨慕。
+  en: To enjoy offerings, of spirits; to covet.
+  usage:
+    - { passage: zuo-235, lemma: 不歆其 }
+    - { passage: shijing-241, lemma: 然歆羨 }
+- head: 汔
+  reading: qì
+  zh: 幾乎，庶幾。
+  en: Almost; perhaps.
+  usage:
+    - { passage: zhouyi-064, lemma: 小狐汔濟未 }
+    - { passage: shijing-253, lemma: 止汔可 }
+- head: 話
+  reading: huà
+  zh: 言語，善言；告諭。
+  en: Words, good counsel; to address.
+  usage:
+    - { passage: liji-034, lemma: 出話敬 }
+    - { passage: shujing-019, lemma: 乃話民 }
+- head: 泯
+  reading: mǐn
+  zh: 滅亡；「泯泯」，紛亂。
+  en: To perish; in 泯泯, in disorder.
+  usage:
+    - { passage: shijing-257, lemma: 不泯 }
+    - { passage: shujing-055, lemma: 漸泯泯 }
+- head: 弛
+  reading: chí
+  zh: 放鬆弓弦；解除。
+  en: To unstring a bow; to relieve.
+  usage:
+    - { passage: liji-022, lemma: 一弛文 }
+    - { passage: zuo-286, lemma: 業弛周 }
+- head: 弛
+  reading: shī
+  zh: 通「施」，施行。
+  en: To spread abroad (for 施).
+  usage:
+    - { passage: liji-030, lemma: 弛其 }
+- head: 澣
+  reading: huàn
+  zh: 洗衣。
+  en: To wash clothes.
+  usage:
+    - { passage: shijing-002, lemma: 薄澣我 }
+- head: 翹
+  reading: qiáo
+  zh: 「翹翹」，高出，高危；啟發。
+  en: In 翹翹, tall or precarious; to prompt.
+  usage:
+    - { passage: shijing-009, lemma: 翹翹 }
+    - { passage: shijing-155, lemma: 室翹翹 }
+    - { passage: liji-042, lemma: 而翹之 }
+- head: 調
+  reading: tiáo
+  zh: 調和；人名。
+  en: To blend, adjust; a personal name.
+  usage:
+    - { passage: liji-013, lemma: 鹹調以 }
+    - { passage: liji-004, lemma: 李調侍 }
+- head: 調
+  reading: zhōu
+  zh: 通「朝」，早晨。
+  en: Morning (for 朝).
+  usage:
+    - { passage: shijing-010, lemma: 如調飢 }
+- head: 嘒
+  reading: huì
+  zh: 「嘒嘒」，蟬、鈴、管之聲；星光微小。
+  en: In 嘒嘒, the sound of cicadas, bells or pipes; faintly twinkling.
+  usage:
+    - { passage: shijing-197, lemma: 蜩嘒嘒 }
+    - { passage: shijing-021, lemma: 嘒彼 }
+- head: 慍
+  reading: yùn
+  zh: 怨怒。
+  en: Resentful, angry.
+  usage:
+    - { passage: shijing-026, lemma: 悄慍于 }
+- head: 吹
+  reading: chuī
+  zh: 風吹；吹奏。
+  en: To blow; to play a wind instrument.
+  usage:
+    - { passage: shijing-032, lemma: 南吹彼 }
+    - { passage: shijing-161, lemma: 瑟吹笙 }
+- head: 弋
+  reading: yì
+  zh: 用繫繩的箭射；取。
+  en: To shoot with a corded arrow; to take.
+  usage:
+    - { passage: shijing-082, lemma: 翔弋鳧 }
+    - { passage: shujing-042, lemma: 敢弋殷 }
+- head: 譚
+  reading: tán
+  zh: 國名，為齊所滅。
+  en: Tan, a state extinguished by Qi.
+  usage:
+    - { passage: zuo-042, lemma: 滅譚譚 }
+- head: 藪
+  reading: sǒu
+  zh: 多草木的湖澤。
+  en: An overgrown marsh.
+  usage:
+    - { passage: shijing-078, lemma: 在藪火 }
+- head: 瘳
+  reading: chōu
+  zh: 病癒；減損。
+  en: To recover from illness; to lessen.
+  usage:
+    - { passage: shijing-090, lemma: 不瘳 }
+    - { passage: zuo-257, lemma: 何瘳於 }
+- head: 蹌
+  reading: qiāng
+  zh: 步趨有節；起舞貌。
+  en: Moving with measured steps; dancing.
+  usage:
+    - { passage: shijing-106, lemma: 趨蹌兮 }
+    - { passage: shujing-005, lemma: 獸蹌蹌 }
+- head: 脅
+  reading: xié
+  zh: 逼迫；肋部。
+  en: To coerce; ribs, flank.
+  usage:
+    - { passage: liji-020, lemma: 者脅弱 }
+    - { passage: zuo-094, lemma: 駢脅欲 }
+- head: 殲
+  reading: jiān
+  zh: 殺盡。
+  en: To wipe out.
+  usage:
+    - { passage: shijing-131, lemma: 天殲我 }
+- head: 泗
+  reading: sì
+  zh: 水名，流經魯國；鼻涕。
+  en: The Si River in Lu; snivel.
+  usage:
+    - { passage: shujing-006, lemma: 于泗沂 }
+    - { passage: shijing-145, lemma: 涕泗滂 }
+- head: 萑
+  reading: huán
+  zh: 荻；「萑苻」，鄭國澤名。
+  en: A kind of reed; in 萑苻, a marsh in Zheng.
+  usage:
+    - { passage: shijing-154, lemma: 月萑葦 }
+    - { passage: zuo-268, lemma: 於萑苻 }
+- head: 莪
+  reading: é
+  zh: 莪蒿，嫩時可食。
+  en: An edible artemisia.
+  usage:
+    - { passage: shijing-202, lemma: 者莪匪 }
+- head: 蠢
+  reading: chǔn
+  zh: 蠕動，騷動；愚妄。
+  en: To stir, be restless; foolishly unruly.
+  usage:
+    - { passage: liji-046, lemma: 言蠢也 }
+    - { passage: shijing-178, lemma: 蠢爾 }
+- head: 巖
+  reading: yán
+  zh: 高峻，險要；「傅巖」，地名。
+  en: Lofty, steep; in 傅巖, a place name.
+  usage:
+    - { passage: shijing-191, lemma: 石巖巖 }
+    - { passage: shujing-021, lemma: 傅巖之 }
+- head: 騁
+  reading: chěng
+  zh: 縱馬奔馳。
+  en: To gallop.
+  usage:
+    - { passage: shijing-191, lemma: 所騁 }
+- head: 浩
+  reading: hào
+  zh: 廣大；有餘。
+  en: Vast; lavish.
+  usage:
+    - { passage: shujing-005, lemma: 天浩浩 }
+    - { passage: liji-005, lemma: 曰浩 }
+- head: 遹
+  reading: yù
+  zh: 句首助詞；遵循；「回遹」，邪僻。
+  en: An opening particle; to follow; in 回遹, perverse.
+  usage:
+    - { passage: shijing-244, lemma: 聲遹駿 }
+    - { passage: shujing-037, lemma: 祗遹乃 }
+    - { passage: shijing-265, lemma: 回遹實 }
+- head: 祜
+  reading: hù
+  zh: 福。
+  en: Blessing.
+  usage:
+    - { passage: liji-010, lemma: 之祜 }
+- head: 瓚
+  reading: zàn
+  zh: 以玉為柄的灌酒勺。
+  en: A libation ladle with a jade handle.
+  usage:
+    - { passage: liji-026, lemma: 圭瓚祼 }
+- head: 脾
+  reading: pí
+  zh: 脾臟，一說牛胃；「脾洩」，楚地名。
+  en: Spleen, or tripe; in 脾洩, a place in Chu.
+  usage:
+    - { passage: shijing-246, lemma: 殽脾臄 }
+    - { passage: zuo-292, lemma: 于脾洩 }
+- head: 藐
+  reading: miǎo
+  zh: 幼小；「藐藐」，高遠，又輕忽。
+  en: Small; in 藐藐, remote, or heedless.
+  usage:
+    - { passage: zuo-078, lemma: 是藐諸 }
+    - { passage: shijing-264, lemma: 藐藐 }
+    - { passage: shijing-256, lemma: 我藐藐 }
+- head: 姞
+  reading: jí
+  zh: 姓。
+  en: Ji, a clan name.
+  usage:
+    - { passage: zuo-132, lemma: 姬姞耦 }
+- head: 闞
+  reading: kàn
+  zh: 姓氏；魯地名。
+  en: A surname; a place in Lu.
+  usage:
+    - { passage: zuo-320, lemma: 也闞止 }
+    - { passage: zuo-274, lemma: 如闞公 }
+- head: 闞
+  reading: hǎn
+  zh: 虎怒貌。
+  en: Raging like a tiger.
+  usage:
+    - { passage: shijing-263, lemma: 臣闞如 }
+- head: 溢
+  reading: yì
+  zh: 水滿外流，過度；量名，約一把米。
+  en: To overflow, exceed; a measure, about a handful of rice.
+  usage:
+    - { passage: shujing-006, lemma: 河溢為 }
+    - { passage: liji-038, lemma: 一溢米 }
+- head: 恪
+  reading: kè
+  zh: 恭敬謹慎。
+  en: Reverent, scrupulous.
+  usage:
+    - { passage: shijing-301, lemma: 有恪 }
+- head: 窕
+  reading: tiǎo
+  zh: 「窈窕」，文靜美好；聲音細弱。
+  en: In 窈窕, demure and lovely; thin, of sound.
+  usage:
+    - { passage: shijing-001, lemma: 窈窕淑 }
+    - { passage: zuo-269, lemma: 不窕大 }
+- head: 窕
+  reading: tiāo
+  zh: 通「佻」，輕躁。
+  en: Rash (for 佻).
+  usage:
+    - { passage: zuo-171, lemma: 輕窕固 }
+- head: 罍
+  reading: léi
+  zh: 大酒罈。
+  en: A large wine jar.
+  usage:
+    - { passage: shijing-202, lemma: 維罍之 }
+- head: 沼
+  reading: zhǎo
+  zh: 水池。
+  en: A pond.
+  usage:
+    - { passage: shijing-192, lemma: 于沼亦 }
+- head: 塈
+  reading: xì
+  zh: 休息；取。
+  en: To rest; to gather up.
+  usage:
+    - { passage: shijing-249, lemma: 攸塈 }
+    - { passage: shijing-020, lemma: 筐塈之 }
+- head: 塈
+  reading: jì
+  zh: 塗抹屋牆；休息。
+  en: To plaster; to rest.
+  usage:
+    - { passage: shujing-039, lemma: 塗塈茨 }
+    - { passage: zuo-269, lemma: 攸塈 }
+- head: 渚
+  reading: zhǔ
+  zh: 水中小洲。
+  en: An islet.
+  usage:
+    - { passage: shijing-159, lemma: 遵渚公 }
+- head: 耿
+  reading: gěng
+  zh: 光明；「耿耿」，不安；國名，地名。
+  en: Bright; in 耿耿, restless; a state or place name.
+  usage:
+    - { passage: shujing-047, lemma: 之耿光 }
+    - { passage: shijing-026, lemma: 耿耿 }
+    - { passage: zuo-065, lemma: 滅耿滅 }
+- head: 匏
+  reading: páo
+  zh: 葫蘆；葫蘆製的酒器、樂器。
+  en: A gourd; a gourd cup or instrument.
+  usage:
+    - { passage: zuo-196, lemma: 賦匏有 }
+    - { passage: shijing-250, lemma: 用匏 }
+- head: 鞫
+  reading: jū
+  zh: 窮困；盡；人名，地名。
+  en: In extremity; entirely; a personal or place name.
+  usage:
+    - { passage: shijing-258, lemma: 鞫哉 }
+    - { passage: shijing-197, lemma: 道鞫為 }
+    - { passage: zuo-110, lemma: 狐鞫居 }
+- head: 寫
+  reading: xiè
+  zh: 宣洩，舒暢。
+  en: To pour out, be relieved.
+  usage:
+    - { passage: shijing-039, lemma: 以寫我 }
+- head: 寫
+  reading: xiě
+  zh: 倒入別的器皿。
+  en: To transfer to another vessel.
+  usage:
+    - { passage: liji-001, lemma: 不寫其 }
+- head: 洒
+  reading: sǎ
+  zh: 灑水，撒。
+  en: To sprinkle.
+  usage:
+    - { passage: shijing-115, lemma: 弗洒弗 }
+- head: 洒
+  reading: cuǐ
+  zh: 高峻。
+  en: Lofty.
+  usage:
+    - { passage: shijing-043, lemma: 有洒河 }
+- head: 洒
+  reading: xiǎn
+  zh: 肅敬貌。
+  en: Solemn.
+  usage:
+    - { passage: liji-014, lemma: 色洒如 }
+- head: 洒
+  reading: xǐ
+  zh: 同「洗」。
+  en: To wash (same as 洗).
+  usage:
+    - { passage: zuo-205, lemma: 者洒濯 }
+- head: 琢
+  reading: zhuó
+  zh: 雕刻玉石。
+  en: To carve jade.
+  usage:
+    - { passage: liji-019, lemma: 不琢不 }
+- head: 琢
+  reading: zhuàn
+  zh: 通「瑑」，在玉上刻紋。
+  en: To engrave jade (for 瑑).
+  usage:
+    - { passage: liji-012, lemma: 不琢美 }
+- head: 搖
+  reading: yáo
+  zh: 動搖；「消搖」，同「逍遙」；「招搖」，星名。
+  en: To shake; in 消搖, to stroll; in 招搖, a star.
+  usage:
+    - { passage: shijing-065, lemma: 心搖搖 }
+    - { passage: liji-003, lemma: 消搖於 }
+    - { passage: liji-001, lemma: 招搖在 }
+- head: 遙
+  reading: yáo
+  zh: 遠；「逍遙」，悠閒漫步。
+  en: Far; in 逍遙, to roam at ease.
+  usage:
+    - { passage: zuo-273, lemma: 哉遙遙 }
+    - { passage: shijing-186, lemma: 逍遙 }
+- head: 鳧
+  reading: fú
+  zh: 野鴨；山名。
+  en: Wild duck; a mountain name.
+  usage:
+    - { passage: shijing-248, lemma: 鳧鷖 }
+    - { passage: shijing-300, lemma: 有鳧繹 }
+- head: 繡
+  reading: xiù
+  zh: 五彩刺繡。
+  en: Embroidery in five colors.
+  usage:
+    - { passage: shijing-159, lemma: 衣繡裳 }
+- head: 繡
+  reading: xiāo
+  zh: 通「綃」，絲綢。
+  en: Silk (for 綃).
+  usage:
+    - { passage: liji-012, lemma: 坫繡黼 }
+- head: 轂
+  reading: gǔ
+  zh: 車輪中心插軸處。
+  en: Wheel hub.
+  usage:
+    - { passage: shijing-128, lemma: 暢轂駕 }
+- head: 躋
+  reading: jī
+  zh: 登上，提升。
+  en: To ascend, raise.
+  usage:
+    - { passage: shijing-154, lemma: 躋彼 }
+    - { passage: zuo-110, lemma: 于大廟躋僖公逆 }
+- head: 浸
+  reading: jìn
+  zh: 浸泡；逐漸。
+  en: To soak; gradually.
+  usage:
+    - { passage: shijing-153, lemma: 彼下泉浸彼苞蕭 }
+    - { passage: zhouyi-019, lemma: 剛浸而 }
+- head: 滌
+  reading: dí
+  zh: 洗淨，掃除；「滌濫」，樂音放蕩。
+  en: To cleanse, clear; in 滌濫, unrestrained, of music.
+  usage:
+    - { passage: shijing-154, lemma: 月滌場 }
+    - { passage: liji-020, lemma: 成滌濫 }
+- head: 祠
+  reading: cí
+  zh: 祭祀；春祭。
+  en: To sacrifice; the spring sacrifice.
+  usage:
+    - { passage: shujing-013, lemma: 尹祠于 }
+    - { passage: shijing-166, lemma: 禴祠烝 }
+- head: 鎬
+  reading: hào
+  zh: 西周都城；北方地名。
+  en: Hao, the Western Zhou capital; a place in the north.
+  usage:
+    - { passage: shijing-244, lemma: 是鎬京 }
+    - { passage: shijing-177, lemma: 自鎬我 }
+- head: 拾
+  reading: jié
+  zh: 輪流。
+  en: In turn.
+  usage:
+    - { passage: liji-041, lemma: 請拾投 }
+- head: 拾
+  reading: shí
+  zh: 射箭的皮護臂；撿取。
+  en: An archer’s armguard; to pick up.
+  usage:
+    - { passage: shijing-179, lemma: 決拾既 }
+    - { passage: zuo-306, lemma: 猶拾瀋 }
+- head: 拾
+  reading: shè
+  zh: 「拾級」，逐級登階。
+  en: In 拾級, to climb step by step.
+  usage:
+    - { passage: liji-001, lemma: 之拾級 }
+- head: 憯
+  reading: cǎn
+  zh: 竟然；憂傷。
+  en: Yet, even so; sorrowful.
+  usage:
+    - { passage: shijing-253, lemma: 虐憯不 }
+    - { passage: liji-033, lemma: 心憯怛 }
+- head: 殘
+  reading: cán
+  zh: 傷害。
+  en: To harm.
+  usage:
+    - { passage: shujing-027, lemma: 以殘害 }
+- head: 賚
+  reading: lài
+  zh: 賜予。
+  en: To bestow.
+  usage:
+    - { passage: shujing-021, lemma: 帝賚予 }
+- head: 柞
+  reading: zuò
+  zh: 櫟樹；地名。
+  en: Oak; a place name.
+  usage:
+    - { passage: shijing-222, lemma: 維柞之 }
+    - { passage: zuo-247, lemma: 萊柞 }
+- head: 柞
+  reading: zé
+  zh: 砍除樹木。
+  en: To clear trees.
+  usage:
+    - { passage: shijing-290, lemma: 載柞其 }
+- head: 嬪
+  reading: pín
+  zh: 出嫁為婦；宮中女官；亡妻之稱。
+  en: To become a wife; a palace lady; a deceased wife.
+  usage:
+    - { passage: shujing-001, lemma: 汭嬪于 }
+    - { passage: zuo-304, lemma: 嬙嬪御 }
+    - { passage: liji-002, lemma: 曰嬪 }
+- head: 畔
+  reading: pàn
+  zh: 通「叛」；田界；「畔援」，跋扈。
+  en: To rebel (for 叛); field boundary; in 畔援, overbearing.
+  usage:
+    - { passage: liji-005, lemma: 為畔畔 }
+    - { passage: zuo-214, lemma: 有畔其 }
+    - { passage: shijing-241, lemma: 然畔援 }
+- head: 衝
+  reading: chōng
+  zh: 攻城車；交叉路口；「衝牙」，佩玉的部件。
+  en: A siege ram; crossroads; in 衝牙, a piece of a jade pendant.
+  usage:
+    - { passage: shijing-241, lemma: 臨衝閑 }
+    - { passage: zuo-262, lemma: 及衝使 }
+    - { passage: liji-014, lemma: 有衝牙 }
+- head: 裹
+  reading: guǒ
+  zh: 包紮。
+  en: To wrap.
+  usage:
+    - { passage: shijing-250, lemma: 迺裹餱 }
+- head: 湎
+  reading: miǎn
+  zh: 沉迷於酒。
+  en: To be sunk in drink.
+  usage:
+    - { passage: shijing-255, lemma: 不湎爾 }
+- head: 熱
+  reading: rè
+  zh: 熱。
+  en: Hot; heat.
+  usage:
+    - { passage: shijing-257, lemma: 執熱逝 }
+- head: 桷
+  reading: jué
+  zh: 方椽；平直的樹枝。
+  en: A square rafter; a level branch.
+  usage:
+    - { passage: zuo-056, lemma: 其桷皆 }
+    - { passage: zhouyi-053, lemma: 其桷順 }
+- head: 覃
+  reading: tán
+  zh: 延伸，長；「覃懷」，地名。
+  en: To spread, long; in 覃懷, a place name.
+  usage:
+    - { passage: shijing-255, lemma: 國覃及 }
+    - { passage: shujing-006, lemma: 陽覃懷 }
+- head: 覃
+  reading: yǎn
+  zh: 通「剡」，鋒利。
+  en: Sharp (for 剡).
+  usage:
+    - { passage: shijing-212, lemma: 我覃耜 }
+- head: 蘋
+  reading: pín
+  zh: 水草名，可供祭祀。
+  en: Water clover, used in offerings.
+  usage:
+    - { passage: shijing-015, lemma: 采蘋南 }
+- head: 葭
+  reading: jiā
+  zh: 初生的蘆葦；「垂葭」，地名。
+  en: Young reeds; in 垂葭, a place name.
+  usage:
+    - { passage: shijing-129, lemma: 蒹葭蒼 }
+    - { passage: zuo-301, lemma: 垂葭實 }
+- head: 劬
+  reading: qú
+  zh: 勞苦；慰勞。
+  en: To toil; to reward for toil.
+  usage:
+    - { passage: shijing-202, lemma: 我劬勞 }
+    - { passage: liji-013, lemma: 則劬 }
+- head: 屑
+  reading: xiè
+  zh: 碎末，瑣細；「不屑」，認為不值得。
+  en: To crumble, trifling; with 不, to disdain.
+  usage:
+    - { passage: liji-013, lemma: 焉屑桂 }
+    - { passage: shijing-035, lemma: 我屑以 }
+- head: 副
+  reading: fù
+  zh: 貴婦編髮而成的首飾。
+  en: A noblewoman’s headdress of braided hair.
+  usage:
+    - { passage: shijing-047, lemma: 老副笄 }
+- head: 副
+  reading: pì
+  zh: 剖開，裂開。
+  en: To split.
+  usage:
+    - { passage: liji-001, lemma: 者副之 }
+- head: 旟
+  reading: yú
+  zh: 畫鳥隼的旗。
+  en: A falcon banner.
+  usage:
+    - { passage: shijing-262, lemma: 我旟 }
+- head: 凝
+  reading: níng
+  zh: 凝結；成就，穩固。
+  en: To congeal; to accomplish, make firm.
+  usage:
+    - { passage: shijing-057, lemma: 如凝脂 }
+    - { passage: zhouyi-050, lemma: 位凝命 }
+- head: 棲
+  reading: qī
+  zh: 棲息；「棲棲」，忙碌不安。
+  en: To roost, rest; in 棲棲, bustling.
+  usage:
+    - { passage: shijing-066, lemma: 雞棲于 }
+    - { passage: shijing-177, lemma: 月棲棲 }
+- head: 簧
+  reading: huáng
+  zh: 笙中發聲的薄片，也指笙。
+  en: The reed of a mouth organ; the instrument itself.
+  usage:
+    - { passage: shijing-161, lemma: 鼓簧承 }
+- head: 橋
+  reading: qiáo
+  zh: 通「喬」，高；地名，人名。
+  en: Tall (for 喬); a place or personal name.
+  usage:
+    - { passage: shijing-084, lemma: 有橋松 }
+    - { passage: zuo-156, lemma: 陽橋之 }
+- head: 怛
+  reading: dá
+  zh: 憂傷。
+  en: Grieved.
+  usage:
+    - { passage: shijing-149, lemma: 心怛兮 }
+- head: 綢
+  reading: chóu
+  zh: 「綢繆」，緊緊纏縛；通「稠」，密。
+  en: In 綢繆, to bind tightly; thick (for 稠).
+  usage:
+    - { passage: shijing-118, lemma: 綢繆 }
+    - { passage: shijing-225, lemma: 女綢直 }
+- head: 綢
+  reading: tāo
+  zh: 纏裹旗竿。
+  en: To wrap a flagpole.
+  usage:
+    - { passage: liji-003, lemma: 也綢練 }
+- head: 騏
+  reading: qí
+  zh: 青黑花紋的馬；青黑色。
+  en: A dark dappled horse; dark gray.
+  usage:
+    - { passage: shijing-163, lemma: 維騏六 }
+    - { passage: shijing-152, lemma: 伊騏 }
+- head: 慄
+  reading: lì
+  zh: 戰慄，敬畏。
+  en: To tremble, be in awe.
+  usage:
+    - { passage: shijing-131, lemma: 臨其穴惴惴其慄 }
+- head: 鷺
+  reading: lù
+  zh: 白鷺。
+  en: Egret.
+  usage:
+    - { passage: shijing-278, lemma: 振鷺于 }
+- head: 牂
+  reading: zāng
+  zh: 母羊；「牂牂」，茂盛；人名。
+  en: A ewe; in 牂牂, luxuriant; a personal name.
+  usage:
+    - { passage: shijing-233, lemma: 牂羊 }
+    - { passage: shijing-140, lemma: 葉牂牂 }
+    - { passage: zuo-302, lemma: 子牂欲 }
+- head: 愾
+  reading: kài
+  zh: 嘆息；憤恨。
+  en: To sigh; to be angry at.
+  usage:
+    - { passage: shijing-153, lemma: 愾我 }
+    - { passage: zuo-112, lemma: 所愾而 }
+- head: 愾
+  reading: xì
+  zh: 至，遍及。
+  en: To reach throughout.
+  usage:
+    - { passage: liji-028, lemma: 則愾乎 }
+- head: 噦
+  reading: huì
+  zh: 「噦噦」，鈴聲有節，又深廣貌。
+  en: In 噦噦, tinkling, or deep and spacious.
+  usage:
+    - { passage: shijing-182, lemma: 聲噦噦 }
+    - { passage: shijing-189, lemma: 正噦噦 }
+- head: 噦
+  reading: yuě
+  zh: 打嗝，乾嘔。
+  en: To hiccup or retch.
+  usage:
+    - { passage: liji-013, lemma: 敢噦噫 }
+- head: 騰
+  reading: téng
+  zh: 翻湧，跳躍；牡畜發情。
+  en: To surge, leap; in rut.
+  usage:
+    - { passage: shijing-193, lemma: 沸騰山 }
+    - { passage: liji-006, lemma: 牛騰馬 }
+- head: 頹
+  reading: tuí
+  zh: 崩塌；暴風；人名。
+  en: To collapse; a whirlwind; a personal name.
+  usage:
+    - { passage: liji-003, lemma: 其頹乎 }
+    - { passage: shijing-201, lemma: 及頹 }
+    - { passage: zuo-096, lemma: 頹叔桃子曰 }
+- head: 抗
+  reading: kàng
+  zh: 舉起，張設。
+  en: To raise, hold up.
+  usage:
+    - { passage: shijing-220, lemma: 既抗弓 }
+- head: 綸
+  reading: lún
+  zh: 絲繩，搓繩；「彌綸」，包羅統括；邑名。
+  en: A cord, to twist cord; in 彌綸, to encompass; a town name.
+  usage:
+    - { passage: liji-034, lemma: 如綸王 }
+    - { passage: zhouyi-065, lemma: 彌綸天 }
+    - { passage: zuo-304, lemma: 諸綸有 }
+- head: 祼
+  reading: guàn
+  zh: 以香酒灌地降神。
+  en: To pour a libation of fragrant wine.
+  usage:
+    - { passage: shujing-041, lemma: 室祼 }
+- head: 斝
+  reading: jiǎ
+  zh: 酒器名，殷人所用。
+  en: A wine vessel of the Yin.
+  usage:
+    - { passage: liji-015, lemma: 以斝周 }
+- head: 欣
+  reading: xīn
+  zh: 喜悅。
+  en: Glad.
+  usage:
+    - { passage: liji-006, lemma: 不欣說 }
+- head: 玷
+  reading: diàn
+  zh: 玉上的斑點，缺失。
+  en: A flaw in jade; a fault.
+  usage:
+    - { passage: shijing-256, lemma: 之玷尚 }
+- head: 梗
+  reading: gěng
+  zh: 禍害；「梗陽」，晉邑。
+  en: Affliction; in 梗陽, a town in Jin.
+  usage:
+    - { passage: shijing-257, lemma: 為梗 }
+    - { passage: zuo-281, lemma: 為梗陽 }
+- head: 鏘
+  reading: qiāng
+  zh: 鈴、玉或鳳鳴之聲。
+  en: The ringing of bells, jade or birdsong.
+  usage:
+    - { passage: shijing-260, lemma: 鸞鏘鏘 }
+- head: 嘻
+  reading: xī
+  zh: 嘆詞；「嘻嘻」，嬉笑。
+  en: Ah!; in 嘻嘻, giggling.
+  usage:
+    - { passage: liji-003, lemma: 曰嘻 }
+    - { passage: zhouyi-037, lemma: 子嘻嘻 }
+- head: 旒
+  reading: liú
+  zh: 旗上的飄帶；冕前的玉串。
+  en: Banner streamers; strings of jade on a crown.
+  usage:
+    - { passage: liji-020, lemma: 九旒天 }
+    - { passage: liji-014, lemma: 二旒前 }
+- head: 陋
+  reading: lòu
+  zh: 偏僻，卑微；見識淺。
+  en: Remote, lowly; ignorant.
+  usage:
+    - { passage: zuo-162, lemma: 辟陋在 }
+    - { passage: liji-019, lemma: 孤陋而 }
+- head: 諂
+  reading: chǎn
+  zh: 奉承。
+  en: To flatter.
+  usage:
+    - { passage: zhouyi-066, lemma: 不諂下 }
+- head: 椓
+  reading: zhuó
+  zh: 敲擊，傷害；宮刑；進讒。
+  en: To strike, harm; castration; to slander.
+  usage:
+    - { passage: shijing-192, lemma: 是椓 }
+    - { passage: shujing-055, lemma: 刵椓黥 }
+    - { passage: zuo-326, lemma: 使椓之 }
+- head: 芣
+  reading: fú
+  zh: 「芣苢」，車前草。
+  en: In 芣苢, plantain.
+  usage:
+    - { passage: shijing-008, lemma: 采芣苢 }
+- head: 燬
+  reading: huǐ
+  zh: 烈火；衛文公名。
+  en: Blazing fire; the name of Duke Wen of Wey.
+  usage:
+    - { passage: shijing-010, lemma: 如燬 }
+    - { passage: zuo-097, lemma: 侯燬滅 }
+- head: 雀
+  reading: què
+  zh: 麻雀，小鳥；赤黑色。
+  en: Sparrow, small bird; dark red.
+  usage:
+    - { passage: shijing-017, lemma: 謂雀無 }
+    - { passage: shujing-050, lemma: 人雀弁 }
+- head: 迨
+  reading: dài
+  zh: 趁著。
+  en: While there is time.
+  usage:
+    - { passage: shijing-155, lemma: 迨天 }
+- head: 淒
+  reading: qī
+  zh: 寒涼。
+  en: Chilly.
+  usage:
+    - { passage: shijing-090, lemma: 雨淒淒 }
+- head: 凱
+  reading: kǎi
+  zh: 和樂；「凱風」，南風。
+  en: Gentle, joyous; in 凱風, the south wind.
+  usage:
+    - { passage: liji-033, lemma: 枚凱弟 }
+    - { passage: shijing-032, lemma: 凱風 }
+- head: 雁
+  reading: yàn
+  zh: 大雁。
+  en: Wild goose.
+  usage:
+    - { passage: shijing-034, lemma: 鳴雁旭 }
+- head: 渥
+  reading: wò
+  zh: 沾濕，濃潤。
+  en: Soaked, richly moist.
+  usage:
+    - { passage: shijing-210, lemma: 既渥 }
+- head: 摧
+  reading: cuī
+  zh: 挫折，排擠；毀滅。
+  en: To thwart, press hard; to ruin.
+  usage:
+    - { passage: shijing-040, lemma: 徧摧我 }
+    - { passage: shijing-258, lemma: 于摧 }
+- head: 摧
+  reading: cuò
+  zh: 通「莝」，鍘草餵馬。
+  en: To feed with chopped hay (for 莝).
+  usage:
+    - { passage: shijing-216, lemma: 廄摧之 }
+- head: 詳
+  reading: xiáng
+  zh: 審慎；細說；通「祥」，善。
+  en: Careful; to tell in full; auspicious (for 祥).
+  usage:
+    - { passage: shujing-045, lemma: 詳乃 }
+    - { passage: shijing-046, lemma: 可詳也 }
+    - { passage: zuo-171, lemma: 刑詳義 }
+- head: 磨
+  reading: mó
+  zh: 磨治玉石。
+  en: To grind, polish.
+  usage:
+    - { passage: shijing-055, lemma: 如磨 }
+- head: 犀
+  reading: xī
+  zh: 犀牛；「瓠犀」，葫蘆子。
+  en: Rhinoceros; in 瓠犀, gourd seeds.
+  usage:
+    - { passage: zuo-129, lemma: 皮犀兕 }
+    - { passage: shijing-057, lemma: 瓠犀螓 }
+- head: 耽
+  reading: dān
+  zh: 沉溺於歡樂。
+  en: To indulge in pleasure.
+  usage:
+    - { passage: shijing-058, lemma: 之耽兮 }
+- head: 罹
+  reading: lí
+  zh: 憂患；遭受。
+  en: Sorrow; to suffer.
+  usage:
+    - { passage: shijing-070, lemma: 百罹尚 }
+    - { passage: shujing-032, lemma: 不罹于 }
+- head: 翱
+  reading: áo
+  zh: 「翱翔」，飛翔，遨遊。
+  en: In 翱翔, to soar or roam.
+  usage:
+    - { passage: shijing-083, lemma: 將翱將 }
+- head: 膠
+  reading: jiāo
+  zh: 膠，牢固；「膠膠」，雞鳴聲；周代學校名。
+  en: Glue, firm; in 膠膠, crowing; a Zhou school.
+  usage:
+    - { passage: liji-006, lemma: 脂膠丹 }
+    - { passage: shijing-090, lemma: 鳴膠膠 }
+    - { passage: liji-005, lemma: 東膠養 }
+- head: 訏
+  reading: xū
+  zh: 大，寬廣。
+  en: Great, wide.
+  usage:
+    - { passage: shijing-256, lemma: 訏謨 }
+- head: 忉
+  reading: dāo
+  zh: 「忉忉」，憂愁。
+  en: In 忉忉, sorrowful.
+  usage:
+    - { passage: shijing-102, lemma: 心忉忉 }
+- head: 淪
+  reading: lún
+  zh: 沉沒；「淪胥」，相率陷入。
+  en: To sink; in 淪胥, to sink together.
+  usage:
+    - { passage: shujing-026, lemma: 其淪喪 }
+    - { passage: shijing-195, lemma: 無淪胥 }
+- head: 蟀
+  reading: shuài
+  zh: 「蟋蟀」，秋鳴的蟲。
+  en: In 蟋蟀, cricket.
+  usage:
+    - { passage: shijing-114, lemma: 蟋蟀在 }
+- head: 杕
+  reading: dì
+  zh: 樹木孤生。
+  en: Standing alone, of a tree.
+  usage:
+    - { passage: shijing-123, lemma: 有杕之 }
+- head: 輈
+  reading: zhōu
+  zh: 車的獨轅。
+  en: Chariot pole.
+  usage:
+    - { passage: shijing-128, lemma: 梁輈游 }
+- head: 贖
+  reading: shú
+  zh: 用財物換回人或抵罪。
+  en: To ransom, redeem.
+  usage:
+    - { passage: shijing-131, lemma: 可贖兮 }
+- head: 鴞
+  reading: xiāo
+  zh: 貓頭鷹。
+  en: Owl.
+  usage:
+    - { passage: shijing-141, lemma: 有鴞萃 }
+- head: 蓍
+  reading: shī
+  zh: 蓍草，莖用於占筮。
+  en: Yarrow, whose stalks are used in divination.
+  usage:
+    - { passage: zhouyi-065, lemma: 故蓍之 }
+- head: 貉
+  reading: mò
+  zh: 北方部族；「厥貉」，地名；人名。
+  en: A northern people; in 厥貉, a place name; a personal name.
+  usage:
+    - { passage: zuo-118, lemma: 厥貉 }
+    - { passage: zuo-280, lemma: 子貉之 }
+- head: 貉
+  reading: hé
+  zh: 似狐的野獸。
+  en: Raccoon dog.
+  usage:
+    - { passage: shijing-154, lemma: 于貉取 }
+- head: 場
+  reading: cháng
+  zh: 打穀場；場圃，空地。
+  en: Threshing floor; garden plot, open ground.
+  usage:
+    - { passage: shijing-154, lemma: 築場圃 }
+    - { passage: shijing-186, lemma: 我場苗 }
+- head: 遒
+  reading: qiú
+  zh: 聚集；安定；「遒人」，宣令之官。
+  en: To gather; to make secure; in 遒人, a herald.
+  usage:
+    - { passage: shijing-304, lemma: 是遒 }
+    - { passage: shijing-157, lemma: 是遒 }
+    - { passage: shujing-009, lemma: 春遒人 }
+- head: 呦
+  reading: yōu
+  zh: 「呦呦」，鹿鳴聲。
+  en: In 呦呦, the call of deer.
+  usage:
+    - { passage: shijing-161, lemma: 呦呦 }
+- head: 脊
+  reading: jǐ
+  zh: 脊背；條理。
+  en: Spine; reason, order.
+  usage:
+    - { passage: zhouyi-067, lemma: 美脊為 }
+    - { passage: shijing-192, lemma: 有脊 }
+- head: 脊
+  reading: jí
+  zh: 「脊令」，鶺鴒鳥。
+  en: In 脊令, wagtail.
+  usage:
+    - { passage: shijing-164, lemma: 脊令 }
+- head: 餱
+  reading: hóu
+  zh: 乾糧。
+  en: Dried provisions.
+  usage:
+    - { passage: shijing-250, lemma: 裹餱糧 }
+- head: 芑
+  reading: qǐ
+  zh: 野菜名；白苗的穀子。
+  en: A wild vegetable; white millet.
+  usage:
+    - { passage: shijing-178, lemma: 采芑于 }
+    - { passage: shijing-245, lemma: 維芑 }
+- head: 煇
+  reading: huī
+  zh: 光輝。
+  en: Radiance.
+  usage:
+    - { passage: shijing-182, lemma: 有煇 }
+- head: 煇
+  reading: yùn
+  zh: 製皮甲的小吏。
+  en: A lowly armor maker.
+  usage:
+    - { passage: liji-026, lemma: 煇者 }
+- head: 爪
+  reading: zhǎo
+  zh: 爪，指甲；剪指甲。
+  en: Claws, nails; to trim the nails.
+  usage:
+    - { passage: shijing-185, lemma: 之爪牙 }
+    - { passage: liji-023, lemma: 臣爪足 }
+- head: 芋
+  reading: yù
+  zh: 「芋尹」，楚、陳官名；居住，一說大。
+  en: In 芋尹, an office in Chu and Chen; to dwell, or to be grand.
+  usage:
+    - { passage: zuo-256, lemma: 于芋尹 }
+    - { passage: shijing-189, lemma: 攸芋 }
+- head: 喤
+  reading: huáng
+  zh: 「喤喤」，聲音洪亮。
+  en: In 喤喤, resounding.
+  usage:
+    - { passage: shijing-274, lemma: 鼓喤喤 }
+- head: 旻
+  reading: mín
+  zh: 「旻天」，上天。
+  en: In 旻天, Heaven above.
+  usage:
+    - { passage: shijing-195, lemma: 旻天 }
