@@ -161,7 +161,6 @@ paragraphs:
     readings:
       - {lemma: 朝, pinyin: zhāo}
       - {lemma: 莫, pinyin: mù}
-      - {lemma: 夫, context: 之夫, pinyin: fú}
       - {lemma: 夫, context: 夫三, pinyin: fú}
   - first: 003-17a.2
     last: 003-18a.1

@@ -421,6 +421,7 @@ paragraphs:
     vernacular: 平公問：「你自己喝酒，又是為什麼？」杜蕢說：「我是個廚師，不去供應刀匙，卻敢參與勸諫防範的事，所以罰自己喝酒。」
     readings:
       - {lemma: 蕢, pinyin: kuài, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 飲, context: 飲之, pinyin: yìn}
   - first: 004-31a.51
     last: 004-32a.1
     opening: 平公曰寡

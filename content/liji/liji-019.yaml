@@ -57,6 +57,7 @@ paragraphs:
       - {lemma: 術, context: 術有, pinyin: suì, reason: {zh: 通「遂」, en: 'For 遂: a large district'}}
       - {lemma: 樂, pinyin: lè}
       - {lemma: 夫, pinyin: fú}
+      - {lemma: 大, context: 大學, pinyin: tài}
     variants:
       - lemma: 蛾
         kind: textual
@@ -71,6 +72,7 @@ paragraphs:
     translation: '16'
     vernacular: 大學開學的時候，戴著皮弁，用菜蔬祭祀先聖先師，是表示敬重道藝；練習《小雅》的頭三篇，是一開始就用做官的道理勉勵學生；上學時擊鼓，然後打開書箱，是要他們恭順地對待學業；備有榎木和荊條兩種教鞭，是用來整肅威儀；不到占卜舉行禘祭以後，不去視察考核，是讓他們的心志從容寬舒；時時觀察而不輕易開口，是讓他們自己用心思考；年幼的只聽講而不發問，是因為學習不能超越等級。這七項，是教學的大綱。古書上說：「凡是學習，做官的先學辦事，做學士的先學立志。」說的大概就是這個道理吧。
     readings:
+      - {lemma: 大, context: 大學, pinyin: tài}
       - {lemma: 孫, pinyin: xùn}
       - {lemma: 夏, pinyin: jiǎ, reason: {zh: 通「檟」, en: 'For 檟: a cane'}}
       - {lemma: 語, pinyin: yù}

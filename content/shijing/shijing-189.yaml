@@ -88,8 +88,6 @@ paragraphs:
       - {last: 018-57a.4, translation: 66-68}
       - {last: 018-58a.1, translation: 69-70}
     vernacular: 占夢的官來解說：是熊是羆，那是生男孩的吉兆。是虺是蛇，那是生女孩的吉兆。
-    readings:
-      - {lemma: 大, pinyin: tài}
   - first: 018-58a.2
     last: 018-59a.1
     opening: 乃生男子

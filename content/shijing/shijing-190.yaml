@@ -58,5 +58,3 @@ paragraphs:
       - {last: 018-66a.7, translation: 48-49}
       - {last: 018-67a.1, translation: 50-51}
     vernacular: 牧人於是做了個夢，夢見眾多的魚。又夢見龜蛇旗和鳥隼旗，占夢的官來解說：夢見眾多的魚，這是豐年的兆頭。夢見龜蛇旗和鳥隼旗，這是家中人丁興旺。
-    readings:
-      - {lemma: 大, pinyin: tài}

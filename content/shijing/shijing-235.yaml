@@ -76,6 +76,8 @@ paragraphs:
       - {last: 023-6a.7, translation: 48-49}
       - {last: 023-7a.1, translation: 50-51}
     vernacular: 莊重的文王，啊，始終光明而恭敬。偉大啊，天命，使商的子孫歸周所有。商的子孫，數目不止十萬。上帝既已下令，他們就向周臣服。
+    readings:
+      - {lemma: 於, pinyin: wū}
   - first: 023-7a.2
     last: 023-8a.1
     opening: 侯服于周

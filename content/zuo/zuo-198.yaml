@@ -63,6 +63,7 @@ paragraphs:
     vernacular: 周王派劉定公賜給齊侯策命，說：「從前伯舅太公輔助我的先王，是周室的股肱，萬民的師保。王室世世代代酬報太師，讓他的國家顯揚於東海。王室沒有敗壞，依靠的就是伯舅。現在我命令你環，要遵循舅氏的常法，繼承你的祖先，不要辱沒你的先人。要恭敬啊！不要廢棄我的命令！」
     english: 'The king sent Duke Ding of Liu to confer a charge on the Marquis of Qi: “Of old our elder uncle the Grand Duke aided our former kings. He was arms and legs to the house of Zhou, teacher and guardian to the myriad people. For generations the Grand Master has been rewarded, to stand as a model by the eastern sea. That the royal house has not fallen is owed to our elder uncle. Now I charge you, Huan: follow the statutes of our uncle’s house, continue your forefathers’ work, and do not disgrace those who went before. Be reverent! Do not neglect my charge!”'
     readings:
+      - {lemma: 大, context: 大公, pinyin: tài}
       - {lemma: 女, pinyin: rǔ}
     variants:
       - lemma: 壞

@@ -150,6 +150,7 @@ paragraphs:
     english: “He moves without an opening. He may be said to have no plan. He has been a refugee all his life. He may be said not to have the people. In exile there was no sign that anyone loved him. He may be said to have no virtue. The king is cruel but not suspicious. For Chu to make Zigan its ruler, he must cross five difficulties and assassinate the old ruler. Who can carry him through? The one to have Chu will surely be Qiji! He governs Chen and Cai, and the lands beyond Fangcheng are under him. Oppression and evil do not arise, and robbers lie low. His private desires do not transgress, and the people bear no resentment. The spirits appointed him beforehand, and the people trust him. When the Mi house has disorders, it is always the youngest who is established; that is Chu’s rule. He has the spirits, first; the people, second; fine virtue, third; favor and rank, fourth; and the rule on his side, fifth. With five advantages to remove five difficulties, who can harm him? Zigan’s office was governor of the right. If we reckon his rank and favor, he is a concubine’s son. As for the spirits’ appointment, he was far from it. His rank is gone and his favor lost. The people do not cherish him, and he has no allies in the state. How can he be established?”
     readings:
       - {lemma: 數, pinyin: shǔ}
+      - {lemma: 與, pinyin: yù}
     variants:
       - lemma: 苛
         kind: textual
