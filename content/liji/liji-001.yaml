@@ -381,6 +381,9 @@ paragraphs:
     opening: 侍食於長
     translation: '143'
     vernacular: 陪長者吃飯，主人親自送上食物，就拜謝以後再吃。主人不親自送上，就不必拜謝，自己取食。與人同吃，不要只顧自己吃飽；與人同器吃飯，不要搓手。
+    readings:
+      - {lemma: 共, context: 共食, pinyin: gòng}
+      - {lemma: 共, context: 共飯, pinyin: gòng}
   - first: 001-29a.32
     last: 001-29a.57
     opening: 毋摶飯毋
@@ -546,6 +549,8 @@ paragraphs:
     opening: 父之讎弗
     translation: '213'
     vernacular: 對殺父的仇人，不和他同活在一個天底下。對殺兄弟的仇人，隨身帶著兵器，遇見了不必回家去取。對殺朋友的仇人，不和他同住一國。
+    readings:
+      - {lemma: 共, pinyin: gòng}
   - first: 001-39a.2
     last: 001-40a.1
     opening: 四郊多壘

@@ -398,6 +398,7 @@ paragraphs:
     readings:
       - {lemma: 論, context: 論郵, pinyin: lún}
       - {lemma: 量, pinyin: liàng}
+      - {lemma: 共, pinyin: gòng}
   - first: 005-44a.17
     last: 005-44a.26
     opening: 成獄辭史

@@ -194,6 +194,8 @@ paragraphs:
     opening: 三代之禮
     translation: '61'
     vernacular: 夏商周三代的禮，根本是一樣的，人民都遵循它。有的崇尚白色，有的崇尚黑色，但都是夏代創立，殷代沿襲。
+    readings:
+      - {lemma: 共, pinyin: gòng}
   - first: 010-23a.2
     last: 010-24a.1
     opening: 周坐尸詔
@@ -300,6 +302,7 @@ paragraphs:
       - {lemma: 與, context: 與三, pinyin: yú}
       - {lemma: 內, pinyin: nà}
       - {lemma: 見, pinyin: xiàn}
+      - {lemma: 共, pinyin: gòng}
       - {lemma: 肆, pinyin: gāi, reason: {zh: 通「陔」, en: 'For 陔: the piece Gai Xia'}}
   - first: 010-35a.2
     last: 010-35a.13

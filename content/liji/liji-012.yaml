@@ -309,6 +309,7 @@ paragraphs:
     vernacular: 委貌，是周代常戴的冠。章甫，是殷代常戴的冠。毋追，是夏代常戴的冠。祭祀時，周代戴弁，殷代戴冔，夏代戴收。三代都用皮弁，配腰間打褶的白色下裳。
     readings:
       - {lemma: 毋, pinyin: móu, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+      - {lemma: 共, pinyin: gòng}
   - first: 011-24a.29
     last: 011-24a.35
     opening: 無大夫冠
@@ -347,6 +348,8 @@ paragraphs:
     opening: 玄冕齋戒
     translation: '127'
     vernacular: 穿戴祭服，齋戒以後去迎親，是像侍奉鬼神那樣對待陰陽的結合。妻子將要一同做社稷的祭主，為祖先延續後代，怎麼可以不表示恭敬呢？夫婦同吃一牲的肉，表示尊卑相同。所以婦人沒有爵位，隨著丈夫的爵位，座次也按丈夫的年齡排列。
+    readings:
+      - {lemma: 共, pinyin: gòng}
   - first: 011-25a.64
     last: 011-25a.74
     opening: 器用陶匏

@@ -145,11 +145,15 @@ paragraphs:
       - {lemma: 燂, context: 則燂, pinyin: xún}
       - {lemma: 燂, context: 燂潘, pinyin: xún}
       - {lemma: 燂, context: 垢燂湯, pinyin: xún}
+      - {lemma: 共, pinyin: gòng}
   - first: 012-12a.2
     last: 012-12a.16
     opening: 男不言內
     translation: '43'
     vernacular: 男子不過問內室的事，女子不過問外面的事。不是祭祀，不是喪事，男女不互相遞送器物。如果要遞送，女子就用竹筐來接；沒有竹筐，就都跪坐下來，一方把東西放在地上，另一方再去取。內外不共用一口井，不共用浴室，不通用臥席，不互相借東西，男女不混穿衣裳。內室的話不傳出去，外面的話不傳進來。
+    readings:
+      - {lemma: 共, context: 共井, pinyin: gòng}
+      - {lemma: 共, context: 共湢, pinyin: gòng}
   - first: 012-12a.17
     last: 012-12a.27
     opening: 男子入內
@@ -507,6 +511,7 @@ paragraphs:
     readings:
       - {lemma: 枷, pinyin: jià, reason: {zh: 通「架」, en: 'For 架: rack'}}
       - {lemma: 縣, pinyin: xuán}
+      - {lemma: 共, pinyin: gòng}
       - {lemma: 襡, pinyin: dú}
   - first: 012-41a.21
     last: 012-42a.1
@@ -650,6 +655,7 @@ paragraphs:
     translation: '236'
     vernacular: 六歲，教他數目和方向的名稱。七歲，男女不同坐一席，不在一起吃飯。八歲，出入門戶以及入席吃喝，一定要在長者之後，開始教他謙讓。九歲，教他計算日期。
     readings:
+      - {lemma: 共, pinyin: gòng}
       - {lemma: 數, context: 數日, pinyin: shǔ}
   - first: 012-52a.19
     last: 012-52a.26

@@ -30,6 +30,7 @@ paragraphs:
     readings:
       - {lemma: 迎, context: 迎男, pinyin: yìng}
       - {lemma: 迎, context: 迎主, pinyin: yìng}
+      - {lemma: 共, pinyin: gòng}
     variants:
       - lemma: 壻
         context: 壻執
@@ -61,6 +62,7 @@ paragraphs:
       - {lemma: 見, context: 見質, pinyin: xiàn}
       - {lemma: 見, context: 見婦, pinyin: xiàn}
       - {lemma: 見, context: 見贊, pinyin: xiàn}
+      - {lemma: 共, pinyin: gòng}
     variants:
       - lemma: 段
         kind: textual

@@ -28,6 +28,8 @@ paragraphs:
     opening: 鄉人士君
     translation: '10'
     vernacular: 鄉大夫、州里的士和卿大夫舉行這種禮，把酒樽放在東房和室門之間，表示賓主共同享用。樽中有一個盛著清水，是看重它的質樸。菜餚從東房端出來，表示是主人供給的。洗手洗杯的盆設在正對東邊屋簷的地方，是主人用來潔淨自己，以事奉賓客的。
+    readings:
+      - {lemma: 共, context: 主共, pinyin: gòng}
   - first: 046-3a.2
     last: 046-3a.8
     opening: 賓主象天

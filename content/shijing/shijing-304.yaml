@@ -106,6 +106,8 @@ paragraphs:
       - {last: 030-20a.1, translation: '1382'}
     vernacular: 他接受了大大小小的貢物，成為各諸侯國的庇護，承受上天賜予的榮寵。他施展自己的勇武，不震驚，不動搖，不畏怯，不恐懼，種種福祿都匯總到他身上。
     readings:
+      - {lemma: 共, context: 共大, pinyin: gǒng}
+      - {lemma: 共, context: 共為, pinyin: gǒng}
       - {lemma: 何, pinyin: hè, reason: {zh: 通「荷」, en: 'For 荷: to shoulder'}}
       - {lemma: 龍, pinyin: chǒng, reason: {zh: 通「寵」, en: 'For 寵: favor'}}
   - first: 030-20a.2

@@ -41,6 +41,7 @@ paragraphs:
     readings:
       - {lemma: 女, pinyin: rǔ}
       - {lemma: 難, pinyin: nàn}
+      - {lemma: 共, pinyin: gòng}
       - {lemma: 陳, pinyin: zhèn}
   - first: 006-38a.2
     last: 006-40a.1

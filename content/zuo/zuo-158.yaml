@@ -44,6 +44,7 @@ paragraphs:
     readings:
       - {lemma: 氾, pinyin: fán, reason: {zh: 地名, en: A place name}}
       - {lemma: 祭, pinyin: zhài, reason: {zh: 地名, en: A place name}}
+      - {lemma: 共, pinyin: gòng}
     variants:
       - lemma: 氾
         kind: textual

@@ -53,6 +53,8 @@ paragraphs:
     opening: 眾曰與之
     vernacular: 眾人說：「幫助他們！」大尹也派人巡行宣告說：「戴氏、皇氏將要危害公室，幫助我的，不用擔心不發財。」眾人說：「他和危害公室的人沒有分別！」戴氏、皇氏想攻打新君啟，樂得說：「不行。他因為欺凌國君而有罪；我們去攻打國君，罪就比他更重了。」於是讓國人把罪責歸到大尹身上，大尹帶著啟逃奔到楚國，就立得為君。司城做了上卿，立盟說：「三個家族共同執政，不要互相殘害！」
     english: 'The people said, “Join them!” The grand intendant had it cried: “The Dai and Huang families mean to harm the ducal house. Whoever joins me need not worry about being rich.” The people said, “He is no different!” The Dai and Huang families wanted to attack the new duke, but Yue De said, “No. That man is guilty because he abused a duke. If we attack a duke, we shall be worse.” They had the people of the capital lay the guilt on the grand intendant, who fled to Chu with Qi, and they then installed De. The minister of works became chief minister, and they made a covenant: “Our three lineages will govern together and do one another no harm!”'
+    readings:
+      - {lemma: 共, pinyin: gòng}
   - first: 012-361a.2
     last: 012-362a.1
     opening: 衛出公自
