@@ -8,7 +8,8 @@ export function openNodeDatabase(source: string | Buffer, options?: Database.Opt
   return {
     execAsync: async (sql) => void database.exec(sql),
     runAsync: async (sql, parameters) => database.prepare(sql).run(parameters),
-    getAllAsync: async <Row>(sql: string, parameters: SqlValue[]) => database.prepare(sql).all(parameters) as Row[],
+    getAllAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
+      database.prepare(sql).all(parameters) as Row[],
     getFirstAsync: async <Row>(sql: string, parameters: SqlValue[]) =>
       (database.prepare(sql).get(parameters) as Row | undefined) ?? null,
     closeAsync: async () => void database.close(),

@@ -49,7 +49,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
       {children}
       {message && (
         <View style={[styles.container, position]}>
-          <Animated.View entering={FadeInDown.duration(DURATION_MS.short)} style={styles.snackbar}>
+          <Animated.View
+            testID="snackbar"
+            entering={FadeInDown.duration(DURATION_MS.short)}
+            style={styles.snackbar}
+          >
             <AppText variant="supporting" color="onInverseSurface" style={styles.text}>
               {message.text}
             </AppText>

@@ -24,7 +24,9 @@ function createIconSvg({ slipColors, cordColor, backgroundColor, scale = 1 }: Ic
     (_, index) =>
       `<rect x="${212 + index * 124}" y="${202 + (index % 2) * 24}" width="104" height="596" rx="22" fill="${slipColors[index % 2]}"/>`,
   );
-  const cords = [338, 662].map((y) => `<rect x="190" y="${y}" width="644" height="26" rx="13" fill="${cordColor}"/>`);
+  const cords = [338, 662].map(
+    (y) => `<rect x="190" y="${y}" width="644" height="26" rx="13" fill="${cordColor}"/>`,
+  );
   return `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024">
     ${backgroundColor ? `<rect width="1024" height="1024" fill="${backgroundColor}"/>` : ''}
     <g transform="translate(512 512) scale(${scale}) translate(-512 -512)">${slips.join('')}${cords.join('')}</g>
@@ -44,7 +46,11 @@ const silhouette: IconOptions = { slipColors: ['white', 'white'], cordColor: 'wh
 
 fs.mkdirSync(ICON_DIRECTORY, { recursive: true });
 for (const accentName of ACCENT_NAMES) {
-  writeIcon(accentName, { slipColors, cordColor: BAMBOO_COLORS.ink, backgroundColor: createColors('light', accentName).accent });
+  writeIcon(accentName, {
+    slipColors,
+    cordColor: BAMBOO_COLORS.ink,
+    backgroundColor: createColors('light', accentName).accent,
+  });
 }
 writeIcon('adaptive-foreground', { slipColors, cordColor: BAMBOO_COLORS.ink, scale: ADAPTIVE_SCALE });
 writeIcon('adaptive-monochrome', { ...silhouette, scale: ADAPTIVE_SCALE });
