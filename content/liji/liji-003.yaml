@@ -581,7 +581,6 @@ paragraphs:
     vernacular: 姨母的丈夫，舅舅的妻子，這兩種人和外甥互相服喪，君子沒有這樣說過。有人說：如果同灶吃飯，可以服緦麻。
     readings:
       - {lemma: 從, pinyin: zòng}
-      - {lemma: 夫, context: 夫舅, pinyin: fú}
       - {lemma: 夫, context: 夫人, pinyin: fú}
       - {lemma: 為, pinyin: wèi}
   - first: 003-64a.2

@@ -246,7 +246,6 @@ paragraphs:
       - {lemma: 縣, pinyin: xuán}
       - {lemma: 封, context: 封葬, pinyin: biǎn, reason: {zh: 通「窆」, en: 'For 窆: to lower a coffin'}}
       - {lemma: 為, pinyin: wèi}
-      - {lemma: 封, context: 封不, pinyin: biǎn, reason: {zh: 通「窆」, en: 'For 窆: to lower a coffin'}}
   - first: 005-30a.2
     last: 005-31a.1
     opening: 天子七廟

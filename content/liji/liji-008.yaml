@@ -62,7 +62,6 @@ paragraphs:
     vernacular: 凡是教太子和學士，一定要按季節安排。春夏教持盾執戈的武舞，秋冬教持羽執籥的文舞，都在東序進行。小樂正教盾舞，大胥協助他。籥師教戈舞，籥師丞協助他。胥擊鼓伴奏《南》樂。春天誦讀歌詞，夏天用琴瑟伴奏，由太師指導。秋天在瞽宗學《禮》，由掌管《禮》的人指導；冬天讀《書》，由掌管《書》的人指導。學《禮》在瞽宗，讀《書》在上庠。
     readings:
       - {lemma: 學, context: 學世, pinyin: xiào}
-      - {lemma: 學, context: 學士, pinyin: xiào}
       - {lemma: 學, context: 夏學, pinyin: xiào}
       - {lemma: 學, context: 學羽, pinyin: xiào}
       - {lemma: 學, context: 正學, pinyin: xiào}

@@ -155,6 +155,8 @@ paragraphs:
     opening: 子云君子
     translation: '52'
     vernacular: 孔子說：「君子不把父母的過錯記在心上，而敬重他們的美德。《論語》說：『三年不改變父親的做法，可以說是孝了。』關於殷高宗，《書》上說：『他守喪三年不說話，一開口，天下都歡喜。』」
+    readings:
+      - {lemma: 論, pinyin: lún}
   - first: 031-9a.11
     last: 031-9a.17
     opening: 子云從命

@@ -94,6 +94,7 @@ paragraphs:
       - {lemma: 要, pinyin: yāo}
       - {lemma: 為, context: 子何為, pinyin: wèi}
       - {lemma: 為, context: 人何為, pinyin: wèi}
+      - {lemma: 期, context: 又期, pinyin: jī}
   - first: 038-1a.117
     last: 038-3a.12
     opening: 易服者何

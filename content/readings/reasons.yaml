@@ -419,3 +419,5 @@
 縕 yūn: { zh: 「絪縕」，二氣交融, en: 'In 絪縕: the mingling of the two forces' }
 鍼 qián: { zh: 人名、地名, en: A personal or place name }
 犧 suō: { zh: 「犧尊」，有雕飾的酒器, en: 'In 犧尊: an ornamented wine vessel' }
+棲 xī: { zh: 棲棲，忙碌不安的樣子, en: 'In xixi: busy and restless' }
+蔟 cù: { zh: 太蔟，十二律之一, en: 'In Taicu, one of the twelve pitches' }

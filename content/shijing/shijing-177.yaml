@@ -20,6 +20,8 @@ paragraphs:
       - {last: 017-48a.7, translation: 12-13}
       - {last: 017-48a.9, translation: 14-15}
     vernacular: 六月裡忙忙碌碌，兵車已經整備好。四匹公馬多麼雄壯，車上載著日常的軍服。玁狁的氣焰十分囂張，我們因此緊急行動。周王下令出征，來救助王國。
+    readings:
+      - {lemma: 棲棲, pinyin: xī xī}
   - first: 017-49a.2
     last: 017-49a.9
     opening: 比物四驪

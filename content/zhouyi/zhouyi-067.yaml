@@ -74,6 +74,7 @@ paragraphs:
     english: Heaven and earth fix their positions, mountain and lake exchange their breath, thunder and wind press on each other, and water and fire do not repel each other. So the eight trigrams interweave. To count the past is to go with the current, and to know the future is to go against it. Thus the Changes counts against the current.
     readings:
       - {lemma: 射, pinyin: yì}
+      - {lemma: 數, context: 數往, pinyin: shǔ}
   - first: 067-4a.2
     last: 067-4a.9
     opening: 雷以動之風以
@@ -166,6 +167,7 @@ paragraphs:
     english: Li is fire, the sun, lightning, the middle daughter, armor and helmets, and spears and weapons. Among people it is those with large bellies. It is the trigram of dryness, and it is the soft-shelled turtle, the crab, the snail, the mussel and the tortoise. Among trees it is those that are hollow and withered at the top.
     readings:
       - {lemma: 乾, pinyin: gān}
+      - {lemma: 蠃, pinyin: luó, reason: {zh: 通「螺」, en: 'For 螺: snail'}}
     variants:
       - lemma: 蠃
         kind: textual
