@@ -58,6 +58,14 @@ paragraphs:
     readings:
       - {lemma: 亟, pinyin: qì}
       - {lemma: 佗, pinyin: tuō, reason: {zh: 通「他」, en: 'For 他: other'}}
+    variants:
+      - lemma: 佗
+        kind: textual
+        text: 他
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據永懷堂本等作「他邑」，「佗」就是表示別的的「他」。
+          en: Editions collated in the Kaowen have 他, the familiar spelling of “other” towns.
   - first: 001-16a.24
     last: 001-17a.1
     opening: 祭仲曰都

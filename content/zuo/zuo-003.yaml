@@ -33,6 +33,13 @@ paragraphs:
         note:
           zh: 《公羊》作「尹氏」，認為死者是周天子的大夫；《左傳》作「君氏」，指隱公的母親。一字之差，連男女都不同。
           en: 'The Gongyang has 尹氏, a grandee of the Zhou king. The Zuo’s 君氏 is Duke Yin’s mother: one character changes the person entirely.'
+      - lemma: 穆
+        kind: textual
+        text: 繆
+        witness: gongyang
+        note:
+          zh: 《公羊》《穀梁》的經文都把宋穆公的諡號寫作「繆」，仍讀如「穆」。
+          en: The Gongyang and Guliang Annals both write this duke of Song’s posthumous name 繆, still read Mu.
   - first: 001-61a.2
     last: 001-63a.1
     opening: 三年春王

@@ -25,6 +25,14 @@ paragraphs:
         note:
           zh: 《穀梁》作「祝吁」。「州」「祝」古音相近，指的是同一個人。
           en: The Guliang calls him Zhuxu, 祝吁; the two first syllables were close in ancient pronunciation.
+      - lemma: 州
+        context: 殺州
+        kind: textual
+        text: 祝
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把州吁寫作「祝吁」，「州」「祝」古音相近。
+          en: The Guliang’s Annals calls the usurper Zhuxu; 州 and 祝 were close in sound.
   - first: 001-80a.2
     last: 001-82a.1
     opening: 四年春衛

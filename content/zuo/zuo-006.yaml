@@ -26,6 +26,13 @@ paragraphs:
         note:
           zh: 《公羊》經文作「觀魚」，直說觀看；「矢」是陳設，也有人解作射魚。
           en: The Gongyang’s Annals says plainly 觀, “watched.” The Zuo’s 矢 means “displayed,” though some take it as shooting fish.
+      - lemma: 郕
+        kind: textual
+        text: 盛
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把衛軍攻入的郕國寫作「盛」。
+          en: The Gongyang’s Annals writes 盛 for Cheng, the state that Wey entered.
   - first: 001-98a.2
     last: 001-98a.22
     opening: 五年春公
@@ -86,6 +93,14 @@ paragraphs:
     english: The men of Song took fields from Zhu. Zhu told Zheng, “Please vent your grievance on Song; our humble state will guide you.” The men of Zheng joined them with the king’s army, attacked Song and entered its outer wall, avenging the campaign at the east gate. Song sent an envoy with an appeal. Having heard that the outer wall had been entered, the duke was about to help, and asked the envoy, “How far has the army come?” He replied, “It has not reached the capital.” The duke was angry and stopped. He dismissed the envoy, saying, “Your ruler bade me share his concern for the danger to his altars. But when I ask his envoy, I am told, ‘The army has not reached the capital.’ This is not something I presume to involve myself in.”
     readings:
       - {lemma: 道, pinyin: dǎo}
+    variants:
+      - lemma: 道
+        kind: textual
+        text: 導
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「導」，可見鄭國是說願做嚮導，不是借道。
+          en: 'Another copy in the Shiwen has 導: the offer is to act as guide, not to lend a road.'
   - first: 001-106a.2
     last: 001-108a.1
     opening: 冬十二月

@@ -30,6 +30,13 @@ paragraphs:
         note:
           zh: 《穀梁》的結盟地點作「包來」，是同一地名的異寫。
           en: The Guliang spells the covenant site Baolai, another writing of the same name.
+      - lemma: 駭
+        kind: textual
+        text: 侅
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把這位魯國大夫的名字寫作「無侅」。
+          en: The Guliang’s Annals spells the name of the Lu grandee Wuhai with 侅.
   - first: 001-150a.2
     last: 001-154a.1
     opening: 八年春齊

@@ -39,6 +39,8 @@ paragraphs:
     opening: 六月戊申
     vernacular: 六月戊申日，隱公在老桃會見齊侯、鄭伯。壬戌日，隱公在菅地打敗宋軍。庚午日，鄭軍攻入郜邑。辛未日，把它交給我國。庚辰日，鄭軍攻入防邑。辛巳日，又把它交給我國。君子評論鄭莊公說：「他在這件事上可以說合乎正道了，奉周王的命令討伐不來朝見的國家，不貪圖它的土地，而用來慰勞受王爵的諸侯，這是正道的根本。」
     english: In the sixth month, on the day wushen, the duke met the Marquis of Qi and the Earl of Zheng at Laotao. On the day renxu, he defeated the Song army at Jian. On the day gengwu, the Zheng army entered Gao, and on the day xinwei handed it to us. On the day gengchen, it entered Fang, and on the day xinsi handed it to us. The gentleman says of Duke Zhuang of Zheng, “In this he may be called correct. By the king’s command he punished one who did not come to court; he did not covet the land, but used it to reward a holder of royal rank. This is the essence of correctness.”
+    readings:
+      - {lemma: 勞, pinyin: lào}
   - first: 001-186a.2
     last: 001-191a.1
     opening: 蔡人衛人

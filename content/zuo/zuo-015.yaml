@@ -48,6 +48,14 @@ paragraphs:
       - {lemma: 幅, pinyin: bī}
       - {lemma: 率, pinyin: lǜ}
       - {lemma: 游, pinyin: liú, reason: {zh: 通「旒」, en: 'For 旒: streamer'}}
+    variants:
+      - lemma: 鑿
+        kind: textual
+        text: 毇
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》引《字林》作「毇」，指舂過的精米，「不鑿」即不把米舂得太精。
+          en: 'The Shiwen cites the Zilin’s 毇, “polished grain”: the offering is left coarsely milled.'
   - first: 002-28a.35
     last: 002-30a.1
     opening: 夫德儉而

@@ -59,6 +59,13 @@ paragraphs:
       - {lemma: 盛, context: 盛以, pinyin: chéng}
       - {lemma: 盛, context: 盛謂, pinyin: chéng}
     variants:
+      - lemma: 瘯
+        kind: textual
+        text: 蔟
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「蔟」，不加病字頭；「瘯蠡」指牲畜的皮膚病。
+          en: Another copy in the Shiwen writes 蔟, without the sickness radical, in this term for a skin disease of livestock.
       - lemma: 蠡
         kind: textual
         text: 瘰

@@ -21,6 +21,8 @@ paragraphs:
     opening: 十三年春
     vernacular: 十三年春季，楚國的屈瑕攻打羅國，鬭伯比為他送行。回來時，對自己的車夫說：「莫敖一定失敗。他走路把腳抬得很高，心思不穩了。」於是進見楚王，說：「一定要增派軍隊！」楚王拒絕了。他回宮告訴夫人鄧曼。
     english: In the thirteenth year, in spring, Qu Xia of Chu set out to attack Luo, and Dou Bobi saw him off. On the way back he told his driver, “The mo’ao is sure to be defeated. He lifts his feet high; his mind is not steady.” He went to see the Viscount of Chu and said, “You must reinforce the army!” The viscount refused, then went in and told his consort Deng Man.
+    readings:
+      - {lemma: 見, pinyin: xiàn}
   - first: 002-197a.15
     last: 002-199a.1
     opening: 鄧曼曰大

@@ -27,6 +27,7 @@ paragraphs:
     readings:
       - {lemma: 屬, context: 屬諸, pinyin: zhǔ}
       - {lemma: 為, pinyin: wèi}
+      - {lemma: 屬, context: 屬壽, pinyin: zhǔ}
       - {lemma: 惡, pinyin: wū}
       - {lemma: 飲, pinyin: yìn}
     variants:

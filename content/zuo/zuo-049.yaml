@@ -23,6 +23,14 @@ paragraphs:
         note:
           zh: 《公羊》作「鄭瞻」，並把他說成一個諂媚的小人；《左傳》的詹則是鄭國大臣。
           en: The Gongyang writes 瞻 and treats him as a flatterer of no rank; in the Zuo he is a Zheng minister.
+      - lemma: 詹
+        context: 詹自
+        kind: textual
+        text: 瞻
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把這位從齊國逃來的鄭國人寫作「鄭瞻」。
+          en: The Gongyang’s Annals writes 瞻 for Zhan of Zheng, who fled from Qi to Lu.
   - first: 003-191a.2
     last: 003-193a.1
     opening: 十七年春

@@ -58,6 +58,15 @@ paragraphs:
     readings:
       - {lemma: 衣, context: 則衣, pinyin: yì}
       - {lemma: 衣, context: 衣之尨, pinyin: yì}
+    variants:
+      - lemma: 也
+        context: 也死
+        kind: textual
+        text: 矣
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》記有本作「命可知矣」，推斷的語氣比「也」更重。
+          en: The Kaowen records the final particle 矣, which makes the inference about the order sound more conclusive.
   - first: 004-38a.64
     last: 004-40a.1
     opening: 先丹木曰

@@ -30,6 +30,14 @@ paragraphs:
         note:
           zh: 《穀梁》作「首戴」，與《公羊》相同；「止」「戴」古音相近。
           en: The Guliang, like the Gongyang, calls the place Shoudai; the two final syllables were anciently close.
+      - lemma: 止
+        context: 止鄭
+        kind: textual
+        text: 戴
+        witness: gongyang
+        note:
+          zh: 《公羊》《穀梁》的經文都把盟地寫作「首戴」。
+          en: The Gongyang and Guliang Annals both call the site of the covenant Shoudai.
   - first: 005-81a.2
     last: 005-82a.1
     opening: 五年春王

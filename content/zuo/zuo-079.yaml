@@ -40,11 +40,12 @@ paragraphs:
       - {lemma: 見, context: 見及, pinyin: xiàn}
     variants:
       - lemma: 共
-        kind: loan
+        kind: textual
         text: 恭
+        witness: jingdian-shiwen
         note:
-          zh: 「共」通「恭」，是申生的謚號，《釋文》說別本直接寫作「恭」。
-          en: 共 stands for 恭, “Respectful,” Shensheng’s posthumous name; the Shiwen says that some copies write it so.
+          zh: 《釋文》記別本作「恭」，正是申生諡號的本字。
+          en: Another copy in the Shiwen has 恭, “Respectful,” the word meant by Shensheng’s posthumous name.
   - first: 005-171a.2
     last: 005-173a.1
     opening: 冬秦伯使

@@ -23,6 +23,14 @@ paragraphs:
         note:
           zh: 《穀梁》作「繒子」，《釋文》也記有這種寫法，是同一個小國。
           en: The Guliang writes the state as 繒, a form that the Shiwen also records.
+      - lemma: 鄫
+        context: 使鄫
+        kind: textual
+        text: 繒
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本把鄫國寫作「繒」，與《穀梁》的寫法相同。
+          en: Another copy in the Shiwen writes the state of Zeng as 繒, as the Guliang does.
   - first: 005-213a.2
     last: 005-216a.1
     opening: 十四年春

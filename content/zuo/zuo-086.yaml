@@ -22,6 +22,13 @@ paragraphs:
         note:
           zh: 《釋文》記或本作「鶂」，同音，是同一種善飛的水鳥。
           en: The Shiwen records 鶂, another writing for the same strong-flying waterbird.
+      - lemma: 茲
+        kind: textual
+        text: 慈
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「公孫慈」，與「茲」音近，是同一個人。
+          en: The Gongyang’s Annals calls him Gongsun Ci, a near homophone for the same man.
   - first: 005-258a.2
     last: 005-259a.1
     opening: 十六年春

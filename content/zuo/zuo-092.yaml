@@ -78,3 +78,19 @@ paragraphs:
     english: On the morning of the day bingzi, Lady Mi and Lady Jiang, consorts of Duke Wen of Zheng, went to Ke Marsh to congratulate the Viscount of Chu. He had Master Jin show them the captives and the severed ears. The gentleman says, “This was contrary to ritual. A woman does not go beyond her door to greet or see off, nor cross the threshold to meet her brothers, and women’s things are kept away from affairs of war.” On the day dingchou, the viscount entered Zheng to be feasted, with nine offerings of wine, a hundred gifts arrayed in the courtyard, and six extra dishes. After the banquet he left by night, and Lady Mi escorted him to his camp. He took two daughters of Zheng home with him. Shu Zhan said, “The King of Chu will surely not die a natural death! He began with ritual and ended by ignoring the separation of the sexes. That cannot be called ritual. How can he come to a good end?” From this the lords knew that he would not succeed in becoming overlord.
     readings:
       - {lemma: 勞, pinyin: lào}
+    variants:
+      - lemma: 饗
+        context: 饗于
+        kind: textual
+        text: 享
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據足利本作「入享于鄭」，指鄭伯設宴款待楚王。
+          en: The Ashikaga text in the Kaowen writes 享 for the banquet that Zheng gave the king of Chu.
+      - lemma: 百
+        kind: textual
+        text: 伯
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據足利本作「旅伯」；今本「旅百」是說庭中陳列的禮物數以百計。
+          en: The Ashikaga text in the Kaowen has 伯. The received 百 counts the gifts in the courtyard by the hundred.

@@ -83,6 +83,14 @@ paragraphs:
     english: The attendant reported this, and the duke saw him at once. The Di sent Ji Wei to Jin but asked to keep her two sons. Duke Wen gave a daughter to Zhao Cui, and she bore Tong of Yuan, Kuo of Ping and Ying of Lou. This lady, Zhao Ji, asked him to send for Dun and his mother, but he declined. She said, “If you forget the old on gaining a new favorite, how can you command others? You must send for them!” She insisted, and he agreed. When they came, she found Dun talented and pressed the duke to make him the heir, placing her own three sons below him. She made Shu Wei the principal wife and placed herself below her.
     readings:
       - {lemma: 妻, pinyin: qì}
+    variants:
+      - lemma: 嫡
+        kind: textual
+        text: 適
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「適子」，「適」讀同「嫡」，指正妻所生的繼承人。
+          en: Another copy in the Shiwen has 適, read like 嫡, for the heir by a principal wife.
   - first: 005-388a.2
     last: 005-388a.24
     opening: 晉侯賞從

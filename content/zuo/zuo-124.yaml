@@ -47,6 +47,7 @@ paragraphs:
     english: There was a great famine in Chu. The Rong attacked its southwest, reached Mount Fu, and camped at Dalin. They also attacked its southeast, reached Yangqiu, and went on to invade Zizhi. The men of Yong led the Man tribes in revolt against Chu, and the men of Jun gathered the Hundred Pu at Xuan, intending to attack it. At this time the north gates of Shen and Xi were kept shut. The men of Chu considered moving to Bangao. Wei Jia said, “No. Where we can go, the enemy can go too. Better to attack Yong. Jun and the Hundred Pu attack us because they think we are too hungry to field an army. If we march, they are sure to take fright and go home. The Hundred Pu live scattered, and each will run to his own town. Who will have time to plot against others?” So the army marched. In fifteen days the Hundred Pu withdrew. From Lu onward, the granaries were opened and all ate alike. The army halted at Goushi. Jili of Lu was sent to invade Yong and reached its Fangcheng. The men of Yong drove him off and captured Ziyang Chuang.
     readings:
       - {lemma: 夫, pinyin: fú}
+      - {lemma: 有, pinyin: yòu}
     variants:
       - lemma: 饑
         context: 饑戎
@@ -62,6 +63,7 @@ paragraphs:
     vernacular: 過了三夜，子揚窗逃了回來，說：「庸國的軍隊人數眾多，各部蠻人都聚集在那裡，不如再發大軍，並且出動君王的親兵，會合以後再前進。」師叔說：「不行。姑且再和他們交戰，使他們驕傲。他們驕傲，我們憤怒，然後才可以取勝，先君蚡冒就是這樣降服陘隰的。」楚軍又和他們交戰，七次交戰都敗逃，庸國只派裨、鯈、魚三邑的人來追趕。庸國人說：「楚國不值得一戰了。」於是不再設防。楚王乘坐驛車，在臨品和軍隊會合，分成兩隊，子越從石溪、子貝從仞地出發，攻打庸國。秦國人、巴國人跟隨楚軍。各部蠻人歸順楚王，和他結盟，於是滅了庸國。
     english: After three nights he escaped and said, “Yong’s army is large, and the Man tribes are gathered there. We had better call up the main army again, raise the king’s own troops as well, and advance when all have joined.” Shishu said, “No. For now let us engage them again to make them proud. When they are proud and we are angry, they can be beaten. That is how our former ruler Fenmao subdued Xingxi.” They engaged them again, and fled in all seven encounters; only the men of Pi, Chou and Yu pursued them. The men of Yong said, “Chu is not worth fighting.” They took no more precautions. The Viscount of Chu rode by post carriage to join the army at Linpin and divided it into two columns, Ziyue advancing from Shixi and Zibei from Ren to attack Yong. The men of Qin and Ba followed the Chu army. The Man tribes submitted to a covenant with the Viscount of Chu, and so Yong was extinguished.
     readings:
+      - {lemma: 大, pinyin: dà}
       - {lemma: 隊, pinyin: duì}
     variants:
       - lemma: 馹

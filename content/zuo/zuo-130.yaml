@@ -38,6 +38,14 @@ paragraphs:
     readings:
       - {lemma: 夫, pinyin: fú}
     variants:
+      - lemma: 惟
+        context: 惟仲
+        kind: textual
+        text: 維
+        witness: shijing-260
+        note:
+          zh: 今本《詩經·烝民》作「維仲山甫補之」，發語詞的寫法與士會所引不同。
+          en: The received Song “Zheng min” writes the particle before Zhong Shanfu’s name as 維.
       - lemma: 盛
         kind: textual
         text: 成
@@ -100,3 +108,18 @@ paragraphs:
       - {lemma: 為, context: 為之, pinyin: wèi}
       - {lemma: 行, context: 行晉, pinyin: háng}
       - {lemma: 行, context: 行趙, pinyin: háng}
+    variants:
+      - lemma: 適
+        kind: textual
+        text: 嫡
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「嫡」，指卿的嫡子，與下文的「餘子」「庶子」相對。
+          en: Another copy in the Shiwen has 嫡, the ministers’ heirs, as against the younger sons and concubines’ sons below.
+      - lemma: 旄
+        kind: textual
+        text: 軞
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記一本作「軞」，從車旁，是公行所掌兵車的專名。
+          en: One copy in the Shiwen has 軞, with the chariot radical, a special term for the duke’s war chariots.

@@ -25,6 +25,14 @@ paragraphs:
     english: In summer, in the sixth month, the Jin army went to relieve Zheng. Xun Linfu commanded the central army, with Xian Hu as second; Shi Hui commanded the upper army, with Xi Ke as second; Zhao Shuo commanded the lower army, with Luan Shu as second. Zhao Kuo and Zhao Yingqi were high officers of the central army, Gong Shuo and Han Chuan of the upper, and Xun Shou and Zhao Tong of the lower. Han Jue was marshal. On reaching the Yellow River they heard that Zheng had already made peace with Chu. Huanzi, Xun Linfu, wished to turn back, saying, “We are too late for Zheng and would only wear out the people. What is the use? If we move after Chu has gone home, it will be soon enough.”
     readings:
       - {lemma: 還, pinyin: xuán}
+    variants:
+      - lemma: 縠
+        kind: textual
+        text: 榖
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本把先縠的名字寫作「榖」，讀音相同。
+          en: The Shiwen records 榖 for Xian Hu’s name in another copy, with the same pronunciation.
   - first: 007-230a.22
     last: 007-230a.63
     opening: 隨武子曰

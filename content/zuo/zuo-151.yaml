@@ -27,10 +27,10 @@ paragraphs:
       - lemma: 笙
         kind: textual
         text: 檉
-        witness: gongyang
+        witness: jingdian-shiwen
         note:
-          zh: 《公羊》經文作「檉」，是同一地名的另一寫法。
-          en: The Gongyang’s Annals writes the same place as 檉, Cheng.
+          zh: 《釋文》記這個地名又作「檉」或「朾」，並指出讀「檉」音是依照《公羊》《穀梁》。
+          en: The Shiwen records 檉 and 朾 for this place, noting that the reading cheng follows the other two commentaries.
   - first: 007-340a.2
     last: 007-344a.1
     opening: 十八年春

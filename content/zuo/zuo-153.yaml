@@ -36,6 +36,13 @@ paragraphs:
         note:
           zh: 《穀梁》經文作「爰婁」，與「袁婁」是同一地名的不同寫法。
           en: The Guliang’s Annals has 爰婁, another spelling of the same place.
+      - lemma: 速
+        kind: textual
+        text: 遬
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把衛穆公的名字寫作「遬」，與「速」同音。
+          en: The Gongyang’s Annals writes the name of Duke Mu of Wey with the homophone 遬.
   - first: 008-27a.2
     last: 008-28a.1
     opening: 二年春齊

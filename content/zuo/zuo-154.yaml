@@ -78,15 +78,18 @@ paragraphs:
     vernacular: 綦毋張要站在左邊或右邊，韓厥都用胳膊肘推開他，讓他站在自己身後。韓厥彎下身子，把車右的身體放穩。逢丑父趁機與齊侯換了位置。快到華泉時，邊馬被樹木絆住，車停了下來。先前逢丑父睡在棧車裡，有蛇從他身下爬出來，他用胳膊去打，受了傷卻隱瞞著，所以這時不能推車，被追上了。韓厥拿著絆馬索站在齊侯馬前，拜了兩拜，叩頭，捧著酒杯，加上玉璧獻上，說：「我們國君派群臣為魯國、衛國求情，說：『不要讓軍隊深入您的土地。』下臣不幸，正好遇上您的兵車行列，沒有地方逃避躲藏。而且怕逃避會使兩國國君蒙羞。臣勉強充當一名戰士，冒昧地稟告自己的無能，因為人手缺乏，只好由我代行這項職務了。」
     english: Whether he tried the left or the right, Han Jue elbowed him away and made him stand behind. Then Han Jue bent down to settle the body of the man on the right, and Pang Choufu changed places with the marquis. As they neared the Hua Spring, an outer horse caught in a tree and they stopped. Choufu had been sleeping in a wagon when a snake came out beneath him; he had struck it with his arm, been wounded and concealed it. So he could not push the chariot, and they were overtaken. Han Jue stood before the horses with a tether in his hand, bowed twice with his head to the ground, and offered a cup with a jade disk. He said, “Our ruler sent us to plead for Lu and Wey, saying, ‘Do not let the troops go deep into his land.’ Unluckily I happened to be in the path of your chariots, with nowhere to flee or hide. I feared, too, that running away would disgrace both our rulers. Unworthy soldier that I am, I venture to report my incompetence, and for want of anyone better I must perform this office.”
     readings:
+      - {lemma: 華, pinyin: huà, reason: {zh: 地名, en: A place name}}
       - {lemma: 為, pinyin: wèi}
       - {lemma: 屬, pinyin: zhǔ}
   - first: 008-37a.51
     last: 008-38a.16
     opening: 丑父使公
     vernacular: 逢丑父叫齊侯下車，到華泉去取水。鄭周父駕著副車，宛茷做車右，載上齊侯脫了險。韓厥獻上逢丑父，郤克要殺他，他喊道：「到今天為止還沒有代替國君承擔禍患的人，這裡有一個，難道要被殺掉嗎？」郤克說：「一個人不怕用死來使國君脫險，我殺了他，不吉利。赦免他，用來勉勵事奉國君的人。」於是放了他。齊侯脫險後，為了尋找逢丑父，三次衝進敵軍，三次衝出。每次出來，齊軍都簇擁著他後退。他衝進狄人的步兵中，狄兵都抽出戈和盾遮護他。他又進入衛軍，衛軍也放過了他。於是從徐關進入齊國。齊侯見到守城的人，說：「努力吧！齊軍敗了！」
-    english: Choufu ordered the marquis to get down and fetch water from the Hua Spring. Zheng Zhoufu, driving a reserve chariot with Wan Fa on the right, took the marquis aboard, and he escaped. Han Jue presented Choufu, and Xi Ke was going to execute him. He cried, “Until now no one has taken on disaster in his ruler’s place. Here is one who has; is he to be executed?” Xi Ke said, “This man did not shrink from death to save his ruler. To kill him would be ill-omened. I will pardon him, to encourage those who serve their rulers.” So he spared him. After escaping, the Marquis of Qi went in search of Choufu, entering the enemy lines three times and three times coming out. Each time he came out, the Qi troops closed around him and drew back. He went in among the Di foot soldiers, who all raised their halberds and shields to cover him. He went into the Wey army, which let him go. Then he entered Qi by the Xu Pass. Whenever he saw men holding a town he said, “Do your best! The Qi army is beaten!”
+    english: Choufu ordered the marquis to get down and fetch water from the Hua Spring. Zheng Zhoufu, driving a reserve chariot with Yuan Fa on the right, took the marquis aboard, and he escaped. Han Jue presented Choufu, and Xi Ke was going to execute him. He cried, “Until now no one has taken on disaster in his ruler’s place. Here is one who has; is he to be executed?” Xi Ke said, “This man did not shrink from death to save his ruler. To kill him would be ill-omened. I will pardon him, to encourage those who serve their rulers.” So he spared him. After escaping, the Marquis of Qi went in search of Choufu, entering the enemy lines three times and three times coming out. Each time he came out, the Qi troops closed around him and drew back. He went in among the Di foot soldiers, who all raised their halberds and shields to cover him. He went into the Wey army, which let him go. Then he entered Qi by the Xu Pass. Whenever he saw men holding a town he said, “Do your best! The Qi army is beaten!”
     readings:
+      - {lemma: 華, pinyin: huà, reason: {zh: 地名, en: A place name}}
       - {lemma: 父, context: 父御, pinyin: fǔ}
+      - {lemma: 宛, pinyin: yuān, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 難, pinyin: nàn}
       - {lemma: 楯, pinyin: dùn}
   - first: 008-38a.17
@@ -95,6 +98,7 @@ paragraphs:
     vernacular: 齊侯的前導叫一個女子讓路。女子問：「國君脫險了嗎？」回答說：「脫險了。」又問：「銳司徒脫險了嗎？」回答說：「脫險了。」她說：「只要國君和我父親脫險了，還要怎樣呢？」說完就跑開了。齊侯認為她懂禮。後來一打聽，才知道她是辟司徒的妻子。便把石窌賜給了她。晉軍追趕齊軍，從丘輿進入齊國，攻打馬陘。齊侯派賓媚人把紀國的甗、玉磬和土地送給晉國，說：「如果不答應，就隨他們怎麼辦。」賓媚人獻上禮物。晉國人不答應，說：「一定要用蕭同叔子做人質，並且使齊國境內的田壟全部改成東西向。」
     english: His escort ordered a woman out of the way. She asked, “Has our ruler escaped?” “He has.” “Has the officer of the lances escaped?” “He has.” She said, “If our ruler and my father have escaped, what more can I ask?” and ran off. The Marquis of Qi thought that she understood ritual. Inquiring later, he learned that she was the wife of the officer of the ramparts, and he gave her Shiliu. The Jin army pursued the army of Qi, entered by Qiuyu and struck at Maxing. The Marquis of Qi sent Bin Meiren to offer the steamer and jade chimes taken from Ji, together with land, saying, “If they refuse, let our guests do as they will.” Bin Meiren presented the gifts, but the men of Jin refused, saying, “We must have the daughter of Tongshu of Xiao as a hostage, and all the furrows within the borders of Qi must run east.”
     readings:
+      - {lemma: 予, pinyin: yǔ}
       - {lemma: 窌, pinyin: liù, reason: {zh: 地名, en: A place name}}
   - first: 008-40a.13
     last: 008-40a.41

@@ -39,6 +39,7 @@ paragraphs:
     english: So the king desisted. Zifan wanted to marry her, but Wuchen said, “She is an ill-omened person. She brought early death to Ziman, killed Yushu, caused Duke Ling’s assassination and Xia Nan’s execution, drove Kong and Yi into exile and ruined the state of Chen. What could be so ill-omened? Life is hard enough; you might not even die a natural death! The world has many beautiful women. Why must it be this one?” So Zifan desisted. The king gave her to the court officer Xiang Lao. He died at Bi, and his body was not recovered.
     readings:
       - {lemma: 喪, pinyin: sàng}
+      - {lemma: 予, pinyin: yǔ}
     variants:
       - lemma: 取
         kind: loan

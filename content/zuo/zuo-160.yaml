@@ -25,6 +25,14 @@ paragraphs:
         note:
           zh: 《公羊》經文作「率師」；《左傳》經文一律用「帥」，兩字都是率領的意思。
           en: The Gongyang’s Annals writes 率 where the Zuo’s regularly has 帥. Both mean “to lead.”
+      - lemma: 帥
+        context: 齊帥
+        kind: textual
+        text: 率
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「率師」。表示率領時，《左傳》的經文慣用「帥」字。
+          en: The Gongyang’s Annals has 率 for “led,” where the Zuo’s text regularly uses 帥.
   - first: 008-136a.2
     last: 008-139a.1
     opening: 六年春鄭

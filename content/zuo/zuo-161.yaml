@@ -69,6 +69,7 @@ paragraphs:
     readings:
       - {lemma: 遺, pinyin: wèi}
       - {lemma: 罷, pinyin: pí}
+      - {lemma: 舍, pinyin: shě}
       - {lemma: 陳, pinyin: zhèn}
       - {lemma: 重, context: 重奔, pinyin: chóng, reason: {zh: 人名, en: A personal name}}
       - {lemma: 重, context: 重自, pinyin: chóng, reason: {zh: 人名, en: A personal name}}

@@ -37,6 +37,28 @@ paragraphs:
     readings:
       - {lemma: 罷, pinyin: pí, reason: {zh: 人名, en: A personal name}}
       - {lemma: 菑, pinyin: zāi}
+    variants:
+      - lemma: 贄
+        kind: textual
+        text: 摯
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「交摯」，同指兩國使者往來時互贈的禮物。
+          en: Another copy in the Shiwen has 摯 for the gifts that the two states’ envoys will exchange.
+      - lemma: 壅
+        kind: textual
+        text: 雍
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據足利本作「無雍」，借「雍」表示阻塞。
+          en: The Ashikaga text in the Kaowen borrows 雍 for 壅, “blocked.”
+      - lemma: 殛
+        kind: textual
+        text: 極
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「極」，仍解作誅殺，是盟辭中對背約者的詛咒。
+          en: Another copy in the Shiwen has 極, still meaning “put to death” in the curse on whoever breaks the covenant.
   - first: 008-269a.2
     last: 008-270a.1
     opening: 狄人間宋

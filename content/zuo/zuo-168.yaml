@@ -87,6 +87,14 @@ paragraphs:
       - {lemma: 女, pinyin: rǔ}
       - {lemma: 父, pinyin: fǔ}
       - {lemma: 麗, pinyin: lí, reason: {zh: 地名, en: A place name}}
+    variants:
+      - lemma: 迓
+        kind: textual
+        text: 訝
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「訝」，古時也是迎接的意思，不是驚訝。
+          en: Another copy in the Shiwen has 訝, in its old sense “to go to meet,” not “to be surprised.”
   - first: 008-287a.2
     last: 008-288a.1
     opening: 六月丁卯

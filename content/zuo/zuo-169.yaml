@@ -62,3 +62,4 @@ paragraphs:
     english: The Marquis of Wey fell ill and had Kong Chengzi and Ning Huizi make Kan, the son of Jing Si, his heir. In winter, in the tenth month, Duke Ding died. His wife, Lady Jiang, resting after the wailing, saw that the heir was not grieving. She could not swallow a drink of water, and sighed, “This fellow will not only ruin Wey; he is sure to begin with me, the widow. Alas! Heaven is bringing disaster on Wey! If only I could have had Zhuan preside over the altars.” All the grandees who heard of it were terrified. From then on Sun Linfu did not dare keep his valuables in the capital. He placed them all at Qi and cultivated the grandees of Jin.
     readings:
       - {lemma: 內, pinyin: nà}
+      - {lemma: 舍, pinyin: shě}

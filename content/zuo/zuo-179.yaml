@@ -31,7 +31,6 @@ paragraphs:
     vernacular: 晉侯光著腳跑出來，說：「寡人的話，是出於對親人的愛；您的懲罰，是依照軍法。寡人有弟弟，卻不能教導，使他觸犯了軍令，這是寡人的過錯。請您不要加重寡人的過錯，謹以此相求。」晉侯認為魏絳能夠用刑罰來治理百姓，從盟會回國後，在祖廟設宴款待他，讓他輔佐新軍。張老任中軍司馬，士富任候奄。
     english: The duke came out barefoot and said, “I spoke from love of my kin; you punished according to military rule. I have a younger brother and failed to teach him, so that he broke a solemn order. The fault is mine. Do not double my fault, I beg of you.” The marquis concluded that Wei Jiang knew how to use punishments for the people’s good. On returning from the expedition he gave him a ceremonial meal and made him second in the new army. Zhang Lao became marshal of the central army, and Shi Fu chief of scouts.
     readings:
-      - {lemma: 重, pinyin: chóng}
       - {lemma: 食, pinyin: sì}
   - first: 009-62a.2
     last: 009-64a.1

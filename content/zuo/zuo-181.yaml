@@ -69,5 +69,5 @@ paragraphs:
         text: 侏儒
         witness: jingdian-shiwen
         note:
-          zh: 別本作「侏儒」，是後來通行的寫法，指身材矮小的人，這裡譏笑臧紇。
-          en: Another copy has 侏儒, the later standard spelling of “dwarf,” here a jeer at Zang He.
+          zh: 《釋文》記別本作「侏儒」，即身材矮小的人，是國人對臧紇的譏諷。
+          en: Another copy in the Shiwen has 侏儒, the usual spelling of “dwarf,” the people’s taunt at Zang He.

@@ -30,6 +30,14 @@ paragraphs:
         note:
           zh: 《穀梁》經文作「善稻」，「稻」「道」同音，是吳地地名的不同記法。
           en: The Guliang’s Annals writes the second syllable with the homophone 稻, another transcription of this southern place name.
+      - lemma: 鄫
+        context: 鄫人
+        kind: textual
+        text: 繒
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把與會的鄫人寫作「繒人」。
+          en: The Guliang’s Annals lists the men of Zeng at this meeting as 繒人.
   - first: 009-96a.2
     last: 009-101a.3
     opening: 公至自會

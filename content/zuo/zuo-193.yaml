@@ -33,6 +33,14 @@ paragraphs:
         note:
           zh: 《穀梁》經文把被圍的魯邑寫作「邰」，加上了表示城邑的偏旁。
           en: The Guliang’s Annals writes the besieged town as 邰, adding the element for a settlement.
+      - lemma: 台
+        context: 台遂
+        kind: textual
+        text: 邰
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把被圍的魯邑寫作「邰」。
+          en: The Guliang’s Annals writes the besieged Lu town as 邰.
       - lemma: 鄆
         kind: textual
         text: 運

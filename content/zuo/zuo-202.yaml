@@ -121,6 +121,14 @@ paragraphs:
     opening: 鄭子孔欲
     vernacular: 鄭國的子孔想除掉各位大夫，打算背叛晉國，招來楚軍除掉他們。他派人告訴子庚，子庚不答應。楚子聽說了，派楊豚尹宜告訴子庚說：「國人都說我主持社稷卻不出兵，死後不能按先君的禮儀安葬祭祀。我即位到現在五年了，軍隊沒有出動過，人們恐怕會認為我只圖自己安逸，忘了先君的功業。請大夫考慮，該怎麼辦？」
     english: Zikong of Zheng wanted to get rid of the other grandees, and planned to desert Jin and bring in Chu’s army to do it. He sent word to Zigeng, who refused. The Viscount of Chu heard of it and sent Yi, the governor of Yangtun, to tell Zigeng, “The people say that since I preside over the altars and have sent out no army, I will not receive the full rites when I die. It is five years since I took the throne, and the troops have not gone out. People will think that I take my ease and have forgotten my forefathers’ work. Consider it, sir. What is to be done?”
+    variants:
+      - lemma: 楊
+        kind: textual
+        text: 揚
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據永懷堂本等把這位楚國官員寫作「揚豚尹宜」。
+          en: Editions in the Kaowen, including the Yonghuaitang, write this Chu officer’s name Yang with 揚.
   - first: 009-413a.19
     last: 009-415a.3
     opening: 子庚歎曰

@@ -34,6 +34,13 @@ paragraphs:
         note:
           zh: 《公羊》經文作「雍渝」，《穀梁》相同，是同一地名的不同寫法。
           en: The Gongyang, like the Guliang, spells the campsite 雍渝.
+      - lemma: 速
+        kind: textual
+        text: 遬
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把仲孫速寫作「仲孫遬」，即孟莊子。
+          en: The Gongyang’s Annals spells the name of Zhongsun Su, Meng Zhuangzi, with 遬.
   - first: 009-533a.2
     last: 009-534a.1
     opening: 二十三年
@@ -80,6 +87,14 @@ paragraphs:
     readings:
       - {lemma: 乘, context: 乘將, pinyin: shèng}
       - {lemma: 乘, context: 乘右, pinyin: shèng}
+    variants:
+      - lemma: 縗
+        kind: textual
+        text: 衰
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「墨衰」，「衰」讀同「縗」，即染黑的喪服。
+          en: Another copy in the Shiwen has 衰, read cui, for the mourning garment dyed black.
   - first: 009-539a.2
     last: 009-541a.1
     opening: 初斐豹隸

@@ -22,6 +22,14 @@ paragraphs:
     vernacular: 二十五年春季，齊國的崔杼率軍攻打我國北部邊境。夏季五月乙亥日，齊國的崔杼殺了他的國君光。襄公在夷儀會見晉侯、宋公、衛侯、鄭伯、曹伯、莒子、邾子、滕子、薛伯、杞伯、小邾子。六月壬子日，鄭國的公孫舍之率軍攻入陳國。秋季八月己巳日，諸侯在重丘共同結盟。襄公從盟會回國。衛侯進入夷儀。楚國的屈建率軍滅了舒鳩。冬季，鄭國的公孫夏率軍攻打陳國。十二月，吳王遏攻打楚國，進攻巢邑的城門時死去。
     english: In the twenty-fifth year, in spring, Cui Zhu of Qi led an army to attack our northern border. In summer, in the fifth month, on the day yihai, Cui Zhu of Qi assassinated his ruler Guang. The duke met the Marquis of Jin, the Duke of Song, the Marquis of Wey, the Earl of Zheng, the Earl of Cao, the Viscount of Ju, the Viscount of Zhu, the Viscount of Teng, the Earl of Xue, the Earl of Qǐ and the Viscount of Lesser Zhu at Yiyi. In the sixth month, on the day renzi, Gongsun Shezhi of Zheng led an army into Chen. In autumn, in the eighth month, on the day jisi, the lords made a covenant together at Chongqiu. The duke returned from the meeting. The Marquis of Wey entered Yiyi. Qu Jian of Chu led an army and extinguished Shujiu. In winter Gongsun Xia of Zheng led an army to attack Chen. In the twelfth month E, Viscount of Wu, attacked Chu, assaulted the gate of Chao, and died.
     variants:
+      - lemma: 夏
+        context: 夏帥
+        kind: textual
+        text: 囆
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把鄭國的公孫夏寫作「公孫囆」。
+          en: The Gongyang’s Annals names the Zheng commander Gongsun Chai instead of Gongsun Xia.
       - lemma: 遏
         kind: textual
         text: 謁
@@ -34,12 +42,27 @@ paragraphs:
     opening: 二十五年
     vernacular: 二十五年春季，齊國的崔杼率軍攻打我國北部邊境，以報復孟孝伯那次出兵。襄公很擔憂，派人向晉國報告。孟公綽說：「崔子將有大的圖謀，心思不在危害我們，一定很快回去，擔心什麼呢？他這次來不搶掠，役使百姓也不嚴厲，和往日不同。」齊軍果然空手而歸。
     english: In the spring of the twenty-fifth year Cui Zhu of Qi led an army against our northern border in retaliation for Xiaobo’s campaign. The duke was worried and sent word to Jin. Meng Gongchuo said, “Master Cui has a great design in view, and it is not to harm us. He is sure to go home quickly. Why worry? He has come without plundering and does not drive his people hard. It is unlike other times.” The Qi army went home empty-handed.
+    variants:
+      - lemma: 綽
+        kind: textual
+        text: 卓
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》說徐邈本把孟公綽的名字寫作「卓」，仍讀作「綽」。
+          en: The Shiwen says that Xu Miao’s text writes Meng Gongchuo’s name with 卓, still read chuo.
   - first: 009-599a.2
     last: 009-599a.37
     opening: 齊棠公之
     vernacular: 齊國棠公的妻子，是東郭偃的姊姊。東郭偃是崔武子的家臣。棠公死了，東郭偃為武子駕車去弔唁。武子見到棠姜，覺得她很美，讓東郭偃替他娶過來。東郭偃說：「男女婚配要辨別姓氏，如今您是丁公的後代，臣是桓公的後代，不可以。」武子用蓍草占筮，得到《困》卦變為《大過》卦。史官都說「吉利」。拿給陳文子看，文子說：「丈夫跟從了風，風又吹落了妻子，不能娶。況且它的爻辭說：『被石頭困住，靠在蒺藜上，走進自己的屋子，看不見自己的妻子，凶。』被石頭困住，是前去不能成功；靠在蒺藜上，是所依靠的會傷害自己；走進屋子看不見妻子，凶，是沒有歸宿。」
     english: 'The wife of the lord of Tang in Qi was Dongguo Yan’s elder sister, and Dongguo Yan was a retainer of Cui Wuzi. When the lord of Tang died, Yan drove Wuzi there to offer condolences. Seeing Tang Jiang, Wuzi found her beautiful and told Yan to get her for him. Yan said, “Husband and wife must be of different surnames. You descend from Duke Ding and I from Duke Huan. It cannot be done.” Wuzi divined by the stalks and obtained Kun, Oppression, changing to Daguo, Great Excess. The scribes all said, “Good fortune.” He showed it to Chen Wenzi, who said, “The husband follows the wind, and the wind blows down the wife. You cannot marry her. Moreover, the line says, ‘Hemmed in by rocks, he leans on thorns. He enters his house and does not see his wife. Misfortune.’ Hemmed in by rocks: going forward will not succeed. Leaning on thorns: what he relies on wounds him. Entering his house and not seeing his wife, misfortune: he has no home to return to.”'
     variants:
+      - lemma: 取
+        kind: textual
+        text: 娶
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「娶」，點明崔杼是要娶棠姜為妻。
+          en: Another copy in the Shiwen has 娶, making it explicit that Cui Zhu wants Tang Jiang as his wife.
       - lemma: 棃
         context: 棃入
         kind: textual
@@ -58,6 +81,14 @@ paragraphs:
       - {lemma: 間, context: 獲間, pinyin: jiàn}
       - {lemma: 為, context: 乃為, pinyin: wèi}
       - {lemma: 間, context: 子間, pinyin: jiàn}
+    variants:
+      - lemma: 嫠
+        kind: textual
+        text: 釐
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「釐」，借來表示寡婦。
+          en: Another copy in the Shiwen borrows 釐 to write “widow.”
   - first: 009-601a.2
     last: 009-601a.17
     opening: 夏五月莒

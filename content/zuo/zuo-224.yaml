@@ -26,6 +26,15 @@ paragraphs:
     english: In the twenty-ninth year, in spring, in the king’s first month, the duke was in Chu. In summer, in the fifth month, the duke returned from Chu. On the day gengwu, Kan, Marquis of Wey, died. A gatekeeper assassinated Yuzhai, Viscount of Wu. Zhongsun Jie joined Xun Ying of Jin, Gao Zhi of Qi, Hua Ding of Song, Shishu Yi of Wey, Gongsun Duan of Zheng, and men of Cao, Ju, Teng, Xue and Lesser Zhu in walling Qǐ. The Marquis of Jin sent Shi Yang on a friendly mission. The Viscount of Qǐ came to make a covenant. The Viscount of Wu sent Zha on a friendly mission. In autumn, in the ninth month, Duke Xian of Wey was buried. Gao Zhi of Qi fled to Northern Yan. In winter Zhongsun Jie went to Jin.
     readings:
       - {lemma: 祭, pinyin: zhài, reason: {zh: 人名, en: A personal name}}
+    variants:
+      - lemma: 九
+        context: 九月
+        kind: textual
+        text: 七
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把安葬衛獻公記在七月，不是九月。
+          en: The Guliang’s Annals dates the burial of Duke Xian of Wey to the seventh month, not the ninth.
   - first: 009-739a.2
     last: 009-742a.1
     opening: 二十九年

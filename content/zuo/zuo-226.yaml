@@ -28,6 +28,13 @@ paragraphs:
     readings:
       - {lemma: 罷, pinyin: pí, reason: {zh: 人名, en: A personal name}}
     variants:
+      - lemma: 罷
+        kind: textual
+        text: 頗
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把楚國使者薳罷寫作「薳頗」。
+          en: The Gongyang’s Annals calls the Chu envoy Wei Po rather than Wei Pi.
       - lemma: 佞
         kind: textual
         text: 年
@@ -98,6 +105,14 @@ paragraphs:
       - {lemma: 見, pinyin: xiàn}
       - {lemma: 夫, context: 夫入, pinyin: fú}
       - {lemma: 過, context: 過鞏, pinyin: guō, reason: {zh: 人名, en: A personal name}}
+    variants:
+      - lemma: 畤
+        kind: textual
+        text: 疇
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本把這個周邑寫作「平疇」。
+          en: The Shiwen records Pingchou for this Zhou town in another copy.
   - first: 009-784a.2
     last: 009-785a.1
     opening: 或叫于宋

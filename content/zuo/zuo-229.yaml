@@ -74,6 +74,14 @@ paragraphs:
         note:
           zh: 《釋文》記一本沒有「及」字。「比」本身就有「等到」的意思，句意不變。
           en: The Shiwen records a copy without 及; 比 alone already means “by the time of.”
+      - lemma: 衰
+        context: 易衰
+        kind: textual
+        text: 縗
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「縗」，是喪服的專用字；「衰」在這裡不是衰弱。
+          en: Another copy in the Shiwen has 縗, the specific character for a mourning robe; 衰 does not mean “decline” here.
   - first: 009-819a.2
     last: 009-820a.1
     opening: 冬十月滕

@@ -35,6 +35,14 @@ paragraphs:
       - {lemma: 從, pinyin: zòng}
       - {lemma: 樂, pinyin: lè}
       - {lemma: 菑, pinyin: zāi, reason: {zh: 通「災」, en: 'For 災: disaster'}}
+    variants:
+      - lemma: 榭
+        kind: textual
+        text: 謝
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「臺謝」，並解釋說土築的高處叫臺，上有木屋的叫榭。
+          en: Another copy in the Shiwen has 謝. It explains that a terrace is raised earth, and a xie one with a wooden building.
     famousLines:
       - {lemma: 賓至如歸, english: Guests arrived as if coming home.}
   - first: 009-821a.77
@@ -74,6 +82,15 @@ paragraphs:
     english: Zipi of Zheng sent Yin Duan to Chu, having him go to Jin to report it. This accorded with ritual. Duke Libi of Ju had two sons, Quji and Zhanyu. He made Zhanyu heir and then deposed him. Duke Libi was cruel, and the people of the capital suffered under him. In the eleventh month Zhanyu, with their support, attacked and assassinated him and took the throne. Quji fled to Qi, since his mother was from Qi. Zhanyu’s mother was from Wu. The Annals says, “The men of Ju assassinated their ruler Maizhuchu,” to show where the guilt lay.
     readings:
       - {lemma: 比, context: 比公生, pinyin: pí, reason: {zh: 人名, en: A personal name}}
+    variants:
+      - lemma: 輿
+        context: 輿因
+        kind: textual
+        text: 與
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本把莒國公子展輿的名字寫作「展與」。
+          en: The Shiwen records 展與 in another copy for Zhanyu, the prince of Ju.
   - first: 009-825a.2
     last: 009-826a.1
     opening: 吳子使屈

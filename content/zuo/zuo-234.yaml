@@ -20,6 +20,13 @@ paragraphs:
       - {lemma: 招, pinyin: sháo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 鍼, pinyin: qián, reason: {zh: 人名, en: A personal name}}
     variants:
+      - lemma: 罕
+        kind: textual
+        text: 軒
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把鄭國的罕虎寫作「軒虎」。
+          en: The Gongyang’s Annals calls Han Hu of Zheng Xuan Hu.
       - lemma: 虢
         kind: textual
         text: 郭
@@ -89,3 +96,11 @@ paragraphs:
       - {lemma: 夫, context: 夫弗, pinyin: fú}
       - {lemma: 樂, context: 樂與, pinyin: lè}
       - {lemma: 大, context: 大誓, pinyin: tài}
+    variants:
+      - lemma: 持
+        kind: textual
+        text: 特
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記有本作「特」，認為是錯字；「持之」是說持平，不加褒貶。
+          en: The Shiwen rejects a copy with 特. The received 持 means that the two men held a neutral position.

@@ -92,6 +92,14 @@ paragraphs:
         note:
           zh: 《釋文》記別本作「侍人」，「寺」「侍」相通，都指宮中的近侍。
           en: The Shiwen records 侍人, “attendant,” an equivalent term for a palace eunuch.
+      - lemma: 毋
+        context: 毋俾
+        kind: textual
+        text: 無
+        witness: shijing-254
+        note:
+          zh: 今本《詩經·板》作「無俾城壞」，「毋」「無」都表示禁止。
+          en: 'The received Song “Ban” writes the prohibition with 無: do not let the wall decay.'
   - first: 010-168a.2
     last: 010-169a.1
     opening: 六月丙戌
@@ -123,6 +131,15 @@ paragraphs:
       - {lemma: 辟, context: 辟詩, pinyin: pì}
       - {lemma: 辟, context: 辟書, pinyin: pì}
       - {lemma: 辟, context: 辟乎, pinyin: pì}
+    variants:
+      - lemma: 效
+        context: 效矣
+        kind: textual
+        text: 傚
+        witness: shijing-223
+        note:
+          zh: 今本《詩經·角弓》作「民胥傚矣」，「傚」專指仿效。
+          en: The received Song “Jiao gong” has 傚, the character specifically for imitating.
   - first: 010-171a.2
     last: 010-174a.1
     opening: 秋九月大

@@ -86,3 +86,11 @@ paragraphs:
     english: 'In autumn, in the eighth month, Duke Xiang of Wey died. A Jin grandee said to Fan Xianzi, “Wey has served Jin most amicably, but Jin has shown it no courtesy, sheltering its traitor and taking its land. So the states are disaffected. The Songs say, ‘The wagtail is on the plain; brothers hurry to each other in trouble.’ They also say, ‘In the dread of death and burial, brothers care most.’ If brothers are not on good terms and do not condole at such a time, which of those more distant will dare turn to us? If we now show no courtesy to Wey’s successor either, Wey is sure to revolt, and we shall have cut ourselves off from the states.” Xianzi told Han Xuanzi, who was pleased and sent him to Wey to offer condolences and return the lands of Qi. Qi E of Wey announced the death to Zhou and asked for a royal charge. The king sent Duke Jian of Cheng to Wey with condolences and a posthumous charge to Duke Xiang: “My uncle has ascended. He is at the side of our former kings, helping them serve the Lord on High. How dare I forget Gaoyu and Yayu?”'
     readings:
       - {lemma: 難, pinyin: nàn}
+    variants:
+      - lemma: 鴒
+        kind: textual
+        text: 令
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「即令」，鳥名不加鳥旁；《詩經》則寫作「脊令」。
+          en: Another copy in the Shiwen writes the wagtail’s name 即令, without bird radicals; the Songs has 脊令.

@@ -39,6 +39,14 @@ paragraphs:
     english: 'The people of Gan in Zhou disputed the lands of Yan with Yan Jia of Jin. Liang Bing and Zhang Ti of Jin led the Yin Rong in an attack on Ying. The king sent Zhan Huanbo to protest to Jin: “Since Xia times, through Lord Millet, Wei, Tai, Rui, Qi and Bi have been our western lands. When King Wu conquered Shang, Pugu and Shangyan became our eastern lands; Ba, Pu, Chu and Deng our southern lands; and Sushen, Yan and Bo our northern lands. What borders have we so close at hand?'
     readings:
       - {lemma: 燕, pinyin: yān}
+    variants:
+      - lemma: 駘
+        kind: textual
+        text: 邰
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》認為依本字應當作「邰」，即后稷受封的地方。
+          en: The Shiwen says that the proper character is 邰, the fief of Hou Ji.
   - first: 010-235a.17
     last: 010-235a.45
     opening: 文武成康

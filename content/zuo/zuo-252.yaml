@@ -29,6 +29,13 @@ paragraphs:
         note:
           zh: 《公羊》經文把季孫意如的名字寫作「隱如」，「意」「隱」古音相近。
           en: The Gongyang’s Annals writes Jisun’s name as Yinru; 意 and 隱 were close in ancient sound.
+      - lemma: 成
+        kind: textual
+        text: 戍
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把宋平公的名字寫作「戍」，與「成」字形相近。
+          en: The Gongyang’s Annals gives Duke Ping of Song’s name as 戍, close in shape to 成.
   - first: 010-249a.2
     last: 010-250a.1
     opening: 十年春王

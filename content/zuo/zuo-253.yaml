@@ -114,5 +114,13 @@ paragraphs:
     english: The Viscount of Chu walled Chen, Cai and Bulang, and made Qiji lord of Cai. He asked Shen Wuyu, “What do you think of Qiji’s being in Cai?” He replied, “No one judges a son like his father, or a subject like his ruler. Duke Zhuang of Zheng walled Li and placed Ziyuan there, so that Duke Zhao could not keep his throne. Duke Huan of Qi walled Gu and placed Guan Zhong there, and Qi benefits to this day. I have heard that five kinds of great men should not be at the frontier, nor five kinds of small men at court. Kinsmen should not be outside, nor refugees inside. Now Qiji is outside and Dan of Zheng inside. You should be a little on your guard!” The king asked, “What of a state’s having great cities?” He replied, “In Zheng, Jing and Li killed Manbo. In Song, Xiao and Bo killed Ziyou. In Qi, Quqiu killed Wuzhi. In Wey, Pu and Qi expelled Duke Xian. Seen in this light, they harm the state. A branch too large is sure to break, and a tail too large cannot be wagged, as you know.”
     readings:
       - {lemma: 少, pinyin: shǎo}
+    variants:
+      - lemma: 羹
+        kind: textual
+        text: 更
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》說《漢書·地理志》把這座楚城寫作「不更」，舊讀則如「郎」。
+          en: The Shiwen notes that the History of the Han writes this Chu city 不更; the old reading was Bulang.
     famousLines:
       - {lemma: 末大必折尾大不掉, english: 'A branch too large is sure to break, and a tail too large cannot be wagged.'}

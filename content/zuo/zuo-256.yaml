@@ -72,6 +72,14 @@ paragraphs:
     english: The lord of Cai sent Xu Wumou and Shi Pi in first. Through the heir’s chief attendant they killed the heir Lu and Prince Pidi. Prince Bi became king and Prince Heigong prime minister, and they encamped at Yubei. Prince Qiji became marshal and went ahead to clear the palace. He sent Guan Cong to the army at Ganxi to tell them the news, adding, “Those who come home first will get their places back. Latecomers will lose their noses.” On reaching Ziliang the army scattered. When the king heard of his sons’ deaths, he threw himself from his chariot and said, “Do other men love their sons as I do?” An attendant said, “Even more. I am old and have no son, and I know that I shall be pushed into a ditch.” The king said, “I have killed many men’s sons. How could I not come to this?” Zige, governor of the right, said, “Please wait in the outskirts and submit to the people of the capital.”
     readings:
       - {lemma: 罷, pinyin: pí, reason: {zh: 人名, en: A personal name}}
+    variants:
+      - lemma: 猈
+        kind: textual
+        text: 篺
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本把史猈的名字寫作「篺」，讀音相同。
+          en: The Shiwen records the homophone 篺 for the name of this agent of the Duke of Cai.
   - first: 010-338a.17
     last: 010-338a.41
     opening: 王曰眾怒

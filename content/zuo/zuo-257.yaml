@@ -89,6 +89,14 @@ paragraphs:
     readings:
       - {lemma: 為, context: 無為, pinyin: wèi}
       - {lemma: 樂, context: 樂者, pinyin: lè}
+    variants:
+      - lemma: 只
+        kind: textual
+        text: 㫖
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據永懷堂本作「樂旨君子」，與今本《詩經》的「樂只」不同。
+          en: placeholder
   - first: 010-356a.2
     last: 010-359a.1
     opening: 鮮虞人聞

@@ -57,6 +57,13 @@ paragraphs:
         note:
           zh: 《釋文》記別本作「伶」，指樂官，並說寫作「冷」的是誤字。
           en: The Shiwen records 伶, “musician,” and calls the spelling 冷 an error.
+      - lemma: 咸
+        kind: textual
+        text: 感
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「不感」，是說聲音太細就不能動人；作「咸」則是不能遍及。
+          en: 'Another copy in the Shiwen has 感: too thin a sound does not move anyone. With 咸 it fails to reach everyone.'
   - first: 010-510a.2
     last: 010-511a.1
     opening: 三月葬蔡
@@ -93,6 +100,21 @@ paragraphs:
       - {lemma: 勝, pinyin: shēng}
       - {lemma: 任, pinyin: rén, reason: {zh: 人名, en: A personal name}}
       - {lemma: 華, context: 華向, pinyin: huà}
+    variants:
+      - lemma: 愆
+        kind: textual
+        text: 衍
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本把宋國的豐愆寫作「豐衍」。
+          en: The Shiwen records Feng Yan for Feng Qian of Song in another copy.
+      - lemma: 鄘
+        kind: textual
+        text: 墉
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「舊墉」，「墉」是城牆，即修築舊城。
+          en: 'Another copy in the Shiwen has 墉, “wall”: Song repaired its old rampart.'
   - first: 010-513a.2
     last: 010-515a.1
     opening: 秋七月壬

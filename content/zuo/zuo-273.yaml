@@ -36,6 +36,14 @@ paragraphs:
         note:
           zh: 《公羊》經文作「鸛鵒」，《釋文》也記下了這一異文，所指仍是同一種鳥。
           en: The Gongyang has 鸛鵒, a reading the Shiwen also records; the same bird is meant.
+      - lemma: 己
+        context: 己亥公
+        kind: textual
+        text: 乙
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把昭公出奔記在乙亥日，不是己亥日。
+          en: The Guliang’s Annals dates the duke’s flight to the day yihai rather than jihai.
       - lemma: 孫
         context: 孫于
         kind: textual
@@ -61,6 +69,14 @@ paragraphs:
       - {lemma: 樂, context: 樂宋, pinyin: lè}
       - {lemma: 樂, context: 樂哀, pinyin: lè}
       - {lemma: 喪, pinyin: sàng}
+    variants:
+      - lemma: 轄
+        kind: textual
+        text: 舝
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「車舝」，與今本《詩經》的篇名相同，指車軸頭的插銷。
+          en: Another copy in the Shiwen has 舝, “linchpin,” as in the title of the received Song.
   - first: 010-596a.2
     last: 010-597a.1
     opening: 季公若之
@@ -70,6 +86,15 @@ paragraphs:
       - {lemma: 妻, pinyin: qì}
       - {lemma: 從, pinyin: zòng}
       - {lemma: 喪, pinyin: sàng}
+    variants:
+      - lemma: 憂
+        context: 憂矣
+        kind: textual
+        text: 悲
+        witness: shijing-264
+        note:
+          zh: 今本《詩經·瞻卬》「人之云亡」之下，一章作「心之憂矣」，另一處作「心之悲矣」。
+          en: In the received Song “Zhan yang,” the line “the men are gone” is followed once by “the heart is grieved” and once by 悲, “sorrowful.”
   - first: 010-597a.2
     last: 010-598a.32
     opening: 夏會于黃
@@ -95,6 +120,14 @@ paragraphs:
       - {lemma: 好, context: 也好, pinyin: hào}
       - {lemma: 樂, context: 樂也, pinyin: lè}
       - {lemma: 惡, context: 也惡, pinyin: wù}
+    variants:
+      - lemma: 亞
+        kind: textual
+        text: 婭
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「婭」，並解釋說姊妹的丈夫互稱為亞。
+          en: Another copy in the Shiwen has 婭, the term that the husbands of two sisters use for each other.
   - first: 010-598a.72
     last: 010-600a.1
     opening: 簡子曰甚

@@ -56,6 +56,13 @@ paragraphs:
         note:
           zh: 《釋文》說這個字又寫作「鬒」，指頭髮稠密。
           en: The Shiwen notes the spelling 鬒, “thick-haired.”
+      - lemma: 饜
+        kind: textual
+        text: 厭
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「無厭」，「厭」「饜」都是滿足的意思。
+          en: 'Another copy in the Shiwen has 厭, which like 饜 means “sated”: his greed knew no limit.'
       - lemma: 纇
         kind: textual
         text: 類

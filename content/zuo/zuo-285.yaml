@@ -21,6 +21,14 @@ paragraphs:
       - {lemma: 適, pinyin: dí}
     variants:
       - lemma: 躒
+        context: 躒于
+        kind: textual
+        text: 櫟
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把晉卿荀躒寫作「荀櫟」。
+          en: The Guliang’s Annals writes the name of the Jin minister Xun Li with 櫟.
+      - lemma: 躒
         context: 躒唁
         kind: textual
         text: 櫟

@@ -65,7 +65,7 @@ paragraphs:
   - first: 011-14a.19
     last: 011-15a.1
     opening: 叔孫使告
-    vernacular: 叔孫派人告訴他說：「實在是公衍、公為使群臣不能事奉國君，如果由公子宋主持社稷，那是群臣的願望。凡是跟隨國君出國的人，誰可以回國，都將聽從您的意見。子家氏還沒有繼承人，季孫願意與您一同執政。這些都是季孫的願望，派我不敢來轉告。」子家子回答說：「至於立國君，有卿士、大夫和守龜在，我不敢過問。至於跟隨國君的人，只是表面上跟著出來的，可以回去；與季氏為敵而出來的，可以離開。至於我，國君知道我出來，卻不知道我回去，我準備逃走。」靈柩到達壞隤，公子宋先進入國都，跟隨昭公的人都從壞隤折回，出奔去了。
+    vernacular: 叔孫派人告訴他說：「實在是公衍、公為使群臣不能事奉國君，如果由公子宋主持社稷，那是群臣的願望。凡是跟隨國君出國的人，誰可以回國，都將聽從您的意見。子家氏還沒有繼承人，季孫願意與您一同執政。這些都是季孫的願望，派我叔孫不敢前來轉告。」子家子回答說：「至於立國君，有卿士、大夫和守龜在，我不敢過問。至於跟隨國君的人，只是表面上跟著出來的，可以回去；與季氏為敵而出來的，可以離開。至於我，國君知道我出來，卻不知道我回去，我準備逃走。」靈柩到達壞隤，公子宋先進入國都，跟隨昭公的人都從壞隤折回，出奔去了。
     english: 'Shusun sent him word: “It was Gongyan and Gongwei who kept the officers from serving the ruler. If Gongzi Song presides over the altars, that is what the officers wish. As to which of those who followed the ruler abroad may come back, we will listen only to you. The Zijia family has no successor, and Jisun wishes you to share in the government. These are all Jisun’s wishes, and he has sent me, Bugan, to tell you.” He replied, “As for installing a ruler, there are the ministers, the grandees and the state tortoise; I dare not concern myself with it. As for the ruler’s followers, those who left for form’s sake may go back, and those who left as enemies may go elsewhere. As for me, the ruler knew of my leaving but did not know of my returning. I shall flee.” When the coffin reached Huaitui, Gongzi Song went on ahead into the capital, and all who had followed the duke turned back from there.'
     readings:
       - {lemma: 從, context: 凡從, pinyin: zòng}

@@ -36,6 +36,13 @@ paragraphs:
         note:
           zh: 《公羊》經文把衛國孔圉的名字寫作「圄」，兩字同音通用。
           en: The Gongyang’s Annals writes Kong Yu’s name with the interchangeable homophone 圄.
+      - lemma: 柏
+        kind: textual
+        text: 伯
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把這個戰場寫作「伯舉」。
+          en: The Guliang’s Annals spells the battlefield of Boju 伯舉.
       - lemma: 柏舉
         kind: textual
         text: 伯莒

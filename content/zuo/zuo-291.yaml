@@ -26,6 +26,7 @@ paragraphs:
     vernacular: 冬季，蔡侯、吳王、唐侯攻打楚國。他們把船留在淮水的彎曲處，從豫章進軍，與楚軍隔著漢水對峙。左司馬戌對子常說：「您沿著漢水同他們上下周旋，我調動方城以外的全部兵力去毀掉他們的船，回頭再堵住大隧、直轅、冥阨三處隘口。那時您渡過漢水進攻，我從背後夾擊，一定能把他們打得大敗。」商定以後，他就出發了。武城大夫黑對子常說：「吳國的戰具是木製的，我們的是皮革製的，不能持久，不如速戰。」
     english: In winter the Marquis of Cai, the Viscount of Wu and the Marquis of Tang attacked Chu. They left their boats at the bend of the Huai, advanced from Yuzhang, and faced Chu across the Han River. Xu, the marshal of the left, said to Zichang, “Shadow them up and down the Han. I will take all the forces beyond Fangcheng and destroy their boats, then turn back and block the passes of Dasui, Zhiyuan and Ming’e. You cross the Han and attack, I strike from behind, and we are sure to rout them.” With the plan agreed, he set out. Hei of Wucheng said to Zichang, “Wu’s equipment is wood and ours is leather. We cannot last long. It is better to fight soon.”
     readings:
+      - {lemma: 舍, pinyin: shě}
       - {lemma: 阨, pinyin: ài, reason: {zh: 通「隘」, en: 'For 隘: a narrow pass'}}
     variants:
       - lemma: 冥
@@ -51,6 +52,7 @@ paragraphs:
       - {lemma: 惡, pinyin: wù}
       - {lemma: 好, pinyin: hào}
       - {lemma: 陳, pinyin: zhèn}
+      - {lemma: 難, pinyin: nàn}
       - {lemma: 說, pinyin: tuō, reason: {zh: 通「脫」, en: 'For 脫: to be cleared of'}}
   - first: 011-65a.2
     last: 011-65a.23
@@ -101,6 +103,7 @@ paragraphs:
     english: 'The Viscount of Chu was north of the Sui ruler’s palace, and the men of Wu were south of it. Ziqi, who resembled the king, had him slip away and dressed as the king himself, saying, “Hand me over, and the king will surely escape.” Sui divined about handing him over, and the result was unfavorable. So they refused Wu: “Sui is remote and small and lies close to Chu. It is Chu that has preserved us. For generations we have had sworn covenants, unchanged to this day. If we abandon Chu in its trouble, how could we serve you? Your concern is not with one man alone. If you bring peace to Chu’s territory, how would we dare disobey?” The men of Wu withdrew. Lü Jin, who had first served in Ziqi’s household, was the one who made the agreement with Sui. The king summoned him to an audience, but he declined: “I dare not profit from your distress.” The king drew blood from over Ziqi’s heart to make a covenant with Sui.'
     readings:
       - {lemma: 辟, pinyin: pì}
+      - {lemma: 難, pinyin: nàn}
       - {lemma: 要, pinyin: yāo}
       - {lemma: 見, pinyin: xiàn}
     variants:
@@ -118,6 +121,14 @@ paragraphs:
     english: Earlier, Wu Yun and Shen Baoxu had been friends. When Wu Yun fled, he said, “I will overthrow Chu.” Shen Baoxu said, “Do your best! If you can overthrow it, I can surely raise it up.” Now, with King Zhao in Sui, Shen Baoxu went to Qin to beg for troops. He said, “Wu is a great boar, a long serpent, devouring the upper states one after another, and its cruelty has begun with Chu. Our ruler has lost his altars of soil and grain and is far off in the wilds. He sends me to report our peril and to say, ‘The Yi are by nature insatiable. If they become your neighbors, they will be a plague on your borders. Before Wu has secured its hold, come and take your share. If Chu then perishes, the land is yours. If by your power you bring us relief, we will serve you for generations.’”
     readings:
       - {lemma: 分, pinyin: fèn}
+    variants:
+      - lemma: 草
+        kind: textual
+        text: 茅
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》說舊本作「草茅」，當時通行的本子才多作「草莽」，都指荒野。
+          en: The Shiwen says that old copies had 草茅, “grass and thatch,” while most of its own day had 草莽; both mean the wilds.
   - first: 011-70a.27
     last: 011-71a.1
     opening: 秦伯使辭

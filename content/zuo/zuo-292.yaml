@@ -50,6 +50,14 @@ paragraphs:
       - {lemma: 費, context: 費子, pinyin: bì, reason: {zh: 地名, en: A place name}}
       - {lemma: 勞, context: 勞於, pinyin: lào}
       - {lemma: 勞, context: 勞仲, pinyin: lào}
+    variants:
+      - lemma: 璵
+        kind: textual
+        text: 與
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「與璠」，這件魯君佩玉的名稱不加玉旁。
+          en: Another copy in the Shiwen writes the first syllable of the Lu ruler’s jade, the yufan, as 與.
   - first: 011-83a.2
     last: 011-85a.8
     opening: 申包胥以

@@ -115,6 +115,15 @@ paragraphs:
       - {lemma: 戲, context: 曰戲, pinyin: xī, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 戲, context: 余戲, pinyin: xī, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 說, pinyin: shuō}
+    variants:
+      - lemma: 少君
+        context: 少君少
+        kind: textual
+        text: 小君
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「小君」，是國君夫人的通稱，這裡指南子。
+          en: Another copy in the Shiwen has 小君, the usual title of a ruler’s consort, here Nanzi.
   - first: 011-269a.2
     last: 011-270a.1
     opening: 冬十二月

@@ -32,6 +32,14 @@ paragraphs:
         note:
           zh: 《穀梁》經文作「日下稷」，「稷」借作「昃」，同指太陽西斜。
           en: The Guliang’s Annals has 稷, “millet,” as a loan for 昃, the sun’s decline in the west.
+      - lemma: 姒
+        context: 姒冬
+        kind: textual
+        text: 弋
+        witness: guliang
+        note:
+          zh: 《穀梁》經文作「定弋」，夫人的姓與《左傳》的「姒」不同。
+          en: The Guliang’s Annals calls the lady Ding Yi, giving her a different clan name from Si.
   - first: 011-286a.2
     last: 011-287a.1
     opening: 十五年春

@@ -119,6 +119,14 @@ paragraphs:
       - {lemma: 好, pinyin: hào}
       - {lemma: 樂, pinyin: lè}
       - {lemma: 夫, context: 夫先, pinyin: fú}
+    variants:
+      - lemma: 嬙
+        kind: textual
+        text: 牆
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「牆」，又作「廧」，都借指宮中的女官。
+          en: The Shiwen records 牆 and 廧, both borrowed to write this title of palace women.
   - first: 012-14a.2
     last: 012-15a.1
     opening: 冬十一月

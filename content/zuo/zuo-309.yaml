@@ -71,8 +71,8 @@ paragraphs:
         text: 厥道
         witness: jingdian-shiwen
         note:
-          zh: 《釋文》指出《尚書．五子之歌》作「今失厥道」，並且沒有「帥彼天常」一句。該篇屬晚出的古文。
-          en: The Shiwen notes that “The Songs of the Five Sons,” a late Old Text chapter, has 厥道 here and lacks the phrase about Heaven’s constant rule.
+          zh: 《釋文》指出《尚書·五子之歌》作「厥道」，與孔子所引的「其行」不同。
+          en: The Shiwen notes that the “Songs of the Five Sons” in the Documents has “its way,” 厥道, where Confucius quotes “its conduct.”
   - first: 012-100a.2
     last: 012-101a.1
     opening: 八月齊邴

@@ -29,6 +29,14 @@ paragraphs:
         note:
           zh: 《公羊》經文把被齊國奪去的「闡」寫作「僤」，兩字同從單聲。
           en: The Gongyang’s Annals writes Chan, one of the towns Qi took, as 僤, with the same phonetic element.
+      - lemma: 闡
+        context: 歸讙及闡
+        kind: textual
+        text: 僤
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把齊國歸還的闡邑寫作「僤」。
+          en: The Gongyang’s Annals writes 僤 for Chan, one of the towns that Qi returned.
   - first: 012-130a.2
     last: 012-131a.1
     opening: 八年春宋
