@@ -371,6 +371,7 @@ paragraphs:
     vernacular: 喪服，與其不合規格，寧可不穿。穿著齊衰，不可偏倚著坐；穿著大功，不可去做勞役。
     readings:
       - {lemma: 當, pinyin: dàng}
+      - {lemma: 寧, pinyin: nìng}
   - first: 003-40a.2
     last: 003-41a.1
     opening: 孔子之衛

@@ -633,6 +633,7 @@ paragraphs:
     vernacular: 這個月，重申並嚴明號令。命令百官不論貴賤都要致力於收納，來配合天地的閉藏，不得再有散出。又命令冢宰，在農作物全部收齊以後，登記五穀的總數，把藉田的收成藏進供祭祀用的神倉，一定要恭敬謹慎。
     readings:
       - {lemma: 內, pinyin: nà}
+      - {lemma: 藏, context: 藏無, pinyin: zàng}
       - {lemma: 藉, pinyin: jí}
   - first: 006-87a.7
     last: 006-90a.1

@@ -227,6 +227,7 @@ paragraphs:
     vernacular: 同出於五廟的子孫，祖廟還沒有遷毀，即使已經成為平民，行冠禮、娶妻一定要稟告，死了一定要報喪，是不忘記親人。親緣還沒有斷絕，卻被列為平民，是看輕沒有才能的人。恭敬地弔唁、哭臨、贈送錢財車馬，是和睦友善的做法。
     readings:
       - {lemma: 冠, pinyin: guàn}
+      - {lemma: 臨, pinyin: lìn}
   - first: 008-12a.12
     last: 008-12a.16
     opening: 古者庶子

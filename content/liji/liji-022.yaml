@@ -388,6 +388,7 @@ paragraphs:
     vernacular: 諸侯派人到鄰國弔喪，弔唁之後依次是：獻含玉、獻衣服、獻車馬、親自哭弔，都在同一天辦完，它們的次序就是這樣。
     readings:
       - {lemma: 含, pinyin: hàn}
+      - {lemma: 臨, pinyin: lìn}
   - first: 021-35a.21
     last: 021-36a.1
     opening: 卿大夫疾

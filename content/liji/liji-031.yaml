@@ -60,6 +60,8 @@ paragraphs:
     opening: 子云君子
     translation: '22'
     vernacular: 孔子說：「君子推辭尊貴而不推辭卑賤，推辭富有而不推辭貧窮，禍亂就越來越少。所以君子與其讓俸祿超過自己的才德，寧可讓才德超過俸祿。」
+    readings:
+      - {lemma: 寧, pinyin: nìng}
   - first: 031-5a.8
     last: 031-5a.21
     opening: 子云觴酒

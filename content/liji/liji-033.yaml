@@ -239,6 +239,9 @@ paragraphs:
     opening: 子曰虞夏
     translation: '100'
     vernacular: 孔子說：「虞、夏的質樸，殷、周的文采，都到了極點。虞、夏的文采勝不過它的質樸；殷、周的質樸勝不過它的文采。」
+    readings:
+      - {lemma: 勝, context: 勝其質, pinyin: shēng}
+      - {lemma: 勝, context: 勝其文, pinyin: shēng}
   - first: 033-15a.13
     last: 033-16a.1
     opening: 子言之曰

@@ -46,6 +46,8 @@ paragraphs:
       - {last: 003-21a.5, translation: 36-37}
       - {last: 003-22a.1, translation: 38-39}
     vernacular: 排行第二的她值得信賴啊，她的心地誠實深厚。既溫柔又和順，為人善良而謹慎。她要我時時思念先君，用這話來勉勵我。
+    readings:
+      - {lemma: 任, pinyin: rén}
     variants:
       - lemma: 勗
         kind: textual

@@ -14,6 +14,8 @@ paragraphs:
       - {last: 007-93a.3, translation: 7-8}
       - {last: 007-94a.1, translation: 9-10}
     vernacular: 青青的是你的衣領，悠悠不斷的是我的心思。縱然我沒有去找你，你難道就不給我捎個音信？
+    readings:
+      - {lemma: 寧, pinyin: nìng}
     variants:
       - lemma: 嗣
         kind: textual
@@ -31,6 +33,8 @@ paragraphs:
       - {last: 007-94a.3, translation: 14-15}
       - {last: 007-95a.1, translation: 16-17}
     vernacular: 青青的是你的佩帶，悠悠不斷的是我的思念。縱然我沒有去找你，你難道就不能自己來？
+    readings:
+      - {lemma: 寧, pinyin: nìng}
   - first: 007-95a.2
     last: 007-96a.1
     opening: 挑兮達兮

@@ -63,6 +63,7 @@ paragraphs:
     vernacular: 大老鼠啊大老鼠，不要吃我的禾苗。多年來供養你，你卻不肯慰勞我。我發誓要離開你，到那快樂的郊野去。快樂的郊野啊快樂的郊野，在那裡誰還會長聲哀號？
     readings:
       - {lemma: 女, context: 女莫, pinyin: rǔ}
+      - {lemma: 勞, pinyin: lào}
       - {lemma: 女, context: 女適, pinyin: rǔ}
       - {lemma: 號, pinyin: háo}
     variants:

@@ -61,6 +61,8 @@ paragraphs:
       - {last: 019-18a.7, translation: 48-49}
       - {last: 019-19a.1, translation: 50-51}
     vernacular: 看那樹林之中，只剩下粗柴和細柴。人民如今正處在危險裡，看上天卻昏昏沉沉。等到上天有了決定，沒有誰是它勝不過的。偉大的上帝啊，你究竟憎恨誰？
+    readings:
+      - {lemma: 勝, pinyin: shēng}
   - first: 019-19a.2
     last: 019-20a.1
     opening: 謂山蓋卑

@@ -33,6 +33,7 @@ paragraphs:
       - {last: 030-12a.1, translation: {lines: 1295-1297, startsAt: That Yin}}
     vernacular: 上天命令燕子，降到人間，生下了商的始祖，他的子孫居住在廣闊的殷地。從前上帝命令勇武的成湯，整治那四方的疆域。他向各方的諸侯發布命令，擁有了全部九州。商的歷代先君，承受天命而不懈怠，傳到了武丁這位子孫。武丁這位子孫，對武王成湯的事業沒有不能勝任的。諸侯駕著十輛樹起龍旗的車，前來奉獻豐盛的黍稷。王畿方圓千里，是百姓安居的地方，又從這裡開拓疆域，直到四海。四海的諸侯都來朝見，來朝見的人眾多不絕，廣大的國土有黃河環繞。殷承受天命，事事都合宜，因此擔負起種種福祿。
     readings:
+      - {lemma: 勝, pinyin: shēng}
       - {lemma: 假, context: 假來, pinyin: gé, reason: {zh: 通「格」, en: 'For 格: to reach'}}
       - {lemma: 假, context: 假祁, pinyin: gé, reason: {zh: 通「格」, en: 'For 格: to reach'}}
       - {lemma: 何, pinyin: hè, reason: {zh: 通「荷」, en: 'For 荷: to shoulder'}}

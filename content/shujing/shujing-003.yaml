@@ -164,6 +164,8 @@ paragraphs:
     opening: 帝曰皋陶惟
     vernacular: 帝舜說：「皋陶！這些臣民沒有誰觸犯我的政令。你做法官，明察五刑，用來輔助五常的教化，期望使我的天下得到治理；用刑是期望不再用刑，使人民都合於中道。這是你的功勞。努力啊！」皋陶說：「帝的德行沒有過失，對待臣下簡約，治理民眾寬厚；懲罰不連累子孫，獎賞卻延續到後代；寬恕過失不論多大，懲處故意犯罪不論多小；罪有疑問就從輕，功有疑問就從重；與其殺害無罪的人，寧可犯不守常法的過失。這種愛惜生命的德行，深入民心，所以人們不去觸犯官府的法令。」
     english: The emperor said, “Gao Yao! None of these officials and people offends against my rule. As judge you have been clear about the five punishments, using them to support the five teachings and aiming at good order for me. You punish in the hope that there will be no punishments, and the people keep to the mean. This is your achievement. Exert yourself!” Gao Yao said, “The emperor’s virtue is faultless. You oversee subordinates with simplicity and guide the people with leniency. Punishments do not reach a man’s heirs, while rewards extend to his descendants. You pardon mistakes however great and punish deliberate crimes however small. A doubtful crime you treat lightly; a doubtful merit you reward generously. Rather than kill the innocent, you would err by departing from the rule. This virtue of cherishing life has soaked into the people’s hearts, and so they do not offend against the officials.”
+    readings:
+      - {lemma: 寧, pinyin: nìng}
     famousLines:
       - {lemma: 與其殺不辜寧失不經, english: 'Rather than kill the innocent, err by departing from the rule.'}
   - first: 003-2a.113

@@ -35,10 +35,12 @@ paragraphs:
     vernacular: 濟水與黃河之間是兗州。黃河下游的九條河道已經疏通，雷夏已經匯成湖澤，灉水、沮水在這裡會合。宜於種桑的土地已經養蠶，人們於是從山丘下到平地居住。這裡的土是黑色的肥土，草長得茂盛，樹長得修長。田地是第六等，賦稅與它的情形相當，定為最低，耕作十三年以後才與別的州相同。貢品是漆和絲，用竹筐裝的是有花紋的織物。進貢的船行經濟水、漯水，到達黃河。
     english: Between the Ji and the Yellow River is Yan Province. The nine channels were led in their courses, Leixia became a lake, and the Yong and Ju met in it. Silkworms were raised on the mulberry lands, and people came down from the hills to live on the plain. The soil is black and rich, the grass luxuriant and the trees tall. The fields are of the sixth grade, and the tax is set at what is just, the lowest; only after thirteen years of cultivation was it made like the others. The tribute is lacquer and silk, with patterned fabrics in baskets. Boats go by the Ji and Ta to the Yellow River.
     readings:
+      - {lemma: 濟, context: 濟河, pinyin: jǐ}
       - {lemma: 沮, pinyin: jū, reason: {zh: 地名, en: A place name}}
       - {lemma: 墳, pinyin: fèn, reason: {zh: 土質肥沃而隆起。, en: 'Of soil: rich and swelling.'}}
       - {lemma: 繇, pinyin: yáo, reason: {zh: 草木茂盛的樣子。, en: 'Luxuriant, of plants.'}}
       - {lemma: 載, pinyin: zǎi}
+      - {lemma: 濟, context: 濟漯, pinyin: jǐ}
     variants:
       - lemma: 載
         kind: textual
@@ -54,6 +56,7 @@ paragraphs:
     english: Between the sea and Mount Tai is Qing Province. The land of the Yu Yi was put in order, and the Wei and Zi were led in their courses. The soil is white and rich, with broad salt flats along the shore. The fields are of the third grade and the tax of the fourth. The tribute is salt, fine kudzu cloth and assorted products of the sea, with silk, hemp, lead, pine and curious stones from the valleys of Mount Tai. The Lai Yi took up herding. The baskets hold wild mulberry silk. Boats go by the Wen to the Ji.
     readings:
       - {lemma: 墳, pinyin: fèn, reason: {zh: 土質肥沃而隆起。, en: 'Of soil: rich and swelling.'}}
+      - {lemma: 濟, pinyin: jǐ}
     variants:
       - lemma: 濰
         kind: textual
@@ -196,6 +199,7 @@ paragraphs:
     vernacular: 疏導沇水，向東流成為濟水，流入黃河，又溢出成為滎澤，再向東從陶丘的北面流出，又向東到達菏澤，又向東北與汶水會合，再向北轉東流入大海。從桐柏山疏導淮河，向東與泗水、沂水會合，向東流入大海。從鳥鼠同穴山疏導渭水，向東與灃水會合，又向東與涇水會合，又向東經過漆水、沮水，流入黃河。從熊耳山疏導洛水，向東北與澗水、瀍水會合，又向東與伊水會合，又向東北流入黃河。
     english: He led the Yan, which flowed east to become the Ji, entered the Yellow River, and overflowed as the Xing marsh. It came out to the east, north of Taoqiu, went on east to the He marsh, met the Wen to the northeast, and turned north and east into the sea. He led the Huai from Tongbai, east to meet the Si and Yi, and east into the sea. He led the Wei from Niaoshu Tongxue, east to meet the Feng, east again to meet the Jing, and east past the Qi and Ju into the Yellow River. He led the Luo from Xiong’er, northeast to meet the Jian and Chan, east to meet the Yi, and northeast into the Yellow River.
     readings:
+      - {lemma: 濟, pinyin: jǐ}
       - {lemma: 沮, pinyin: jū, reason: {zh: 地名, en: A place name}}
   - first: 006-2a.240
     last: 006-2a.253
@@ -210,6 +214,7 @@ paragraphs:
     vernacular: 王城四周五百里是甸服：一百里以內繳納連稈的整捆莊稼，二百里以內繳納禾穗，三百里以內繳納禾稈並服勞役，四百里以內繳納帶殼的穀，五百里以內繳納米。往外五百里是侯服：最近的一百里是卿大夫的采邑，第二個一百里是男爵的小國，其餘三百里是諸侯的封國。再往外五百里是綏服：裡面三百里酌情推行文教，外面二百里奮揚武力，擔任守衛。再往外五百里是要服：裡面三百里住著夷人，外面二百里安置放逐的人。再往外五百里是荒服：裡面三百里住著蠻人，外面二百里安置流放的人。
     english: 'The first five hundred li are the royal domain. Within one hundred li the tax is whole sheaves; within two hundred, cut ears; within three hundred, straw and labor; within four hundred, unhusked grain; within five hundred, husked grain. The next five hundred li are the domain of the lords: one hundred for officials’ estates, the second hundred for barons’ states, and three hundred for the lords of the states. The next five hundred are the domain of pacification: three hundred for civil teaching and two hundred for vigorous defense. The next five hundred are the domain of restraint: three hundred for the Yi and two hundred for lesser exiles. The last five hundred are the wild domain: three hundred for the Man and two hundred for the banished.'
     readings:
+      - {lemma: 采, pinyin: cài}
       - {lemma: 要, pinyin: yāo}
   - first: 006-2a.273
     last: 006-2a.278

@@ -23,6 +23,7 @@ paragraphs:
     vernacular: 三月月亮開始發光的時候，周公開始籌劃在東方的洛水邊建造新的大城，四方的人民都和睦地聚集到這裡。侯、甸、男、采、衛各服的諸侯，百官和遷來的殷民都來會合，為周效力。周公一一慰勞他們，於是廣泛地宣告治國的道理。
     english: In the third month, when the moon first shone, the Duke of Zhou began laying out a great new city at Luo in the eastern lands, and people from the four quarters gathered in great harmony. The lords of the hou, dian, nan, cai and wei domains, the officials and the displaced people joined together to do service for Zhou. The Duke of Zhou encouraged them all and then made a great announcement on government.
     readings:
+      - {lemma: 采, pinyin: cài}
       - {lemma: 見, pinyin: xiàn}
   - first: 037-2a.13
     last: 037-2a.32

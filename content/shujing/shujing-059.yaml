@@ -298,6 +298,8 @@ paragraphs:
     opening: 武王既勝殷
     vernacular: 武王戰勝殷朝以後，分封諸侯，把宗廟的禮器頒賜給他們，因此作《分器》。
     english: Having conquered Yin, King Wu gave states to the lords and distributed the ancestral vessels. The “Apportioning of the Vessels” was composed.
+    readings:
+      - {lemma: 分, pinyin: fèn}
   - first: 033-1a.3
     last: 033-1a.4
     opening: 西旅獻獒太

@@ -51,6 +51,7 @@ paragraphs:
     translation: '19'
     vernacular: 六二：用黃牛皮做的繩子捆住，沒有人能解脫。
     readings:
+      - {lemma: 勝, pinyin: shēng}
       - {lemma: 說, pinyin: tuō}
   - first: 033-8a.2
     last: 033-8a.4

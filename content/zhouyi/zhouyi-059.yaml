@@ -19,12 +19,16 @@ paragraphs:
     opening: 渙亨王假有廟
     translation: '4'
     vernacular: 渙卦：亨通。君王來到宗廟。利於渡過大河，利於守正。
+    readings:
+      - {lemma: 假, pinyin: gé}
   - first: 059-3a.2
     last: 059-3a.10
     opening: 彖曰渙亨剛來
     kind: commentary
     translation: '7'
     vernacular: 《彖傳》說：渙卦亨通，是因為陽剛來到內卦而不困窮，陰柔在外卦得到正位而與在上者同心。「君王來到宗廟」，是說君王居於正中。「利於渡過大河」，是說乘著木船會有功效。
+    readings:
+      - {lemma: 假, pinyin: gé}
   - first: 059-4a.2
     last: 059-4a.6
     opening: 象曰風行水上

@@ -37,7 +37,6 @@ paragraphs:
     vernacular: 乾卦剛健，坤卦柔順；比卦快樂，師卦憂愁。臨卦和觀卦的意義，一個是給予，一個是求取。屯卦生機顯現而不失去本位，蒙卦雖然雜亂卻漸趨顯明。震卦是起動，艮卦是停止。損卦和益卦，是盛與衰的開端。大畜卦講把握時機，无妄卦講意外的災禍。萃卦是聚集，而升卦是上去不再回來。謙卦看輕自己，而豫卦安樂懈怠。
     english: Qian is firm and Kun is yielding. Bi, Holding Together, is joy and Shi is sorrow. The meaning of Lin and Guan is that one gives and the other seeks. Zhun appears without losing its place; Meng is confused, yet comes to light. Zhen is starting and Gen is stopping. Sun and Yi are the beginnings of flourishing and decline. Da Xu is timeliness and Wu Wang is calamity. Cui gathers, and Sheng does not come back. Qian, Modesty, makes light of itself, and Yu is idle.
     readings:
-      - {lemma: 比, pinyin: bì}
       - {lemma: 樂, pinyin: lè}
       - {lemma: 見, pinyin: xiàn}
     variants:

@@ -123,6 +123,8 @@ paragraphs:
     opening: 冬十月庚
     vernacular: 冬季十月庚申日，改葬惠公。隱公沒有以喪主身分臨哭，所以不記載。惠公去世時，正遇上和宋國作戰，太子又年幼，葬禮因而有缺失，所以改葬。衛侯前來參加葬禮，沒有見到隱公，也不記載。
     english: In winter, in the tenth month, on the day gengshen, Duke Hui was reburied. The duke did not lead the mourning, so it is not recorded. When Duke Hui expired there had been war with Song and the heir was young, so the burial had been deficient; hence the reburial. The Marquis of Wey came to attend, but did not see the duke, so this too is not recorded.
+    readings:
+      - {lemma: 臨, pinyin: lìn}
   - first: 001-30a.2
     last: 001-34a.1
     opening: 鄭共叔之

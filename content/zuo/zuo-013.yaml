@@ -28,6 +28,8 @@ paragraphs:
     opening: 鄭伯使許
     vernacular: 鄭伯讓許國大夫百里侍奉許叔住在許國東部，說：「上天降禍給許國，鬼神確實對許君不滿，借我的手來懲罰他，我連一兩位父老兄弟都不能相安，怎敢把攻下許國當作自己的功勞呢？我有個弟弟，不能和睦相處，使他在四方寄食，又怎能長久占有許國呢？您就侍奉許叔來安撫這裡的百姓，我將派公孫獲來協助您。如果我得以壽終入土，上天或許依禮撤回降給許國的災禍，願意讓許公重新掌管他的國家，那時我們鄭國有所請求，希望許國像老親家一樣，能夠屈尊答應。不要助長別的族類逼近住在這裡，來和我們鄭國爭奪這塊土地。
     english: The Earl of Zheng had Baili, a grandee of Xu, attend Xu Shu and settle in the eastern part of Xu. He said, “Heaven has brought calamity on Xu. The spirits were displeased with its ruler and borrowed my hand. I cannot even live at peace with my few elders and brothers; how dare I count Xu as my achievement? I have a younger brother with whom I could not keep harmony, and I have left him begging his food abroad. How could I hold Xu for long? Attend Xu Shu and soothe these people; I shall send Huo to assist you. If I come to rest in the earth, and Heaven, in keeping with ritual, repents of Xu’s calamity and is willing that the Duke of Xu should again tend his altars, then when Zheng has a request, may he condescend to grant it, as between families long joined in marriage. Do not encourage another people to press in and settle here, to contend with Zheng for this land.
+    readings:
+      - {lemma: 寧, pinyin: nìng}
   - first: 001-204a.25
     last: 001-206a.1
     opening: 吾子孫其

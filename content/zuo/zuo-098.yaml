@@ -56,6 +56,8 @@ paragraphs:
     english: 'He replied, “We rely on the former king’s command. Long ago the Duke of Zhou and Taigong were the arms and legs of the house of Zhou and supported King Cheng on either side. To reward them he gave them a covenant: ‘From generation to generation, let your descendants not harm one another.’ It lies in the covenant archive, in the grand preceptor’s charge. That is why Duke Huan gathered the lords, resolved their differences, mended their faults and relieved their disasters, showing forth the ancient duty. When you acceded, the lords said hopefully, ‘He will carry on Huan’s work!’ So our humble state has not presumed to man its walls. We said, ‘Would he, only nine years after succeeding, reject the command and abandon the duty? How would he face his late father? He surely will not.’ Relying on this, we are not afraid.” The marquis turned back.'
     readings:
       - {lemma: 大, context: 大公, pinyin: tài}
+      - {lemma: 勞, pinyin: lào}
+      - {lemma: 載, pinyin: zǎi}
   - first: 005-434a.2
     last: 005-436a.1
     opening: 東門襄仲

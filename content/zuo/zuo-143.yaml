@@ -178,6 +178,7 @@ paragraphs:
     english: 'The men of Chu for their part feared that the king would run into the Jin army, so they came out in battle order. Sunshu said, “Advance! Better that we press them than that they press us. The Songs say, ‘Ten great chariots go ahead to open the way’: that means forestalling the enemy. The Records of War says, ‘Forestall the enemy and you rob him of his will’: that means pressing him.” So they advanced at speed, chariots racing and soldiers running, and fell on the Jin army. Huanzi did not know what to do. He beat the drum in the midst of the army and cried, “A reward for those who cross the river first!” The central and lower armies fought over the boats, until the severed fingers in the boats could be scooped up in handfuls.'
     readings:
       - {lemma: 陳, pinyin: zhèn}
+      - {lemma: 寧, pinyin: nìng}
   - first: 007-239a.2
     last: 007-239a.27
     opening: 晉師右移

@@ -35,6 +35,7 @@ paragraphs:
       - {lemma: 夫, context: 夫晏, pinyin: fú}
       - {lemma: 夫, context: 夫三, pinyin: fú}
       - {lemma: 好, pinyin: hào}
+      - {lemma: 寧, pinyin: nìng}
       - {lemma: 為, pinyin: wèi}
       - {lemma: 難, pinyin: nàn}
   - first: 007-328a.2

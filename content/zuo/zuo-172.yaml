@@ -69,6 +69,8 @@ paragraphs:
     opening: 宣伯使告
     vernacular: 叔孫僑如派人告訴郤犨說：「魯國有季氏、孟氏，就像晉國有欒氏、范氏，政令都由他們決定。現在他們商量說：『晉國的政令出自多家，不可以聽從。寧可事奉齊國、楚國，大不了亡國，也不跟從晉國了。』如果想在魯國實現你們的意願，請扣留季孫行父殺掉他，我殺死仲孫蔑，然後事奉晉國，就沒有二心了。魯國沒有二心，小國必定親附。不然的話，他一回國必定背叛。」
     english: 'Shusun Qiaoru sent word to Xi Chou: “The Ji and Meng are to Lu what the Luan and Fan are to Jin: all policy is made by them. Now they are plotting, ‘Jin’s government issues from many gates and cannot be followed. We would rather serve Qi or Chu. At worst we perish, but we will not follow Jin.’ If you want to have your way in Lu, detain Jisun Xingfu and kill him. I will do away with Zhongsun Mie and serve Jin, and there will be no more wavering. If Lu does not waver, the small states are sure to be friendly. Otherwise he will certainly revolt when he gets home.”'
+    readings:
+      - {lemma: 寧, pinyin: nìng}
   - first: 008-375a.21
     last: 008-375a.56
     opening: 九月晉人

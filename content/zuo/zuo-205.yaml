@@ -15,7 +15,7 @@ paragraphs:
     vernacular: 二十一年春，周曆正月，襄公前往晉國。邾國的庶其帶著漆和閭丘兩邑來投奔。夏，襄公從晉國回來。秋，晉國欒盈逃奔楚國。九月庚戌日初一，發生日食。冬十月庚辰日初一，發生日食。曹伯來朝見。襄公在商任與晉侯、齊侯、宋公、衛侯、鄭伯、曹伯、莒子、邾子會見。
     english: In the twenty-first year, in spring, in the king’s first month, the duke went to Jin. Shuqi of Zhu fled to us, bringing Qi and Lüqiu. In summer the duke arrived from Jin. In autumn Luan Ying of Jin fled to Chu. In the ninth month, on the day gengxu, the first of the month, the sun was eclipsed. In winter, in the tenth month, on the day gengchen, the first of the month, the sun was eclipsed. The Earl of Cao came to pay a court visit. The duke met the Marquis of Jin, the Marquis of Qi, the Duke of Song, the Marquis of Wey, the Earl of Zheng, the Earl of Cao, the Viscount of Ju and the Viscount of Zhu at Shangren.
     readings:
-      - {lemma: 任, pinyin: rén, reason: {zh: 地名, en: A place name}}
+      - {lemma: 任, pinyin: rén}
     variants:
       - lemma: 漆
         kind: textual

@@ -86,6 +86,7 @@ paragraphs:
     english: In winter Duke Wu of Cao paid a court visit, his first. The meeting at Shangren was held to bar the Luan from every state. The marquises of Qi and Wey were disrespectful. Shuxiang said, “These two rulers will certainly not escape. Meetings and court visits are the constants of ritual; ritual is the carriage of government; government is the safeguard of one’s person. Neglect ritual and you lose the government; lose the government and you cannot stand. That is how disorder comes.”
     readings:
       - {lemma: 見, pinyin: xiàn}
+      - {lemma: 任, pinyin: rén}
   - first: 009-497a.2
     last: 009-499a.1
     opening: 知起中行

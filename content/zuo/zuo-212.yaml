@@ -30,6 +30,7 @@ paragraphs:
     english: “The Songs say, ‘Joyful is the gentleman, foundation of the state.’ That is having fine virtue! ‘The Lord on High watches over you; do not be of two minds.’ That is having a good name! Make your virtue shine through consideration for others, and a good name will carry it abroad, so that the distant come and the near are at peace. Would you rather have people say of you, ‘You give us life,’ or ‘You drain us to live’? The elephant’s tusks destroy its body, because they are wealth.” Xuanzi was pleased and lightened the tribute. On this journey the Earl of Zheng visited the Jin court on account of the heavy tribute, and also to ask leave to attack Chen. He bowed his head to the ground, and Xuanzi declined the honor. Zixi, assisting, said, “Chen, relying on a great state, bullies and abuses us. Our ruler therefore asks to call it to account. How could he not bow to the ground?”
     readings:
       - {lemma: 女, pinyin: rǔ}
+      - {lemma: 寧, pinyin: nìng}
       - {lemma: 為, pinyin: wèi}
       - {lemma: 相, pinyin: xiàng}
     variants:

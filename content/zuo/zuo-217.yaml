@@ -29,6 +29,9 @@ paragraphs:
     english: Zimu said, “Have they no kinsmen or in-laws of their own?” He replied, “They do, yet they employ a great deal of Chu’s talent. I have heard that one who governs well neither rewards to excess nor punishes indiscriminately. If rewards are excessive, they may reach the wicked; if punishments are indiscriminate, they may reach the good. If by misfortune one must err, better excessive rewards than indiscriminate punishments. Rather than lose the good, let the wicked profit. When the good are gone, the state follows. The Songs say, ‘When the men are gone, the state wastes away.’ It means having no good men. So the Documents of Xia say, ‘Rather than kill the innocent, let the lawless go.’ That is fear of losing the good. The Hymns of Shang say, ‘Neither excessive nor indiscriminate, he dared not be idle. He gave charge to the states below and greatly established his blessings.’ That is how Tang won Heaven’s blessing. Those who governed in antiquity delighted in rewarding, dreaded punishing, and never tired of caring for the people. They rewarded in spring and summer and punished in autumn and winter. When about to reward, they added dishes to their table, and so had plenty to bestow; thus we know that they delighted in rewarding. When about to punish, they gave up full meals, and with them their music; thus we know that they dreaded punishing.
     readings:
       - {lemma: 夫, pinyin: fú}
+      - {lemma: 寧, context: 寧僭, pinyin: nìng}
+      - {lemma: 寧, context: 寧其, pinyin: nìng}
+      - {lemma: 寧, context: 寧失, pinyin: nìng}
       - {lemma: 為, context: 賞為, pinyin: wèi}
       - {lemma: 為, context: 刑為, pinyin: wèi}
     variants:

@@ -123,6 +123,7 @@ paragraphs:
     english: The Marquis of Jin sent the marshal Ru Shuhou to settle the matter of Qǐ’s lands, and he did not have Lu return them all. Duke Dao’s widow said angrily, “Ru Qi has taken bribes. If the late ruler has awareness, he will not approve.” The marquis told Shuhou, who said, “Yu, Guo, Jiao, Hua, Huo, Yang, Han and Wei were all of the Ji surname, and by them Jin grew great. If not by encroaching on small states, where would it have got its land? Since Dukes Wu and Xian we have annexed many states. Who could put that right? Qǐ is a remnant of Xia and has gone over to the eastern Yi. Lu descends from the Duke of Zhou and is friendly to Jin. It would be acceptable to give Qǐ itself to Lu; what do these lands matter? Lu never fails in tribute to Jin. Its rarities arrive on time, and its ruler, ministers and grandees follow one another to our court. The scribes never stop recording it, and the treasury has no empty month. That is enough. Why starve Lu to fatten Qǐ? And if the late ruler has awareness, he would sooner blame the lady. Why should he trouble with his old servant?”
     readings:
       - {lemma: 好, pinyin: hào}
+      - {lemma: 寧, pinyin: nìng}
   - first: 009-753a.2
     last: 009-754a.1
     opening: 杞文公來

@@ -28,6 +28,7 @@ paragraphs:
     english: Mushu came out and told others, “Mengsun is going to die. I told him that Zhao Meng was just getting by, and he is even worse.” He also spoke to Jisun about Jin, but Jisun did not follow his advice. When Zhao Wenzi died, Jin’s ducal house declined, and power lay with extravagant families. Han Xuanzi headed the government but could not look after the states. Lu could not bear Jin’s demands, slander and malice multiplied, and so there came the meeting at Pingqiu.
     readings:
       - {lemma: 語, context: 語諸, pinyin: yù}
+      - {lemma: 語, context: 語晉, pinyin: yù}
   - first: 009-813a.2
     last: 009-814a.1
     opening: 齊子尾害

@@ -34,6 +34,7 @@ paragraphs:
       - {lemma: 觀, pinyin: guàn}
       - {lemma: 從, pinyin: zòng}
       - {lemma: 樂, pinyin: lè}
+      - {lemma: 寧, pinyin: nìng}
       - {lemma: 菑, pinyin: zāi, reason: {zh: 通「災」, en: 'For 災: disaster'}}
     variants:
       - lemma: 榭

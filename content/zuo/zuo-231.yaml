@@ -17,6 +17,7 @@ paragraphs:
       - {lemma: 校, context: 校以, pinyin: xiào}
       - {lemma: 校, context: 校何, pinyin: xiào}
       - {lemma: 夫, pinyin: fú}
+      - {lemma: 否, pinyin: pǐ}
       - {lemma: 道, pinyin: dǎo}
     variants:
       - lemma: 道

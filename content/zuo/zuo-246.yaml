@@ -130,6 +130,7 @@ paragraphs:
       - {lemma: 辟, context: 辟我, pinyin: pì}
       - {lemma: 辟, context: 辟詩, pinyin: pì}
       - {lemma: 辟, context: 辟書, pinyin: pì}
+      - {lemma: 寧, pinyin: nìng}
       - {lemma: 辟, context: 辟乎, pinyin: pì}
     variants:
       - lemma: 效

@@ -119,7 +119,6 @@ paragraphs:
     readings:
       - {lemma: 費, context: 以費, pinyin: bì}
       - {lemma: 費, context: 聞費, pinyin: bì}
-      - {lemma: 比, pinyin: bì}
   - first: 010-316a.20
     last: 010-317a.1
     opening: 惠伯曰吾

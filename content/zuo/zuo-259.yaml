@@ -109,6 +109,7 @@ paragraphs:
       - {lemma: 參, pinyin: shēn}
       - {lemma: 分, context: 分而, pinyin: fèn}
       - {lemma: 夫, pinyin: fú}
+      - {lemma: 載, pinyin: zǎi}
       - {lemma: 女, pinyin: rǔ}
   - first: 010-392a.64
     last: 010-394a.1

@@ -63,6 +63,7 @@ paragraphs:
       - {lemma: 罷, pinyin: pí}
       - {lemma: 歸, pinyin: kuì, reason: {zh: 通「饋」, en: 'For 饋: to present'}}
       - {lemma: 辟, pinyin: pì}
+      - {lemma: 寧, pinyin: nìng}
   - first: 010-408a.2
     last: 010-408a.19
     opening: 宣子有環

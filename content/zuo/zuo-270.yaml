@@ -29,6 +29,8 @@ paragraphs:
     opening: 楚薳越使
     vernacular: 楚國的薳越派人告訴宋國說：「我們國君聽說貴國國君有不好的臣子使他憂慮，恐怕會成為宗廟的羞恥，我們國君請求把他們接過來加以懲處。」宋元公回答說：「我沒有才能，不能討得父兄們的歡心，使貴國國君擔憂，謹拜謝他的命令。不過君臣天天交戰，貴國國君如果說『我一定要幫助臣子』，我也只有聽命。人們有句話說：『不要經過有亂事的人家門口。』貴國國君如果加恩保護敝國，不去庇護不正的人，以免鼓勵作亂者，那是我的願望。請貴國國君考慮！」
     english: 'Wei Yue of Chu sent word to Song: “Our ruler has heard that you have bad subjects who cause you sorrow. Lest they bring shame on your ancestral house, he asks to receive and punish them.” The duke replied, “Lacking ability, I could not please my elders and have caused your ruler concern. I thank him for deigning to send this message. But ruler and subjects are fighting daily, and if he says, ‘I am determined to help the subjects,’ I can only obey. People have a saying, ‘Do not pass a disorderly gate.’ If he would kindly protect our state, and not shield the dishonest and so encourage rebels, that is my hope. May he consider it!”'
+    readings:
+      - {lemma: 寧, pinyin: nìng}
   - first: 010-532a.22
     last: 010-533a.1
     opening: 楚人患之

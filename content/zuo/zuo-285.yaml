@@ -74,6 +74,8 @@ paragraphs:
     opening: 薛伯穀卒
     vernacular: 薛伯穀去世，因為是同盟國，所以《春秋》加以記載。秋季，吳國人侵襲楚國，攻打夷地，侵襲潛地、六地。楚國的沈尹戌率軍救援潛地，吳軍退走。楚軍把潛地的人遷到南岡，然後回去。吳軍又包圍弦地，左司馬戌、右司馬稽率軍救援弦地，到達豫章，吳軍又退走。這是開始採用伍子胥的計謀。
     english: Gu, Earl of Xue, died. He was a covenant ally, and so it is recorded. In autumn Wu invaded Chu, attacked Yi, and raided Qian and Lu. Xu, governor of Shen, led a Chu army to relieve Qian, and the Wu army withdrew. The Chu army moved Qian to Nangang and went home. The Wu army besieged Xian. Xu, marshal of the left, and Qi, marshal of the right, led an army to relieve it. When they reached Yuzhang, the Wu army withdrew. This was the first use of Zixu’s plan.
+    readings:
+      - {lemma: 稽, pinyin: jī}
   - first: 010-721a.2
     last: 010-722a.22
     opening: 冬邾黑肱

@@ -64,7 +64,7 @@ paragraphs:
     vernacular: 申包胥帶著秦軍到達。秦國的子蒲、子虎率領五百輛兵車來救楚國。子蒲說：「我還不瞭解吳軍的戰法。」他讓楚國人先同吳國人交戰，自己從稷地前去會合，在沂地大敗夫概王。吳國人在柏舉俘獲了薳射，薳射的兒子率領潰散的士兵跟隨子西，在軍祥打敗吳軍。秋季七月，子期、子蒲滅了唐國。九月，夫概王回到吳國，自立為王，因而同吳王交戰，被打敗，逃往楚國，成為堂谿氏。
     english: Shen Baoxu arrived with the Qin army. Zipu and Zihu of Qin led five hundred chariots to rescue Chu. Zipu said, “I do not yet know how Wu fights.” He had Chu engage Wu first, then joined them from Ji and routed Fugai at Yi. Wu had captured Wei Yi at Boju; his son led the scattered troops to follow Zixi and defeated the Wu army at Junxiang. In autumn, in the seventh month, Ziqi and Zipu extinguished Tang. In the ninth month Fugai went home and made himself ruler. He fought the king, lost, and fled to Chu, where he founded the Tangxi lineage.
     readings:
-      - {lemma: 射, pinyin: yì, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 射, pinyin: yè, reason: {zh: 人名, en: A personal name}}
   - first: 011-85a.9
     last: 011-86a.1
     opening: 吳師敗楚

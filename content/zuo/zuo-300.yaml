@@ -21,6 +21,8 @@ paragraphs:
     opening: 十二年夏
     vernacular: 十二年夏季，衛國的公孟彄攻打曹國，攻下了郊邑。回國時，滑羅負責斷後。還沒有走出曹國國境，他並不從隊列裡退到後面去。他的車夫說：「斷後卻留在隊列裡，恐怕要算沒有勇氣吧！」滑羅說：「與其空擺出勇猛的樣子，寧可被看作沒有勇氣。」
     english: In the twelfth year, in summer, Gongmeng Kou of Wey attacked Cao and took Jiao. On the way back Hua Luo had charge of the rear. Though they had not yet left Cao, he did not drop back from the column. His driver said, “To command the rear and stay in the column looks like cowardice!” Luo said, “I would rather seem a coward than make an empty show of fierceness.”
+    readings:
+      - {lemma: 寧, pinyin: nìng}
   - first: 011-221a.2
     last: 011-224a.1
     opening: 仲由為季

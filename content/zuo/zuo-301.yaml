@@ -58,6 +58,7 @@ paragraphs:
     readings:
       - {lemma: 射, pinyin: yì, reason: {zh: 人名, en: A personal name}}
       - {lemma: 與, context: 與圍, pinyin: yù}
+      - {lemma: 寧, pinyin: nìng}
       - {lemma: 說, pinyin: shuō}
   - first: 011-237a.46
     last: 011-238a.20
