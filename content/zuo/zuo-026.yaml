@@ -34,6 +34,14 @@ paragraphs:
     english: In the twelfth year, in summer, the covenant at Quchi reconciled Qǐ and Ju. The duke wished to reconcile Song and Zheng. In autumn, he made a covenant with the Duke of Song at the hill of Goudou. Song’s willingness to make peace was still uncertain, so they met again at Xu, and in winter again at Gui. The Duke of Song refused peace. Our duke therefore made a covenant with the Earl of Zheng at Wufu, led an army against Song and fought there, because Song had no good faith. The gentleman says, “If good faith does not follow, covenants are useless. The Songs say, ‘The lords make covenant upon covenant, and so disorder grows.’ It is because they lack good faith.”
     readings:
       - {lemma: 父, pinyin: fǔ}
+    variants:
+      - lemma: 屢
+        kind: textual
+        text: 婁
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》所據本作「婁盟」，「婁」是「屢」較早的寫法。
+          en: The Shiwen’s base text has 婁, the earlier spelling of 屢, “repeatedly.”
   - first: 002-187a.2
     last: 002-189a.1
     opening: 楚伐絞軍

@@ -34,6 +34,13 @@ paragraphs:
       - {lemma: 夫, context: 夫豈, pinyin: fú}
       - {lemma: 父, pinyin: fǔ}
     variants:
+      - lemma: 以濟
+        kind: textual
+        text: 以濟其水
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「亂次以濟其水」，補明楚軍渡的是鄢水。
+          en: Another copy in the Shiwen adds 其水, specifying that the army crossed the river at Yan in disorder.
       - lemma: 荒
         kind: textual
         text: 巟

@@ -50,6 +50,13 @@ paragraphs:
         note:
           zh: 《釋文》記一本作「勃」，形容興盛；後世引這句話多用「勃」，「悖」在這裡不是悖逆。
           en: The Shiwen records 勃, “vigorous,” the form usually quoted today; 悖 here does not mean “perverse.”
+      - lemma: 御
+        kind: textual
+        text: 禦
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本把公子御說的名字寫作「禦說」，他就是後來的宋桓公。
+          en: Another copy in the Shiwen writes 禦 in the name of Prince Yuyue, the future Duke Huan of Song.
     famousLines:
       - {lemma: 禹湯罪己其興也悖焉桀紂罪人其亡也忽焉, english: 'Yu and Tang blamed themselves, and they rose with vigor. Jie and Zhòu blamed others, and they perished in an instant.'}
   - first: 003-129a.2

@@ -31,6 +31,14 @@ paragraphs:
       - {lemma: 比, pinyin: bì}
       - {lemma: 見, pinyin: xiàn}
     variants:
+      - lemma: 南宮萬
+        context: 南宮萬奔
+        kind: textual
+        text: 南宮長萬
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本多一個「長」字，作「長萬」，認為是衍文。
+          en: The Shiwen records the fuller name Changwan in another copy, but judges 長 an intrusion here.
       - lemma: 見
         kind: loan
         text: 現

@@ -21,6 +21,14 @@ paragraphs:
     english: In the sixteenth year, in summer, the lords attacked Zheng on account of Song. After entering from Li, the Earl of Zheng had been slow to inform Chu. In autumn, Chu attacked Zheng as far as Li, because of this discourtesy.
     readings:
       - {lemma: 為, pinyin: wèi}
+    variants:
+      - lemma: 宋故
+        kind: textual
+        text: 為宋故
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「為宋故」，多一個「為」字，說明諸侯是替宋國出兵。
+          en: Another copy in the Shiwen adds 為, spelling out that the lords acted on Song’s behalf.
   - first: 003-180a.2
     last: 003-184a.1
     opening: 鄭伯治與

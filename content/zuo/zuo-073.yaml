@@ -63,6 +63,14 @@ paragraphs:
     opening: 夏公孫茲
     vernacular: 夏季，公孫茲到牟國去，在那裡娶妻。諸侯在首止聚會，會見周王的太子鄭，是為了設法安定周室。
     english: In summer, Gongsun Zi went to Mou and took a wife there. At Shouzhi the lords met Zheng, the king’s heir, to plan for the peace of Zhou.
+    variants:
+      - lemma: 娶
+        kind: textual
+        text: 取
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》所據本作「取焉」，用不加女旁的古字表示娶妻。
+          en: The Shiwen’s base text has 取, “took,” the older way of writing “took a wife.”
   - first: 005-87a.2
     last: 005-88a.1
     opening: 陳轅宣仲

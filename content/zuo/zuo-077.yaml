@@ -32,6 +32,14 @@ paragraphs:
         note:
           zh: 《四部叢刊》本作「拒之而已」，里克便只主張擋住狄人；作「懼」則是嚇退他們。
           en: The Sibu Congkan edition has 拒, so that Li Ke is content to hold the Di off rather than frighten them.
+      - lemma: 期
+        context: 期年
+        kind: textual
+        text: 朞
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「朞年」，專指滿一周年，讀作「基」。
+          en: Another copy in the Shiwen has 朞, read ji, specifically a full year.
   - first: 005-131a.2
     last: 005-134a.1
     opening: 秋禘而致

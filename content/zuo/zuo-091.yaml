@@ -52,3 +52,11 @@ paragraphs:
       - {lemma: 濟, context: 濟之, pinyin: jǐ}
       - {lemma: 為, pinyin: wèi}
       - {lemma: 濟, context: 濟而, pinyin: jǐ}
+    variants:
+      - lemma: 風姓
+        kind: textual
+        text: 皆風姓
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「皆風姓」，點明所列四國都姓風。
+          en: Another copy in the Shiwen adds “all,” stating that each of the four states bore the clan name Feng.

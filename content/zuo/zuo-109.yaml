@@ -85,3 +85,11 @@ paragraphs:
     opening: 殽之役晉
     vernacular: 殽山那一仗，晉國人放回秦國的主將以後，秦國的大夫和秦伯身邊的人都對秦伯說：「這次失敗，是孟明的罪過，一定要殺了他。」秦伯說：「這是我的罪過。周朝芮良夫的詩說：『大風吹來有它的路，貪心的人敗壞同類。順耳的話就應答，勸誡的話就裝醉。不任用賢良的人，反而使我做出悖謬的事。』這是由於貪心，說的就是我了。實在是我貪心而害了那一位，他有什麼罪？」仍舊讓孟明執政。
     english: After the battle of Xiao, when Jin had sent back the commanders, the grandees and attendants of Qin all told the earl, “This defeat was Mengming’s fault. You must kill him.” He said, “The fault was mine. Rui Liangfu of Zhou says in his song, ‘The great wind has its path; the greedy man ruins his kind. He answers words that please him, but at good counsel he acts drunk. He does not use the good, and instead makes us go astray.’ It came of greed, and that describes me. It was my greed that brought disaster on that gentleman. What has he done wrong?” He put him in charge of the government again.
+    variants:
+      - lemma: 俾
+        kind: textual
+        text: 卑
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》所據本作「卑」，讀同「俾」，是「使」的意思，不是卑下。
+          en: The Shiwen’s base text has 卑, read like 俾, “cause,” and not meaning “lowly.”

@@ -38,6 +38,13 @@ paragraphs:
       - {lemma: 為, pinyin: wèi}
       - {lemma: 度, pinyin: duó}
     variants:
+      - lemma: 惟彼
+        kind: textual
+        text: 維此
+        witness: shijing-241
+        note:
+          zh: 今本《詩經·皇矣》作「維此二國」，下文作「維彼四國」，「彼」「此」與這裡所引恰好互換。
+          en: The received Song “Huang yi” has “these two states” and “those four states,” the reverse of the quotation here.
       - lemma: 惟彼二國
         kind: textual
         text: 維此二國

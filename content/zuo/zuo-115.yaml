@@ -62,6 +62,15 @@ paragraphs:
       - {lemma: 舍, pinyin: shě}
       - {lemma: 適, context: 適嗣, pinyin: dí}
       - {lemma: 屬, pinyin: zhǔ}
+    variants:
+      - lemma: 適
+        context: 適嗣
+        kind: textual
+        text: 嫡
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》所據本作「嫡嗣」，指正妻所生的太子，即後來的晉靈公。
+          en: The Shiwen’s base text has 嫡, the principal wife’s heir, here the future Duke Ling.
   - first: 006-139a.29
     last: 006-139a.54
     opening: 箕鄭居守

@@ -64,6 +64,7 @@ paragraphs:
     readings:
       - {lemma: 幾, pinyin: jǐ}
       - {lemma: 音, pinyin: yìn, reason: {zh: 通「蔭」, en: 'For 蔭: shelter'}}
+      - {lemma: 鯈, pinyin: chóu, reason: {zh: 地名, en: A place name}}
       - {lemma: 為, context: 為齊, pinyin: wèi}
     variants:
       - lemma: 音

@@ -20,6 +20,13 @@ paragraphs:
     vernacular: 十六年春天，周曆正月，晉國人滅掉赤狄的甲氏和留吁。夏天，成周的宣榭失火。秋天，郯伯姬被休回魯國。冬天，大豐收。
     english: In the sixteenth year, in spring, in the king’s first month, the men of Jin extinguished the Jia tribe of the Red Di, and the Liuxu. In summer there was a fire in the Xuan Pavilion at Chengzhou. In autumn, Bo Ji of Tan came home. In winter there was a great harvest.
     variants:
+      - lemma: 榭
+        kind: textual
+        text: 謝
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》所據本把失火的宣榭寫作「宣謝」。
+          en: The Shiwen’s base text writes the hall that burned as 宣謝, without the wood radical.
       - lemma: 火
         kind: textual
         text: 災

@@ -36,6 +36,13 @@ paragraphs:
       - {lemma: 見, context: 見對, pinyin: xiàn}
       - {lemma: 賈, pinyin: gǔ}
     variants:
+      - lemma: 憾
+        kind: textual
+        text: 感
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》所據本作「釋感」，「感」讀同「憾」，指怨恨。
+          en: The Shiwen’s base text has 感, read han like 憾, for the resentment that Qi vents.
       - lemma: 禽
         kind: loan
         text: 擒

@@ -113,3 +113,10 @@ paragraphs:
         note:
           zh: 《釋文》指出《公羊傳》作「喜時」；「欣」「喜」義近，都指曹國的子臧。
           en: The Shiwen notes that the Gongyang calls him Xishi. The two first characters are near synonyms, and both name Zizang of Cao.
+      - lemma: 欣時
+        kind: textual
+        text: 喜時
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》指出《公羊傳》把曹國這位公子的名字寫作「喜時」。
+          en: The Shiwen notes that the Gongyang Commentary calls this prince of Cao Xishi.

@@ -115,14 +115,6 @@ paragraphs:
       - {lemma: 陳, context: 不陳, pinyin: zhèn}
       - {lemma: 陳, context: 陳不, pinyin: zhèn}
       - {lemma: 陳, context: 在陳, pinyin: zhèn}
-    variants:
-      - lemma: 匄
-        kind: textual
-        text: 丏
-        witness: jingdian-shiwen
-        note:
-          zh: 《釋文》記別本把范匄的名字寫作「丏」，即「丐」字。
-          en: The Shiwen records another copy that writes Fan Gai’s name with a form of 丐.
   - first: 008-359a.2
     last: 008-359a.33
     opening: 楚子登巢

@@ -47,6 +47,14 @@ paragraphs:
     readings:
       - {lemma: 父, context: 父為, pinyin: fǔ}
       - {lemma: 父, context: 父而, pinyin: fǔ}
+    variants:
+      - lemma: 配
+        kind: textual
+        text: 妃
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》所據本作「妃胡公」，「妃」讀同「配」，即許配。
+          en: 'The Shiwen’s base text has 妃, read pei: the king gave his daughter in marriage to Duke Hu.'
   - first: 009-616a.22
     last: 009-616a.43
     opening: 夏氏之亂

@@ -65,6 +65,14 @@ paragraphs:
     opening: 初宋芮司
     vernacular: 當初，宋國的芮司徒生了個女兒，皮膚發紅，身上長毛，就把她丟在堤下，共姬的侍妾把她撿進宮來，取名叫棄。她長大後很美。宋平公晚上進宮向母親問安，共姬留他吃飯。平公見到棄，盯著她看，覺得美極了。共姬就把她送給平公做侍妾，她受到寵愛，生了佐，佐相貌醜而性情和順。太子痤相貌美而性情兇狠，左師向戌對他又怕又恨。宦官惠牆伊戾是太子宮中的總管，卻不受寵信。
     english: Earlier, Minister Rui of Song had a daughter born red and hairy and abandoned her below a dike. A maid of Gong Ji brought her in and named her Qi, “Abandoned.” She grew up beautiful. Duke Ping came to pay his evening respects, and Gong Ji gave him a meal. He saw Qi, gazed at her, and found her exceptional. Gong Ji placed her among his women. She won favor and bore Zuo, who was ugly but gentle. The heir Cuo was handsome but harsh, and Xiang Xu of He, the preceptor of the left, feared and hated him. The eunuch Huiqiang Yili was the heir’s household master but had no favor with him.
+    variants:
+      - lemma: 牆
+        kind: textual
+        text: 廧
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》所據本把伊戾的氏寫作「惠廧」，讀音同「牆」。
+          en: The Shiwen’s base text writes the eunuch’s family name Huiqiang with 廧.
   - first: 009-652a.22
     last: 009-652a.57
     opening: 秋楚客聘

@@ -53,6 +53,15 @@ paragraphs:
     readings:
       - {lemma: 予, pinyin: yǔ}
       - {lemma: 見, context: 見疏, pinyin: xiàn}
+    variants:
+      - lemma: 卞
+        context: 卞使
+        kind: textual
+        text: 弁
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》所據本把季武子奪取的魯邑寫作「弁」。
+          en: The Shiwen’s base text writes the Lu town that Ji Wuzi seized as 弁.
   - first: 009-746a.2
     last: 009-747a.1
     opening: 葬靈王鄭

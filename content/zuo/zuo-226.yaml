@@ -75,11 +75,14 @@ paragraphs:
       - {lemma: 食, context: 食輿, pinyin: sì}
       - {lemma: 與, context: 與於, pinyin: yù}
       - {lemma: 與, context: 與疑, pinyin: yù}
+      - {lemma: 有, context: 有四, pinyin: yòu}
   - first: 009-779a.26
     last: 009-780a.1
     opening: 史趙曰亥
     vernacular: 史趙說：「『亥』字是『二』字作頭，三個『六』字作身，把『二』拿下來放在身旁，就是他活過的日數。」士文伯說：「那麼是二萬六千六百六十天了。」趙孟問他那個縣的大夫是誰，原來就是自己的下屬。於是召見老人，向他道歉說：「我沒有才能，擔負著國君的大事，由於晉國憂患很多，沒能任用您，使您屈居在泥塗之中這麼久，這是我的罪過。謹為我的無能向您道歉。」於是要給他官職，讓他協助處理政事。老人以年老推辭。趙孟就給他田地，讓他為國君管理衣物，做絳縣的縣師，並且撤掉了徵發他服役的輿尉。
     english: 'The scribe Zhao said, “The character hai has a two for its head and sixes for its body. Bring the two down beside the body, and that is the number of his days.” Shi Wenbo said, “Then it is twenty-six thousand six hundred and sixty.” Zhao Meng asked who his district grandee was and found it was one of his own subordinates. He summoned the old man and apologized: “I am without ability, yet bear our ruler’s great affairs. With Jin’s many worries, I have failed to employ you and have left you humbled in the mud for a long time. The fault is mine. I apologize for my incompetence.” He offered him office, to assist in government, but the man declined because of age. So he gave him land, put him in charge of the ruler’s wardrobe, and made him overseer of Jiang district. He dismissed the officer who had conscripted him.'
+    readings:
+      - {lemma: 有, context: 有六, pinyin: yòu}
   - first: 009-780a.2
     last: 009-781a.1
     opening: 於是魯使

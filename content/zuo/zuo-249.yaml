@@ -78,3 +78,11 @@ paragraphs:
     readings:
       - {lemma: 朝, context: 朝史, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 朝, context: 朝曰, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
+    variants:
+      - lemma: 何建
+        kind: textual
+        text: 可建
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「可建」，反問就變成了肯定，與下句「建非嗣也」不大連貫。
+          en: Another copy in the Shiwen has 可, “may set up,” turning the question into a statement that fits the next sentence poorly.

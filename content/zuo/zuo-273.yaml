@@ -86,15 +86,6 @@ paragraphs:
       - {lemma: 妻, pinyin: qì}
       - {lemma: 從, pinyin: zòng}
       - {lemma: 喪, pinyin: sàng}
-    variants:
-      - lemma: 憂
-        context: 憂矣
-        kind: textual
-        text: 悲
-        witness: shijing-264
-        note:
-          zh: 今本《詩經·瞻卬》「人之云亡」之下，一章作「心之憂矣」，另一處作「心之悲矣」。
-          en: In the received Song “Zhan yang,” the line “the men are gone” is followed once by “the heart is grieved” and once by 悲, “sorrowful.”
   - first: 010-597a.2
     last: 010-598a.32
     opening: 夏會于黃
