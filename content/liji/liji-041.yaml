@@ -28,8 +28,10 @@ paragraphs:
       - {lemma: 奉, context: 奉中, pinyin: pěng}
       - {lemma: 哨, context: 哨壺請, pinyin: qiào, reason: {zh: 歪斜不正, en: Crooked}}
       - {lemma: 樂, context: 樂賓, pinyin: lè}
+      - {lemma: 重, context: 重以樂敢辭, pinyin: chóng}
       - {lemma: 樂, context: 樂敢辭, pinyin: lè}
       - {lemma: 哨, occurrence: 2, pinyin: qiào, reason: {zh: 歪斜不正, en: Crooked}}
+      - {lemma: 重, context: 重以樂敢固, pinyin: chóng}
       - {lemma: 樂, context: 樂敢固, pinyin: lè}
       - {lemma: 哨, occurrence: 3, pinyin: qiào, reason: {zh: 歪斜不正, en: Crooked}}
       - {lemma: 般, context: 人般, pinyin: pán, reason: {zh: 通「盤」, en: 'For 盤: to turn'}}

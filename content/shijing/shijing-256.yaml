@@ -61,6 +61,7 @@ paragraphs:
     vernacular: 到了如今，卻使政事迷亂。敗壞了自己的德行，沉溺在酒裡。你只知道縱情享樂，不想想自己繼承的是什麼。不去廣求先王之道，來奉行那英明的法度。
     readings:
       - {lemma: 湛, context: 湛于, pinyin: dān}
+      - {lemma: 女, pinyin: rǔ}
       - {lemma: 共, pinyin: gǒng, reason: {zh: 通「拱」, en: 'For 拱: to uphold'}}
     variants:
       - lemma: 湛

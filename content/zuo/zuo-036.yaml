@@ -38,6 +38,7 @@ paragraphs:
     english: 'In the fourth year, in spring, in the king’s third month, King Wu of Chu drew up the Chu battle array and issued halberds to his troops, to attack Sui. About to purify himself, he went in and told his consort Deng Man, “My heart is unsteady.” She sighed, “The king’s allotted fortune is spent. What is full begins to sway: that is Heaven’s Way. The former rulers must know it, and so on the eve of war, as you are about to issue great orders, they shake your heart. If the troops suffer no loss and the king expires on the march, it will be the state’s good fortune.” The king set out, and died beneath an elm. Dou Qi, the prime minister, and Qu Zhong, the mo’ao, cleared a road, bridged the Zha River and built a camp facing Sui. The men of Sui were afraid and sued for peace. The mo’ao entered in the king’s name, made a covenant with the Marquis of Sui, proposed a meeting at the bend of the Han River, and withdrew. Only after crossing the Han did they announce the death.'
     readings:
       - {lemma: 齊, pinyin: zhāi}
+      - {lemma: 重, pinyin: chóng}
   - first: 003-44a.2
     last: 003-45a.1
     opening: 紀侯不能

@@ -121,6 +121,7 @@ paragraphs:
     vernacular: 楚子登上巢車，瞭望晉軍。子重派太宰伯州犁侍立在楚王身後。楚王說：「兵車向左右奔馳，是做什麼？」伯州犁說：「是召集軍官。」「都聚集到中軍了。」伯州犁說：「是一起商議。」「帳幕張開了。」伯州犁說：「是在先君的神位前虔誠地占卜。」「帳幕撤掉了。」伯州犁說：「是要發布命令。」「喧鬧得厲害，而且塵土飛揚起來了。」伯州犁說：「是要填井平灶，排列陣勢。」「都上車了，車左車右又拿著兵器下來了。」伯州犁說：「是聽誓師的命令。」「要打了嗎？」伯州犁說：「還不能知道。」「上了車，車左車右又都下來了。」伯州犁說：「是作戰前的祈禱。」
     english: The Viscount of Chu climbed a tower wagon to view the Jin army, and Zichong had the grand steward Bo Zhouli stand behind him. The king said, “They are galloping left and right. Why?” “They are summoning the officers.” “They have all gathered in the central army.” “They are taking counsel.” “They have put up a tent.” “They are reverently divining before their former rulers.” “They have taken the tent down.” “They are about to issue orders.” “There is a great din, and dust is rising.” “They are going to fill the wells, level the stoves and form ranks.” “They have all mounted, and now the men on left and right are getting down with their weapons.” “They are hearing the oath.” “Will they fight?” “One cannot tell yet.” “They mounted, and the men on left and right have all got down again.” “That is the prayer before battle.”
     readings:
+      - {lemma: 重, pinyin: chóng}
       - {lemma: 行, pinyin: háng}
     variants:
       - lemma: 巢
@@ -193,6 +194,8 @@ paragraphs:
       - {lemma: 中, pinyin: zhòng}
       - {lemma: 鍼, pinyin: qián}
       - {lemma: 夫, pinyin: fú}
+      - {lemma: 重, context: 重也, pinyin: chóng}
+      - {lemma: 重, context: 重問, pinyin: chóng}
       - {lemma: 好, context: 好以眾, pinyin: hào}
       - {lemma: 好, context: 好以暇, pinyin: hào}
   - first: 008-365a.22
@@ -201,8 +204,10 @@ paragraphs:
     vernacular: 晉侯答應了。欒鍼派使者拿著酒器盛了酒，到子重那裡，說：「我們國君缺少人手，讓欒鍼拿著矛侍奉，因此不能親自來犒勞您的隨從，派我代為送酒。」子重說：「那位先生曾經在楚國同我說過一番話，必定是為了這個緣故。他的記性不是很好嗎？」他接過酒喝了，放走使者，又擂起鼓來。這一仗從早晨開始，直到星星出來還沒有結束。子反命令軍官查點傷員，補充步兵和車兵，修理鎧甲兵器，陳列戰車馬匹，雞叫就吃飯，只等命令。
     english: The duke agreed. Luan Qian sent an envoy with a flask of wine to Zichong, saying, “Our ruler is short of men and has Qian attending him with a spear, so he cannot come to refresh your followers. He has sent me to offer this drink in his place.” Zichong said, “That gentleman once talked with me in Chu; that must be the reason. What a good memory he has!” He took it and drank, let the envoy go and resumed his drumming. They had begun fighting at dawn and had not finished when the stars appeared. Zifan ordered his officers to check the wounded, fill up the infantry and chariot crews, repair armor and weapons, inspect chariots and horses, eat at cockcrow and await orders.
     readings:
+      - {lemma: 重, context: 重曰寡, pinyin: chóng}
       - {lemma: 鍼, pinyin: qián}
       - {lemma: 從, pinyin: zòng}
+      - {lemma: 重, context: 重曰夫, pinyin: chóng}
       - {lemma: 識, pinyin: zhì}
   - first: 008-366a.8
     last: 008-368a.1
@@ -219,6 +224,8 @@ paragraphs:
     opening: 楚師還及
     vernacular: 楚軍回國，到達瑕地，楚王派人對子反說：「先大夫子玉使軍隊覆滅的那一次，國君不在軍中。這次您不要認為是自己的過錯，這是我的罪過。」子反拜了兩拜，叩頭說：「君王賜臣一死，死了也不朽。臣的士兵確實逃跑了，這是臣的罪過。」子重派人對子反說：「當初那位喪失軍隊的人是什麼結局，你也聽說過了。何不自己考慮一下！」子反回答說：「即使沒有先大夫的先例，大夫這樣命令我，我怎敢不顧道義？我喪失了君王的軍隊，怎敢忘記一死？」楚王派人去阻止，沒有趕上，子反已經自殺了。
     english: 'When the Chu army reached Xia on its way home, the king sent word to Zifan: “When our former minister lost his army, the ruler was not present. Do not think this your fault. The guilt is mine.” Zifan bowed twice with his head to the ground and said, “If you grant me death, I shall die but not decay. It was my troops who ran, and the guilt is mine.” Zichong sent word to him: “You have heard about the man who lost an army before. Why not think it over?” He replied, “Even without that precedent, if you command me, dare I do what is not right? I have lost our ruler’s army. Dare I forget that I must die?” The king sent to stop him, but he was dead before the messenger arrived.'
+    readings:
+      - {lemma: 重, pinyin: chóng}
   - first: 008-369a.2
     last: 008-370a.1
     opening: 戰之日齊

@@ -96,6 +96,7 @@ paragraphs:
     english: The duke gave him wine and rich gifts, extending to his followers. The marshal did the same. Zhang Gai thought it strange and said, “There must be a reason.” He had Zipi, that is, Hua Chu, question Yiliao at sword point, and Yiliao told him everything. Zhang Gai wanted to kill Duoliao. Zipi said, “The marshal is old, and Deng’s exile was hard enough on him. Better to go into exile than add to it.” In the fifth month, on the day bingshen, Zipi was going to see the marshal before leaving when he met Duoliao driving him to court. Zhang Gai could not contain his anger. With Zipi, Jiu Ren and Zheng Pian he killed Duoliao, forced the marshal into revolt, and called back the exiles. On the day renyin the Huas and Xiangs entered. Yue Daxin, Feng Qian and Hua Keng resisted them at Heng. The Huas lived by the Lu Gate and revolted with the South Ward. In the sixth month, on the day gengwu, Song fortified the old wall and the Mulberry Grove Gate and manned them.
     readings:
       - {lemma: 從, pinyin: zòng}
+      - {lemma: 重, pinyin: chóng}
       - {lemma: 見, pinyin: xiàn}
       - {lemma: 勝, pinyin: shēng}
       - {lemma: 任, pinyin: rén, reason: {zh: 人名, en: A personal name}}

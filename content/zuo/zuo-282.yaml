@@ -124,7 +124,7 @@ paragraphs:
     vernacular: 獻子問：「社稷和五祀，是哪一代的五官？」蔡墨回答說：「少皞氏有四個弟弟，叫重、該、脩、熙，能夠管理金、木和水。於是讓重做句芒，該做蓐收，脩和熙做玄冥，世世代代不失職，幫助窮桑氏成就功業，這是其中的三祀。顓頊氏有個兒子叫犂，做祝融；共工氏有個兒子叫句龍，做后土，這是其中的兩祀。后土就是社神；稷，是田官之長。烈山氏的兒子叫柱，做稷，夏朝以前祭祀他。周的始祖棄也做過稷，商朝以來祭祀他。」
     english: Xianzi asked, “Whose five officers are those of the altars and the five sacrifices?” He replied, “Shaohao had four younger brothers, Chong, Gai, Xiu and Xi, who were skilled with metal, wood and water. He made Chong Goumang, Gai Rushou, and Xiu and Xi Xuanming. For generations they did not fail in their duties, and they brought success to Qiongsang. These are three of the sacrifices. Zhuanxu had a son called Li, who was Zhurong. Gonggong had a son called Goulong, who was Houtu. These are the other two. Houtu is the god of soil. The god of grain was the director of fields. Lieshan had a son called Zhu, who was god of grain and was worshiped in Xia and before. Qi of Zhou was also god of grain, and has been worshiped since Shang.”
     readings:
-      - {lemma: 重, context: 重曰, pinyin: chóng, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 重, context: 重曰, pinyin: chóng}
       - {lemma: 重, context: 重為, pinyin: chóng, reason: {zh: 人名, en: A personal name}}
     variants:
       - lemma: 烈
