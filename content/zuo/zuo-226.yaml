@@ -136,3 +136,11 @@ paragraphs:
     english: In the sixth month Zichan of Zheng went to Chen to attend a covenant. He returned and reported, and told the grandees, “Chen is a doomed state. We cannot ally with it. It stores grain and repairs its walls, relying on these two things, but does not care for its people. Its ruler is weakly rooted, its princes are extravagant, its heir is lowly, its grandees are arrogant, and orders issue from many gates. Wedged between great states, can it fail to perish? It will not last ten years.” In autumn, in the seventh month, Shu Gong went to Song for the burial of Gong Ji.
     readings:
       - {lemma: 敖, pinyin: ào}
+    variants:
+      - lemma: 敖
+        kind: textual
+        text: 慠
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「慠」，即傲慢；服虔本則作「放」，解作放縱。
+          en: Another copy in the Shiwen has 慠, “arrogant”; Fu Qian’s text had 放, “dissolute.”

@@ -34,14 +34,6 @@ paragraphs:
     english: 'Jiao Ju said, “What the six kings and two dukes did was all to show the lords ritual, and that is why the lords obeyed. Jie of Xia held the meeting at Reng, and Youmin revolted. Zhòu of Shang held the muster at Li, and the eastern Yi revolted. You of Zhou held the covenant at Taishi, and the Rong and Di revolted. All these showed the lords arrogance, and that is why the lords cast off their commands. Now you are too arrogant. Surely you will not succeed!” The king would not listen. Zichan saw the preceptor of the left and said, “I am no longer worried about Chu. Arrogant and deaf to advice, he will not last more than ten years.” The preceptor said, “Yes. Without ten years of extravagance, his wickedness will not reach far. When it has reached far, he will be abandoned. It is the same with goodness: when virtue has reached far, one rises.”'
     readings:
       - {lemma: 夫, pinyin: fú}
-    variants:
-      - lemma: 狄
-        kind: textual
-        text: 翟
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所據古本引這句話作「戎翟」，「翟」是「狄」的另一種寫法。
-          en: placeholder
   - first: 010-107a.2
     last: 010-107a.28
     opening: 秋七月楚

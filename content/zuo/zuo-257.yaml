@@ -74,6 +74,13 @@ paragraphs:
         note:
           zh: 《釋文》記別本作「匍」，「蒲伏」就是「匍匐」，指伏地爬行。
           en: The Shiwen records 匍; 蒲伏 is the word usually written 匍匐, “to crawl.”
+      - lemma: 蒲伏
+        kind: textual
+        text: 匍伏
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「匍」，又作「扶」，都是記「匍匐」這個詞的音，即伏地爬行。
+          en: The Shiwen records 匍 and 扶 in other copies, all spellings of one word for crawling on the ground.
       - lemma: 伏
         kind: textual
         text: 匐
@@ -89,14 +96,6 @@ paragraphs:
     readings:
       - {lemma: 為, context: 無為, pinyin: wèi}
       - {lemma: 樂, context: 樂者, pinyin: lè}
-    variants:
-      - lemma: 只
-        kind: textual
-        text: 㫖
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所據永懷堂本作「樂旨君子」，與今本《詩經》的「樂只」不同。
-          en: placeholder
   - first: 010-356a.2
     last: 010-359a.1
     opening: 鮮虞人聞
