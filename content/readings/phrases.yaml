@@ -13,7 +13,7 @@
 - { phrase: 大伯, pinyin: tài bó }
 - { phrase: 大姬, pinyin: tài jī }
 - { phrase: 大甲, pinyin: tài jiǎ }
-- { phrase: 大蔟, pinyin: tài cù }
+- { phrase: 大蔟, pinyin: tài còu }
 - { phrase: 大皞, pinyin: tài hào }
 - { phrase: 大宮, pinyin: tài gōng }
 - { phrase: 大羹, pinyin: tài gēng }
