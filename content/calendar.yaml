@@ -1,4 +1,5 @@
-# Occasions and the passages that suit them. A season starts on its date and lasts until the next one.
+# Occasions and the passages that suit them, the most fitting first.
+# A season starts on its date and lasts until the next one.
 - id: start-of-spring
   kind: solarTerm
   name: { zh: 立春, en: Start of Spring }

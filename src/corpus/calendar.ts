@@ -11,6 +11,7 @@ export interface CalendarHint {
   kind: OccasionKind;
   occasionId: string;
   name: BilingualText;
+  /** The most fitting passage first. */
   passageIds: string[];
 }
 
@@ -24,7 +25,7 @@ export async function getCalendarHints(
     Omit<CalendarHint, 'name' | 'passageIds'> & BilingualText & { passageIds: string }
   >(
     `SELECT date, hint.kind, occasion_id AS occasionId, ${getScriptColumn(corpus, 'name_zh')} AS zh, name_en AS en,
-       (SELECT json_group_array(passage_id ORDER BY passage_id) FROM occasion_passage WHERE occasion_id = occasion.id) AS passageIds
+       (SELECT json_group_array(passage_id ORDER BY sort_order) FROM occasion_passage WHERE occasion_id = occasion.id) AS passageIds
      FROM (
        SELECT * FROM calendar_hint WHERE kind IN ('festival', 'solarTerm', 'season') AND date BETWEEN ? AND ?
        UNION ALL

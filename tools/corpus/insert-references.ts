@@ -32,8 +32,9 @@ export function insertOccasions(
 ): void {
   for (const { id, kind, name, passages, dates } of occasions) {
     insertRow('occasion', { id, kind, ...createBilingualColumns(simplifier, 'name', name) });
-    for (const passageId of passages)
-      insertRow('occasion_passage', { occasion_id: id, passage_id: passageId });
+    for (const [index, passageId] of passages.entries()) {
+      insertRow('occasion_passage', { occasion_id: id, passage_id: passageId, sort_order: index });
+    }
     for (const date of dates) insertRow('calendar_hint', { date, kind, occasion_id: id });
   }
 }

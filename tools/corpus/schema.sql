@@ -145,6 +145,8 @@ CREATE TABLE occasion (
 CREATE TABLE occasion_passage (
   occasion_id TEXT NOT NULL REFERENCES occasion,
   passage_id TEXT NOT NULL REFERENCES passage,
+  -- The most fitting passage comes first.
+  sort_order INTEGER NOT NULL,
   PRIMARY KEY (occasion_id, passage_id)
 ) WITHOUT ROWID;
 

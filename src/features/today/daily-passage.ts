@@ -46,7 +46,9 @@ export function selectDailyPassage(
   const hint =
     rankHints(date, options, hints).find((candidate) => filterToPool(candidate).length > 0) ?? null;
   const candidates = hint ? filterToPool(hint) : pool;
-  const passageId = candidates[hashDate(date) % candidates.length];
+  // A single day gets its most fitting passage; a season and the whole pool vary from day to day.
+  const isSingleDay = hint !== null && hint.kind !== 'season';
+  const passageId = candidates[isSingleDay ? 0 : hashDate(date) % candidates.length];
   if (passageId === undefined) throw new Error(`the daily pool is empty on date=${date}`);
   return { date, passageId, hint };
 }

@@ -18,6 +18,13 @@ test('White Dew picks 蒹葭', async () => {
   });
 });
 
+test.each(['2026-10-23', '2027-10-23', '2028-10-23'])(
+  'Frost’s Descent on %s picks its most fitting passage',
+  async (date) => {
+    expect((await getPick(date, ALL_ON)).passageId).toBe('shijing-129');
+  },
+);
+
 test('a festival outranks a solar term', async () => {
   // In 2038 the Spring Festival and the Start of Spring both fall on 4 February.
   expect((await getPick('2038-02-04', ALL_ON)).hint.occasionId).toBe('spring-festival');
