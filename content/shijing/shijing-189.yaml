@@ -41,6 +41,8 @@ paragraphs:
       - {last: 018-53a.3, translation: 28-29}
       - {last: 018-54a.1, translation: 30-32}
     vernacular: 把築牆的夾板捆得緊緊的，夯土的聲音橐橐響。風雨被擋在外面，鳥鼠被趕得遠遠的，這是君子安居的地方。
+    readings:
+      - {lemma: 芋, pinyin: yǔ, reason: {zh: 通「宇」, en: 'For 宇: to shelter'}}
     variants:
       - lemma: 芋
         kind: textual

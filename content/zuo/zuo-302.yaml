@@ -79,8 +79,6 @@ paragraphs:
       - {lemma: 行, context: 行前, pinyin: háng}
       - {lemma: 屬, context: 屬之, pinyin: zhǔ}
       - {lemma: 將, pinyin: jiàng}
-      - {lemma: 夫, context: 里夫, pinyin: fú}
-      - {lemma: 夫, context: 曰夫, pinyin: fú}
       - {lemma: 唯, pinyin: wěi}
     variants:
       - lemma: 剄

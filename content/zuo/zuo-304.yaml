@@ -29,7 +29,6 @@ paragraphs:
     vernacular: 吳王夫差在夫椒打敗越國，是為了報復檇李那一仗。接著攻入越國。越王帶著五千名披甲持盾的士兵退守會稽山，派大夫文種通過吳國的太宰嚭去求和。吳王準備答應。伍員說：「不可以。下臣聽說：『樹立德行，最好是不斷培植；去除禍害，最好是除得乾淨。』從前有過國的澆殺了斟灌的國君，又攻打斟鄩，滅了夏王相。相的妻子后緡正懷著身孕，從牆洞裡逃出去，回到娘家有仍國，在那裡生下少康。少康後來做了有仍的牧正，痛恨澆，又能對他保持戒備。澆派椒去搜尋少康，少康逃到有虞國，做了那裡的庖正，才躲過了禍害。虞君思於是把姚家的兩個女兒嫁給他，把綸邑封給他，他有十里見方的田地，有五百人的部眾。
     english: Fuchai, King of Wu, defeated Yue at Fujiao in revenge for Zuili and went on to enter Yue. The Viscount of Yue held out on Mount Kuaiji with five thousand armored shield-bearers and sent the grandee Zhong to sue for peace through Pi, Wu’s grand steward. The Viscount of Wu was about to agree. Wu Yun said, “You must not. I have heard, ‘In planting virtue, nothing is better than to keep it growing; in removing a disease, nothing is better than to be thorough.’ Long ago Ao of Guo killed the lord of Zhenguan, attacked Zhenxun, and destroyed Xiang, king of Xia. Queen Min, who was pregnant, escaped through a hole in the wall, went home to Reng, and there bore Shaokang. He became chief herdsman of Reng, hating Ao and ever on guard against him. When Ao sent Jiao to hunt for him, he fled to Yu and became its chief cook, and so escaped harm. Si of Yu then gave him two daughters of the Yao clan as wives and settled him at Lun, where he had land ten li square and five hundred men.
     readings:
-      - {lemma: 夫, context: 夫差, pinyin: fú}
       - {lemma: 夫, context: 夫椒, pinyin: fú}
       - {lemma: 楯, pinyin: dùn, reason: {zh: 通「盾」, en: 'For 盾: shield'}}
       - {lemma: 過, pinyin: guō, reason: {zh: 國名、族名, en: The name of a state or people}}
@@ -93,7 +92,6 @@ paragraphs:
     readings:
       - {lemma: 艾, pinyin: yì, reason: {zh: 通「刈」, en: 'For 刈: to mow down'}}
       - {lemma: 暴, pinyin: pù}
-      - {lemma: 夫, pinyin: fú}
   - first: 012-12a.2
     last: 012-13a.1
     opening: 齊侯衛侯
@@ -115,7 +113,6 @@ paragraphs:
     english: “He cared diligently for his people and shared their toil and their rest. So they did not grow weary, and they knew that if they died it would not be for nothing. Our late grandee Zichang did the opposite, and that is why we were beaten. Now I hear that wherever Fuchai halts there must be terraces, pavilions and ponds, and wherever he sleeps there must be consorts and concubines. Even on a day’s journey, his every wish must be met and his playthings must come along. He collects rarities and lives for spectacles and pleasure. He looks on his people as enemies and finds new uses for them every day. He has already defeated himself. How could he defeat us?”
     readings:
       - {lemma: 罷, pinyin: pí, reason: {zh: 通「疲」, en: 'For 疲: exhausted'}}
-      - {lemma: 夫, context: 夫差, pinyin: fú}
       - {lemma: 好, pinyin: hào}
       - {lemma: 樂, pinyin: lè}
       - {lemma: 夫, context: 夫先, pinyin: fú}

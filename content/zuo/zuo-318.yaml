@@ -32,8 +32,6 @@ paragraphs:
     opening: 十三年春
     vernacular: 十三年春，宋國的向魋去救援本國的軍隊。鄭國的子賸派人通告全軍說：「抓到桓魋的有賞。」向魋就逃回去了。鄭軍於是在喦地殲滅宋軍，俘獲成讙、郜延。把那六個城邑空出來，兩國都不佔有。夏天，哀公在黃池與單平公、晉定公、吳王夫差會見。
     english: In the thirteenth year, in spring, Xiang Tui of Song went to rescue its army. Zisheng of Zheng had it proclaimed, “There is a reward for whoever takes Huan Tui,” and Tui fled home. Zheng then captured Song’s army at Yan, taking Cheng Huan and Gao Yan, and left the six towns empty. In summer the duke met Duke Ping of Shan, Duke Ding of Jin and Fuchai of Wu at Huangchi.
-    readings:
-      - {lemma: 夫, pinyin: fú}
   - first: 012-230a.2
     last: 012-231a.1
     opening: 六月丙子
