@@ -93,7 +93,6 @@ paragraphs:
     vernacular: 上天引導人民，像壎和篪一樣相和。像璋和圭一樣相合，像拿東西、提東西一樣容易。提起來不必另外費力，引導人民是很容易的。人民已多有邪僻的行為，你們不要自己再立下邪僻的榜樣。
     readings:
       - {lemma: 辟, context: 辟無, pinyin: pì}
-      - {lemma: 辟, context: 立辟, pinyin: pì}
     variants:
       - lemma: 牖
         context: 之牖
