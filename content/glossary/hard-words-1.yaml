@@ -2911,3 +2911,2976 @@
   en: In 旻天, Heaven above.
   usage:
     - { passage: shijing-195, lemma: 旻天 }
+- head: 疢
+  reading: chèn
+  zh: 熱病，疾病。
+  en: Fever; illness.
+  usage:
+    - { passage: shijing-197, lemma: 矣疢如 }
+- head: 斐
+  reading: fěi
+  zh: 有文采；姓氏。
+  en: Elegant, patterned; a surname.
+  usage:
+    - { passage: liji-043, lemma: 有斐君子終 }
+    - { passage: zuo-209, lemma: 初斐豹 }
+- head: 庾
+  reading: yǔ
+  zh: 露天的穀堆；姓氏。
+  en: An outdoor grain stack; a surname.
+  usage:
+    - { passage: shijing-209, lemma: 我庾維 }
+    - { passage: zuo-197, lemma: 於庾公 }
+- head: 爨
+  reading: cuàn
+  zh: 燒火做飯；灶。
+  en: To cook over a fire; a stove.
+  usage:
+    - { passage: zuo-311, lemma: 而爨猶 }
+    - { passage: shijing-209, lemma: 執爨踖 }
+- head: 菹
+  reading: zū
+  zh: 醃菜，醃漬。
+  en: Pickles; to pickle.
+  usage:
+    - { passage: shijing-210, lemma: 是菹獻 }
+- head: 俶
+  reading: chù
+  zh: 開始；營造。
+  en: To begin; to build.
+  usage:
+    - { passage: shijing-290, lemma: 耜俶載 }
+    - { passage: shijing-259, lemma: 有俶其 }
+- head: 郵
+  reading: yóu
+  zh: 通「尤」，過失；田間廬舍；地名用字。
+  en: A fault (for 尤); a field hut; used in names.
+  usage:
+    - { passage: shijing-220, lemma: 其郵 }
+    - { passage: liji-012, lemma: 及郵表 }
+    - { passage: zuo-202, lemma: 走郵棠 }
+- head: 炮
+  reading: páo
+  zh: 裹燒，燒烤。
+  en: To roast in a wrapping; to burn.
+  usage:
+    - { passage: shijing-231, lemma: 首炮之 }
+    - { passage: zuo-279, lemma: 尹炮之 }
+- head: 麓
+  reading: lù
+  zh: 山腳。
+  en: The foot of a mountain.
+  usage:
+    - { passage: shijing-239, lemma: 旱麓榛 }
+- head: 奐
+  reading: huàn
+  zh: 華美；「伴奐」，閒適；人名。
+  en: Splendid; in 伴奐, at leisure; a personal name.
+  usage:
+    - { passage: liji-004, lemma: 哉奐焉 }
+    - { passage: shijing-252, lemma: 伴奐爾 }
+    - { passage: zuo-219, lemma: 孔奐蔡 }
+- head: 漏
+  reading: lòu
+  zh: 滲漏，洩露；「屋漏」，室內西北角。
+  en: To leak; in 屋漏, the northwest corner of a room.
+  usage:
+    - { passage: zhouyi-048, lemma: 敝漏 }
+    - { passage: shijing-256, lemma: 屋漏 }
+- head: 漏
+  reading: lóu
+  zh: 通「螻」，肉有螻蛄般的臭味。
+  en: Smelling of mole crickets, of meat (for 螻).
+  usage:
+    - { passage: liji-013, lemma: 臂漏雛 }
+- head: 吐
+  reading: tǔ
+  zh: 吐出。
+  en: To spit out.
+  usage:
+    - { passage: shijing-260, lemma: 則吐之 }
+- head: 騷
+  reading: sāo
+  zh: 擾動，急迫；「蒲騷」，地名。
+  en: Agitated, hasty; in 蒲騷, a place name.
+  usage:
+    - { passage: shijing-263, lemma: 繹騷 }
+    - { passage: zuo-025, lemma: 蒲騷將 }
+- head: 噫
+  reading: yī
+  zh: 嘆詞。
+  en: Ah!
+  usage:
+    - { passage: liji-004, lemma: 曰噫 }
+- head: 噫
+  reading: ài
+  zh: 飽後打嗝。
+  en: To belch.
+  usage:
+    - { passage: liji-013, lemma: 噦噫嚏 }
+- head: 球
+  reading: qiú
+  zh: 美玉；玉磬。
+  en: Fine jade; a jade chime.
+  usage:
+    - { passage: shujing-006, lemma: 惟球琳 }
+    - { passage: shujing-005, lemma: 鳴球搏 }
+- head: 窈
+  reading: yǎo
+  zh: 「窈窕」，文靜美好；「窈糾」，體態舒緩。
+  en: In 窈窕, demure and lovely; in 窈糾, graceful.
+  usage:
+    - { passage: shijing-001, lemma: 窈窕 }
+    - { passage: shijing-143, lemma: 舒窈糾 }
+- head: 觥
+  reading: gōng
+  zh: 角形酒器。
+  en: A horn cup.
+  usage:
+    - { passage: shijing-003, lemma: 兕觥維 }
+- head: 樸
+  reading: pǔ
+  zh: 質樸，未加工；叢生的樹。
+  en: Plain, unworked; trees in a thicket.
+  usage:
+    - { passage: liji-012, lemma: 其樸也 }
+    - { passage: shijing-238, lemma: 棫樸薪 }
+- head: 樸
+  reading: pú
+  zh: 「樸樕」，小樹。
+  en: In 樸樕, scrub.
+  usage:
+    - { passage: shijing-023, lemma: 有樸樕 }
+- head: 悄
+  reading: qiǎo
+  zh: 憂愁。
+  en: Sorrowful.
+  usage:
+    - { passage: shijing-026, lemma: 心悄悄 }
+- head: 揭
+  reading: jiē
+  zh: 高舉，翹起；「揭揭」，修長。
+  en: Raised, tilted up; in 揭揭, tall.
+  usage:
+    - { passage: shijing-203, lemma: 之揭 }
+    - { passage: shijing-057, lemma: 菼揭揭 }
+- head: 揭
+  reading: qì
+  zh: 提起衣裳涉水。
+  en: To lift one’s skirts to wade.
+  usage:
+    - { passage: shijing-034, lemma: 則揭 }
+- head: 笱
+  reading: gǒu
+  zh: 捕魚的竹簍。
+  en: A wicker fish trap.
+  usage:
+    - { passage: shijing-035, lemma: 我笱 }
+- head: 臻
+  reading: zhēn
+  zh: 到達。
+  en: To arrive.
+  usage:
+    - { passage: shijing-039, lemma: 遄臻于 }
+- head: 褧
+  reading: jiǒng
+  zh: 麻布單罩衣。
+  en: An unlined hemp overgarment.
+  usage:
+    - { passage: shijing-057, lemma: 錦褧衣 }
+- head: 漣
+  reading: lián
+  zh: 淚流不止；水波。
+  en: Streaming, of tears; ripples.
+  usage:
+    - { passage: shijing-058, lemma: 涕漣漣 }
+    - { passage: shijing-112, lemma: 且漣猗 }
+- head: 楫
+  reading: jí
+  zh: 船槳；划船。
+  en: An oar; to row.
+  usage:
+    - { passage: shijing-059, lemma: 檜楫松 }
+    - { passage: shijing-238, lemma: 徒楫之 }
+- head: 鴇
+  reading: bǎo
+  zh: 似雁的大鳥；黑白雜毛的馬。
+  en: Bustard; a black and white horse.
+  usage:
+    - { passage: shijing-121, lemma: 肅鴇翼 }
+    - { passage: shijing-078, lemma: 乘鴇 }
+- head: 褰
+  reading: qiān
+  zh: 提起衣裳；套褲。
+  en: To lift one’s skirts; trousers.
+  usage:
+    - { passage: shijing-087, lemma: 我褰裳 }
+    - { passage: zuo-273, lemma: 徵褰與 }
+- head: 蠅
+  reading: yíng
+  zh: 蒼蠅。
+  en: A fly.
+  usage:
+    - { passage: shijing-219, lemma: 營營青蠅止于棘 }
+- head: 鱮
+  reading: xù
+  zh: 鰱魚。
+  en: Silver carp.
+  usage:
+    - { passage: shijing-104, lemma: 魴鱮 }
+- head: 韔
+  reading: chàng
+  zh: 弓袋；把弓收入袋中。
+  en: A bow case; to case a bow.
+  usage:
+    - { passage: shijing-128, lemma: 虎韔鏤 }
+    - { passage: shijing-226, lemma: 言韔其 }
+- head: 瑰
+  reading: guī
+  zh: 似玉的美石。
+  en: A jadelike gem.
+  usage:
+    - { passage: shijing-134, lemma: 瓊瑰玉 }
+- head: 晢
+  reading: zhé
+  zh: 明亮；明智。
+  en: Bright; discerning.
+  usage:
+    - { passage: shijing-140, lemma: 星晢晢 }
+    - { passage: shujing-032, lemma: 作晢聰 }
+- head: 苕
+  reading: tiáo
+  zh: 凌霄花；一種蔓生野豆；地名用字。
+  en: Trumpet vine; a vetch; used in a place name.
+  usage:
+    - { passage: shijing-233, lemma: 苕之華其 }
+    - { passage: shijing-142, lemma: 旨苕 }
+    - { passage: zuo-172, lemma: 于苕丘 }
+- head: 掘
+  reading: jué
+  zh: 挖。
+  en: To dig.
+  usage:
+    - { passage: zhouyi-066, lemma: 杵掘地 }
+- head: 洌
+  reading: liè
+  zh: 寒冷；清澈。
+  en: Cold; clear.
+  usage:
+    - { passage: shijing-153, lemma: 洌彼 }
+    - { passage: zhouyi-048, lemma: 井洌寒 }
+- head: 韭
+  reading: jiǔ
+  zh: 韭菜。
+  en: Garlic chives.
+  usage:
+    - { passage: shijing-154, lemma: 祭韭 }
+- head: 禴
+  reading: yuè
+  zh: 祭名，夏祭，祭品儉薄。
+  en: The summer sacrifice, a modest offering.
+  usage:
+    - { passage: shijing-166, lemma: 禴祠 }
+    - { passage: liji-031, lemma: 之禴祭 }
+- head: 卉
+  reading: huì
+  zh: 草的總稱。
+  en: Grasses, plants.
+  usage:
+    - { passage: shijing-168, lemma: 遲卉木 }
+- head: 顒
+  reading: yóng
+  zh: 莊敬；頭大貌。
+  en: Solemn; large-headed.
+  usage:
+    - { passage: zhouyi-020, lemma: 孚顒若 }
+    - { passage: shijing-177, lemma: 有顒 }
+- head: 弄
+  reading: nòng
+  zh: 玩耍，把玩。
+  en: To play, play with.
+  usage:
+    - { passage: shijing-189, lemma: 載弄之 }
+- head: 麾
+  reading: huī
+  zh: 揮手或揮旗指揮；快。
+  en: To signal with hand or flag; to hasten.
+  usage:
+    - { passage: shujing-030, lemma: 以麾 }
+    - { passage: liji-011, lemma: 不麾蚤 }
+- head: 闋
+  reading: què
+  zh: 樂曲終止；平息。
+  en: To end, of music; to subside.
+  usage:
+    - { passage: liji-012, lemma: 樂闋孔 }
+    - { passage: shijing-191, lemma: 心闋 }
+- head: 局
+  reading: jú
+  zh: 彎曲；部署，職位。
+  en: Bent, curled; a unit or post.
+  usage:
+    - { passage: shijing-192, lemma: 不局 }
+    - { passage: liji-001, lemma: 有局各 }
+- head: 沸
+  reading: fèi
+  zh: 沸騰。
+  en: To boil, seethe.
+  usage:
+    - { passage: shijing-193, lemma: 川沸騰 }
+- head: 沸
+  reading: fú
+  zh: 「觱沸」，泉水湧出。
+  en: In 觱沸, bubbling up.
+  usage:
+    - { passage: shijing-222, lemma: 觱沸檻 }
+- head: 填
+  reading: chén
+  zh: 長久。
+  en: For a long time.
+  usage:
+    - { passage: shijing-264, lemma: 孔填不 }
+- head: 填
+  reading: tiǎn
+  zh: 窮困，病苦。
+  en: Destitute, afflicted.
+  usage:
+    - { passage: shijing-196, lemma: 我填寡 }
+- head: 填
+  reading: diàn
+  zh: 「填池」，舊讀為「奠徹」，撤奠設奠。
+  en: 填池 is traditionally read as 奠徹, to change the funeral offerings.
+  usage:
+    - { passage: liji-003, lemma: 祖填池 }
+- head: 幠
+  reading: hū
+  zh: 大；覆蓋；傲慢。
+  en: Great; to cover; arrogant.
+  usage:
+    - { passage: shijing-198, lemma: 此幠 }
+    - { passage: liji-023, lemma: 床幠用 }
+    - { passage: liji-041, lemma: 毋幠毋 }
+- head: 銜
+  reading: xián
+  zh: 口含；懷著，奉。
+  en: To hold in the mouth; to bear.
+  usage:
+    - { passage: zuo-075, lemma: 縛銜璧 }
+    - { passage: shijing-202, lemma: 則銜恤 }
+- head: 鳶
+  reading: yuān
+  zh: 老鷹。
+  en: A kite, a bird of prey.
+  usage:
+    - { passage: shijing-239, lemma: 鳶飛 }
+- head: 芬
+  reading: fēn
+  zh: 芳香。
+  en: Fragrant.
+  usage:
+    - { passage: shijing-210, lemma: 苾芬芬 }
+- head: 蟊
+  reading: máo
+  zh: 吃苗根的害蟲。
+  en: A pest that eats crop roots.
+  usage:
+    - { passage: shijing-212, lemma: 其蟊賊 }
+- head: 頒
+  reading: bān
+  zh: 分發，頒布。
+  en: To distribute, promulgate.
+  usage:
+    - { passage: liji-015, lemma: 樂頒度 }
+- head: 頒
+  reading: fén
+  zh: 頭大貌。
+  en: Large-headed.
+  usage:
+    - { passage: shijing-221, lemma: 有頒其 }
+- head: 貊
+  reading: mò
+  zh: 北方部族；清靜。
+  en: A northern people; serene.
+  usage:
+    - { passage: shijing-300, lemma: 蠻貊 }
+    - { passage: shijing-241, lemma: 心貊其 }
+- head: 叟
+  reading: sǒu
+  zh: 老人；人名。
+  en: Old man; a personal name.
+  usage:
+    - { passage: zuo-143, lemma: 趙叟在 }
+    - { passage: zuo-305, lemma: 傅叟曰 }
+- head: 叟
+  reading: sōu
+  zh: 「叟叟」，淘米聲。
+  en: In 叟叟, the sound of rinsing grain.
+  usage:
+    - { passage: shijing-245, lemma: 之叟叟 }
+- head: 癉
+  reading: dàn
+  zh: 病苦；憎惡。
+  en: To suffer, be ill; to condemn.
+  usage:
+    - { passage: shijing-254, lemma: 卒癉 }
+    - { passage: shujing-052, lemma: 善癉惡 }
+- head: 浦
+  reading: pǔ
+  zh: 水邊。
+  en: Riverbank.
+  usage:
+    - { passage: shijing-263, lemma: 淮浦省 }
+- head: 坰
+  reading: jiōng
+  zh: 遠郊；地名用字。
+  en: Distant outskirts; used in a place name.
+  usage:
+    - { passage: shijing-297, lemma: 駉駉牡馬在坰之野 }
+    - { passage: shujing-059, lemma: 大坰 }
+- head: 濬
+  reading: jùn
+  zh: 疏通河道；深。
+  en: To dredge; profound.
+  usage:
+    - { passage: shujing-002, lemma: 山濬川 }
+    - { passage: shijing-304, lemma: 濬哲 }
+- head: 創
+  reading: chuāng
+  zh: 創傷。
+  en: A wound.
+  usage:
+    - { passage: liji-039, lemma: 創鉅 }
+- head: 創
+  reading: chuàng
+  zh: 引以為戒。
+  en: To take warning from.
+  usage:
+    - { passage: shujing-005, lemma: 予創若 }
+- head: 迫
+  reading: pò
+  zh: 逼迫；擠住。
+  en: To force; to be hemmed in.
+  usage:
+    - { passage: liji-042, lemma: 可迫也 }
+    - { passage: zuo-202, lemma: 驂迫還 }
+- head: 樛
+  reading: jiū
+  zh: 樹枝向下彎曲。
+  en: With drooping boughs.
+  usage:
+    - { passage: shijing-004, lemma: 有樛木 }
+- head: 罝
+  reading: jū
+  zh: 捕兔的網。
+  en: A hare net.
+  usage:
+    - { passage: shijing-007, lemma: 兔罝椓 }
+- head: 喓
+  reading: yāo
+  zh: 「喓喓」，蟲鳴聲。
+  en: In 喓喓, the chirping of insects.
+  usage:
+    - { passage: shijing-168, lemma: 喓喓 }
+- head: 靁
+  reading: léi
+  zh: 同「雷」。
+  en: Thunder (same as 雷).
+  usage:
+    - { passage: shijing-019, lemma: 其靁在 }
+- head: 曀
+  reading: yì
+  zh: 天陰有風。
+  en: Overcast and windy.
+  usage:
+    - { passage: shijing-030, lemma: 且曀不 }
+- head: 匍
+  reading: pú
+  zh: 「匍匐」，爬行，竭力趕去。
+  en: In 匍匐, to crawl; to hurry with all one’s strength.
+  usage:
+    - { passage: shijing-245, lemma: 實匍匐 }
+    - { passage: shijing-035, lemma: 喪匍匐 }
+- head: 沬
+  reading: mèi
+  zh: 衛邑名；小星，一說昏暗。
+  en: A town in Wey; small stars, or dimness.
+  usage:
+    - { passage: shijing-048, lemma: 矣沬之 }
+    - { passage: zhouyi-055, lemma: 見沬折 }
+- head: 僩
+  reading: xiàn
+  zh: 威嚴，一說寬大。
+  en: Dignified, or magnanimous.
+  usage:
+    - { passage: shijing-055, lemma: 兮僩兮 }
+- head: 簀
+  reading: zé
+  zh: 竹床席；通「積」，茂密。
+  en: A bamboo bed mat; dense (for 積).
+  usage:
+    - { passage: liji-003, lemma: 易簀 }
+    - { passage: shijing-055, lemma: 如簀 }
+- head: 貿
+  reading: mào
+  zh: 交換；「貿貿」，眼目昏花。
+  en: To barter; in 貿貿, bleary-eyed.
+  usage:
+    - { passage: shijing-058, lemma: 布貿絲 }
+    - { passage: liji-004, lemma: 屨貿貿 }
+- head: 跂
+  reading: qǐ
+  zh: 踮起腳。
+  en: To stand on tiptoe.
+  usage:
+    - { passage: shijing-061, lemma: 遠跂予 }
+- head: 跂
+  reading: qí
+  zh: 三星成角之貌。
+  en: Set in a triangle, of stars.
+  usage:
+    - { passage: shijing-203, lemma: 跂彼 }
+- head: 跂
+  reading: qì
+  zh: 踮腳以求達到。
+  en: To stretch up to reach.
+  usage:
+    - { passage: liji-003, lemma: 者跂而 }
+- head: 檻
+  reading: kǎn
+  zh: 「檻檻」，車行聲。
+  en: In 檻檻, the rumble of a carriage.
+  usage:
+    - { passage: shijing-073, lemma: 車檻檻 }
+- head: 檻
+  reading: jiàn
+  zh: 「檻泉」，向上湧出的泉。
+  en: In 檻泉, an upwelling spring.
+  usage:
+    - { passage: shijing-222, lemma: 沸檻泉 }
+- head: 邂
+  reading: xiè
+  zh: 「邂逅」，不期而遇。
+  en: In 邂逅, to meet by chance.
+  usage:
+    - { passage: shijing-094, lemma: 邂逅 }
+- head: 瀼
+  reading: ráng
+  zh: 「瀼瀼」，露水濃。
+  en: In 瀼瀼, heavy with dew.
+  usage:
+    - { passage: shijing-094, lemma: 露瀼瀼 }
+- head: 謠
+  reading: yáo
+  zh: 無伴奏而唱；歌謠。
+  en: To sing unaccompanied; a ditty.
+  usage:
+    - { passage: shijing-109, lemma: 且謠 }
+    - { passage: zuo-074, lemma: 童謠云 }
+- head: 耋
+  reading: dié
+  zh: 年老，七八十歲。
+  en: Old age, seventy or eighty.
+  usage:
+    - { passage: shijing-126, lemma: 其耋 }
+- head: 歇
+  reading: xiē
+  zh: 止息；「歇驕」，短嘴獵犬。
+  en: To cease; in 歇驕, a short-muzzled hound.
+  usage:
+    - { passage: zuo-225, lemma: 未歇也 }
+    - { passage: shijing-127, lemma: 獫歇驕 }
+- head: 坻
+  reading: chí
+  zh: 水中小洲；「坻伏」，隱伏。
+  en: An islet; in 坻伏, to lie hidden.
+  usage:
+    - { passage: shijing-129, lemma: 中坻 }
+    - { passage: zuo-282, lemma: 乃坻伏 }
+- head: 紵
+  reading: zhù
+  zh: 苧麻，苧麻布。
+  en: Ramie, ramie cloth.
+  usage:
+    - { passage: shijing-139, lemma: 漚紵 }
+- head: 佼
+  reading: jiǎo
+  zh: 美好；健壯。
+  en: Beautiful; robust.
+  usage:
+    - { passage: shijing-143, lemma: 兮佼人 }
+    - { passage: liji-006, lemma: 壯佼 }
+- head: 咮
+  reading: zhòu
+  zh: 鳥嘴；星名，即柳宿。
+  en: Beak; the Beak constellation.
+  usage:
+    - { passage: shijing-151, lemma: 其咮 }
+    - { passage: zuo-186, lemma: 故咮為 }
+- head: 熏
+  reading: xūn
+  zh: 煙熏，灼燒；「熏熏」，和悅。
+  en: To smoke out, scorch; in 熏熏, contented.
+  usage:
+    - { passage: shijing-154, lemma: 窒熏鼠 }
+    - { passage: shijing-248, lemma: 止熏熏 }
+- head: 濛
+  reading: méng
+  zh: 細雨迷濛。
+  en: Drizzling.
+  usage:
+    - { passage: shijing-156, lemma: 我來自東零雨其濛 }
+- head: 燿
+  reading: yào
+  zh: 照耀，炫示；「熠燿」，閃光，螢火。
+  en: To shine, display; in 熠燿, glimmering, or fireflies.
+  usage:
+    - { passage: zuo-332, lemma: 敢燿武 }
+    - { passage: shijing-156, lemma: 熠燿宵 }
+- head: 裒
+  reading: póu
+  zh: 聚集；減取。
+  en: To gather; to take from.
+  usage:
+    - { passage: shijing-164, lemma: 隰裒矣 }
+    - { passage: zhouyi-015, lemma: 以裒多 }
+- head: 罄
+  reading: qìng
+  zh: 空，盡；通「磬」。
+  en: Empty, entirely; a stone chime (for 磬).
+  usage:
+    - { passage: shijing-202, lemma: 之罄矣 }
+    - { passage: zuo-098, lemma: 縣罄野 }
+- head: 鞗
+  reading: tiáo
+  zh: 「鞗革」，有飾的馬轡。
+  en: In 鞗革, an ornamented bridle and reins.
+  usage:
+    - { passage: shijing-173, lemma: 子鞗革 }
+- head: 焞
+  reading: tuī
+  zh: 「焞焞」，聲勢盛大。
+  en: In 焞焞, in great force.
+  usage:
+    - { passage: shijing-178, lemma: 嘽焞焞 }
+- head: 焞
+  reading: tūn
+  zh: 「焞焞」，星光暗淡。
+  en: In 焞焞, dim.
+  usage:
+    - { passage: zuo-074, lemma: 策焞焞 }
+- head: 啄
+  reading: zhuó
+  zh: 鳥用嘴取食。
+  en: To peck.
+  usage:
+    - { passage: shijing-187, lemma: 無啄我 }
+- head: 慇
+  reading: yīn
+  zh: 「慇慇」，憂傷深切。
+  en: In 慇慇, deeply grieved.
+  usage:
+    - { passage: shijing-192, lemma: 心慇慇 }
+- head: 饉
+  reading: jǐn
+  zh: 菜蔬歉收；「饑饉」，荒年。
+  en: Failure of vegetables; in 饑饉, famine.
+  usage:
+    - { passage: shijing-194, lemma: 饑饉斬 }
+- head: 雊
+  reading: gòu
+  zh: 野雞鳴叫。
+  en: To crow, of a pheasant.
+  usage:
+    - { passage: shijing-197, lemma: 朝雊尚 }
+- head: 缾
+  reading: píng
+  zh: 同「瓶」，盛酒水的小器。
+  en: A pitcher (same as 瓶).
+  usage:
+    - { passage: shijing-202, lemma: 缾之 }
+- head: 佻
+  reading: tiāo
+  zh: 輕薄；「佻佻」，獨行貌。
+  en: Frivolous; in 佻佻, walking alone.
+  usage:
+    - { passage: zuo-252, lemma: 不佻 }
+    - { passage: shijing-203, lemma: 佻佻 }
+- head: 踖
+  reading: jí
+  zh: 踐踏；「踖踖」，恭敬敏捷；地名用字。
+  en: To tread on; in 踖踖, reverent and quick; used in a place name.
+  usage:
+    - { passage: liji-001, lemma: 毋踖席 }
+    - { passage: shijing-209, lemma: 爨踖踖 }
+    - { passage: zuo-051, lemma: 于踖陵 }
+- head: 觩
+  reading: qiú
+  zh: 彎曲貌。
+  en: Curved.
+  usage:
+    - { passage: shijing-215, lemma: 其觩旨 }
+- head: 核
+  reading: hé
+  zh: 果核；有核的果品。
+  en: A fruit stone; stone fruit.
+  usage:
+    - { passage: liji-001, lemma: 有核者 }
+    - { passage: shijing-220, lemma: 殽核維 }
+- head: 樵
+  reading: qiáo
+  zh: 打柴；柴。
+  en: To cut firewood; firewood.
+  usage:
+    - { passage: shijing-229, lemma: 樵彼 }
+    - { passage: zuo-026, lemma: 采樵者 }
+- head: 飴
+  reading: yí
+  zh: 麥芽糖；人名用字。
+  en: Malt syrup; used in a personal name.
+  usage:
+    - { passage: shijing-237, lemma: 如飴 }
+    - { passage: zuo-085, lemma: 陰飴甥 }
+- head: 喙
+  reading: huì
+  zh: 鳥獸的嘴；喘息困頓。
+  en: Beak, snout; to pant.
+  usage:
+    - { passage: zuo-243, lemma: 豭喙號 }
+    - { passage: shijing-237, lemma: 其喙矣 }
+- head: 翳
+  reading: yì
+  zh: 遮蔽物；倒地的枯木；「翳桑」，地名。
+  en: A hunter’s blind; fallen trees; in 翳桑, a place name.
+  usage:
+    - { passage: liji-006, lemma: 畢翳餧 }
+    - { passage: shijing-241, lemma: 其翳 }
+    - { passage: zuo-130, lemma: 于翳桑 }
+- head: 虡
+  reading: jù
+  zh: 鐘磬架的立柱。
+  en: The upright of a bell or chime frame.
+  usage:
+    - { passage: shijing-280, lemma: 設虡崇 }
+- head: 迄
+  reading: qì
+  zh: 到；終於。
+  en: Up to; at last.
+  usage:
+    - { passage: shijing-245, lemma: 以迄于 }
+    - { passage: shijing-268, lemma: 迄用 }
+- head: 翽
+  reading: huì
+  zh: 「翽翽」，振翅聲。
+  en: In 翽翽, the whir of wings.
+  usage:
+    - { passage: shijing-252, lemma: 飛翽翽 }
+- head: 沛
+  reading: pèi
+  zh: 草澤；幔幕；「顛沛」，倒下。
+  en: A marsh; a curtain; in 顛沛, to topple.
+  usage:
+    - { passage: zuo-266, lemma: 于沛招 }
+    - { passage: zhouyi-055, lemma: 其沛日 }
+    - { passage: shijing-255, lemma: 顛沛之 }
+- head: 諄
+  reading: zhūn
+  zh: 「諄諄」，反覆叮嚀，絮叨。
+  en: In 諄諄, earnestly repeating, or rambling.
+  usage:
+    - { passage: shijing-256, lemma: 爾諄諄 }
+    - { passage: zuo-229, lemma: 而諄諄 }
+- head: 耗
+  reading: hào
+  zh: 虧損，歉收。
+  en: To waste away; a poor harvest.
+  usage:
+    - { passage: zuo-222, lemma: 民耗不 }
+    - { passage: liji-005, lemma: 豐耗 }
+- head: 峙
+  reading: zhì
+  zh: 儲備。
+  en: To stock up.
+  usage:
+    - { passage: shujing-057, lemma: 峙乃 }
+- head: 榦
+  reading: gàn
+  zh: 築牆的夾板支柱；匡正；柘木。
+  en: Side supports for ramming walls; to set right; wood for bows.
+  usage:
+    - { passage: shujing-057, lemma: 楨榦甲 }
+    - { passage: shijing-261, lemma: 榦不 }
+    - { passage: shujing-006, lemma: 杶榦栝 }
+- head: 卣
+  reading: yǒu
+  zh: 盛香酒的器皿。
+  en: A vessel for fragrant wine.
+  usage:
+    - { passage: shijing-262, lemma: 一卣告 }
+- head: 穰
+  reading: ráng
+  zh: 「穰穰」，豐盛眾多。
+  en: In 穰穰, abundant.
+  usage:
+    - { passage: shijing-302, lemma: 年穰穰 }
+- head: 佛
+  reading: fú
+  zh: 通「拂」，違逆；扭轉。
+  en: Contrary (for 拂); to twist aside.
+  usage:
+    - { passage: liji-019, lemma: 也佛 }
+    - { passage: liji-001, lemma: 者佛其 }
+- head: 佛
+  reading: bì
+  zh: 通「弼」，輔助。
+  en: To assist (for 弼).
+  usage:
+    - { passage: shijing-288, lemma: 佛時 }
+- head: 騅
+  reading: zhuī
+  zh: 蒼白雜毛的馬；人名。
+  en: A gray and white horse; a personal name.
+  usage:
+    - { passage: shijing-297, lemma: 有騅有 }
+    - { passage: zuo-157, lemma: 荀騅趙 }
+- head: 厖
+  reading: máng
+  zh: 厚大；雜亂。
+  en: Ample; disordered.
+  usage:
+    - { passage: zuo-171, lemma: 敦厖和 }
+    - { passage: shujing-048, lemma: 政厖 }
+- head: 俱
+  reading: jù
+  zh: 一同，都。
+  en: Together; both.
+  usage:
+    - { passage: shujing-009, lemma: 石俱焚 }
+- head: 苛
+  reading: kē
+  zh: 苛刻，煩擾；疥瘡。
+  en: Harsh, vexatious; an itch.
+  usage:
+    - { passage: liji-004, lemma: 之苛政 }
+    - { passage: liji-013, lemma: 痛苛癢 }
+- head: 洲
+  reading: zhōu
+  zh: 水中的陸地。
+  en: An island in a river.
+  usage:
+    - { passage: shijing-001, lemma: 之洲 }
+- head: 捋
+  reading: luō
+  zh: 順著莖枝採取。
+  en: To strip from a stem.
+  usage:
+    - { passage: shijing-008, lemma: 言捋之 }
+- head: 僮
+  reading: tóng
+  zh: 少年；「僮僮」，髮飾高聳，一說恭敬。
+  en: A boy; in 僮僮, piled high, or reverent.
+  usage:
+    - { passage: zuo-314, lemma: 嬖僮汪 }
+    - { passage: shijing-013, lemma: 之僮僮 }
+- head: 嘯
+  reading: xiào
+  zh: 撮口長呼。
+  en: To whistle, wail.
+  usage:
+    - { passage: shijing-229, lemma: 嘯歌 }
+- head: 嘯
+  reading: chì
+  zh: 通「叱」，呼喝。
+  en: To shout (for 叱).
+  usage:
+    - { passage: liji-013, lemma: 不嘯不 }
+- head: 嚏
+  reading: tì
+  zh: 打噴嚏。
+  en: To sneeze.
+  usage:
+    - { passage: shijing-030, lemma: 則嚏 }
+- head: 瀰
+  reading: mǐ
+  zh: 水滿。
+  en: Brimming.
+  usage:
+    - { passage: shijing-043, lemma: 水瀰瀰 }
+- head: 洸
+  reading: guāng
+  zh: 威武；粗暴。
+  en: Martial; violent.
+  usage:
+    - { passage: shijing-262, lemma: 夫洸洸 }
+    - { passage: shijing-035, lemma: 有洸有 }
+- head: 霏
+  reading: fēi
+  zh: 雪紛飛。
+  en: Falling thickly, of snow.
+  usage:
+    - { passage: shijing-167, lemma: 雪霏霏 }
+- head: 籧
+  reading: qú
+  zh: 「籧篨」，不能俯身的人，一說蟾蜍。
+  en: In 籧篨, one who cannot bend, or a toad.
+  usage:
+    - { passage: shijing-043, lemma: 求籧篨 }
+- head: 籧
+  reading: jǔ
+  zh: 通「筥」，養蠶的圓筐。
+  en: A round silkworm basket (for 筥).
+  usage:
+    - { passage: liji-006, lemma: 植籧筐 }
+- head: 髢
+  reading: dì
+  zh: 假髮。
+  en: A hairpiece.
+  usage:
+    - { passage: shijing-047, lemma: 屑髢也 }
+- head: 瑳
+  reading: cuō
+  zh: 鮮白如玉。
+  en: Gleaming white.
+  usage:
+    - { passage: shijing-059, lemma: 之瑳佩 }
+- head: 控
+  reading: kòng
+  zh: 勒馬；赴告。
+  en: To rein in; to appeal to.
+  usage:
+    - { passage: shijing-078, lemma: 磬控忌 }
+    - { passage: shijing-054, lemma: 控于 }
+- head: 軸
+  reading: zhóu
+  zh: 車軸；鄭地名；徘徊。
+  en: Axle; a place in Zheng; to linger.
+  usage:
+    - { passage: zuo-296, lemma: 其軸麻 }
+    - { passage: shijing-079, lemma: 在軸駟 }
+    - { passage: shijing-056, lemma: 之軸 }
+- head: 蛾
+  reading: yǐ
+  zh: 同「蟻」；姓氏。
+  en: Ant (same as 蟻); a surname.
+  usage:
+    - { passage: liji-019, lemma: 曰蛾子 }
+    - { passage: zuo-085, lemma: 蛾析 }
+- head: 蛾
+  reading: é
+  zh: 蠶蛾；「蛾眉」，細長的眉。
+  en: Moth; in 蛾眉, slender curved eyebrows.
+  usage:
+    - { passage: shijing-057, lemma: 首蛾眉 }
+- head: 鱣
+  reading: zhān
+  zh: 鰉魚，一說大鯉。
+  en: Sturgeon, or a large carp.
+  usage:
+    - { passage: shijing-057, lemma: 濊鱣鮪 }
+- head: 蓷
+  reading: tuī
+  zh: 益母草。
+  en: Motherwort.
+  usage:
+    - { passage: shijing-069, lemma: 有蓷暵 }
+- head: 仳
+  reading: pǐ
+  zh: 「仳離」，被棄而離別。
+  en: In 仳離, cast off by a husband.
+  usage:
+    - { passage: shijing-069, lemma: 女仳離 }
+- head: 涘
+  reading: sì
+  zh: 水邊。
+  en: Water’s edge.
+  usage:
+    - { passage: shijing-129, lemma: 之涘 }
+- head: 麃
+  reading: biāo
+  zh: 耘草；「麃麃」，威武。
+  en: To weed; in 麃麃, martial.
+  usage:
+    - { passage: shijing-290, lemma: 其麃 }
+    - { passage: shijing-079, lemma: 介麃麃 }
+- head: 漂
+  reading: piāo
+  zh: 漂浮；吹動。
+  en: To float; to blow about.
+  usage:
+    - { passage: shujing-031, lemma: 流漂杵 }
+    - { passage: shijing-085, lemma: 其漂女 }
+- head: 闉
+  reading: yīn
+  zh: 城門外的曲城；姓氏。
+  en: The outer wall of a gate; a surname.
+  usage:
+    - { passage: shijing-093, lemma: 其闉闍 }
+    - { passage: zuo-292, lemma: 囚闉輿 }
+- head: 輻
+  reading: fú
+  zh: 車輪的輻條。
+  en: Wheel spoke.
+  usage:
+    - { passage: shijing-112, lemma: 伐輻兮 }
+- head: 皓
+  reading: hào
+  zh: 潔白明亮。
+  en: Gleaming white.
+  usage:
+    - { passage: shijing-143, lemma: 出皓兮 }
+- head: 域
+  reading: yù
+  zh: 疆域；墓地。
+  en: Territory; a burial ground.
+  usage:
+    - { passage: shijing-303, lemma: 正域彼 }
+    - { passage: shijing-124, lemma: 于域 }
+- head: 蒹
+  reading: jiān
+  zh: 未抽穗的荻。
+  en: Reeds not yet in flower.
+  usage:
+    - { passage: shijing-129, lemma: 蒹葭 }
+- head: 袍
+  reading: páo
+  zh: 絮有舊綿的長衣。
+  en: A long padded robe.
+  usage:
+    - { passage: shijing-133, lemma: 同袍 }
+- head: 溉
+  reading: gài
+  zh: 洗滌。
+  en: To rinse.
+  usage:
+    - { passage: shijing-149, lemma: 魚溉之 }
+- head: 蝣
+  reading: yóu
+  zh: 「蜉蝣」，朝生暮死的小蟲。
+  en: In 蜉蝣, mayfly.
+  usage:
+    - { passage: shijing-150, lemma: 蜉蝣之 }
+- head: 蔚
+  reading: wèi
+  zh: 牡蒿；文采盛；雲氣興起。
+  en: A wormwood; richly patterned; billowing.
+  usage:
+    - { passage: shijing-202, lemma: 伊蔚 }
+    - { passage: zhouyi-049, lemma: 文蔚也 }
+    - { passage: shijing-151, lemma: 兮蔚兮 }
+- head: 褐
+  reading: hè
+  zh: 粗布衣。
+  en: Coarse clothing.
+  usage:
+    - { passage: shijing-154, lemma: 無褐何 }
+- head: 斨
+  reading: qiāng
+  zh: 方孔的斧；人名。
+  en: An axe with a square socket; a personal name.
+  usage:
+    - { passage: shijing-157, lemma: 我斨 }
+    - { passage: shujing-002, lemma: 殳斨暨 }
+- head: 墐
+  reading: jìn
+  zh: 用泥塗塞；掩埋。
+  en: To seal with mud; to bury.
+  usage:
+    - { passage: shijing-154, lemma: 向墐戶 }
+    - { passage: shijing-197, lemma: 或墐之 }
+- head: 傚
+  reading: xiào
+  zh: 同「效」，仿效。
+  en: To imitate (same as 效).
+  usage:
+    - { passage: shijing-223, lemma: 胥傚矣 }
+- head: 飫
+  reading: yù
+  zh: 飽足；私宴。
+  en: To have one’s fill; a private feast.
+  usage:
+    - { passage: zuo-217, lemma: 則飫賜 }
+    - { passage: shijing-164, lemma: 之飫 }
+- head: 蹲
+  reading: cún
+  zh: 「蹲蹲」，起舞貌。
+  en: In 蹲蹲, dancing.
+  usage:
+    - { passage: shijing-165, lemma: 我蹲蹲 }
+- head: 蹲
+  reading: cǔn
+  zh: 疊聚。
+  en: To stack.
+  usage:
+    - { passage: zuo-171, lemma: 基蹲甲 }
+- head: 瑲
+  reading: qiāng
+  zh: 玉聲，鈴聲。
+  en: The tinkling of jade or bells.
+  usage:
+    - { passage: shijing-178, lemma: 有瑲蔥 }
+- head: 沔
+  reading: miǎn
+  zh: 水流滿；水名，漢水上游。
+  en: In full flow; the upper Han River.
+  usage:
+    - { passage: shijing-183, lemma: 沔彼 }
+    - { passage: shujing-006, lemma: 于沔入 }
+- head: 莞
+  reading: guān
+  zh: 蒲草席。
+  en: A rush mat.
+  usage:
+    - { passage: shijing-189, lemma: 下莞上 }
+- head: 氐
+  reading: dī
+  zh: 西方部族；星宿名。
+  en: The Di, a western people; the Root constellation.
+  usage:
+    - { passage: shijing-305, lemma: 彼氐羌 }
+    - { passage: liji-006, lemma: 旦氐中 }
+- head: 氐
+  reading: dǐ
+  zh: 根本。
+  en: Foundation.
+  usage:
+    - { passage: shijing-191, lemma: 之氐 }
+- head: 瘉
+  reading: yù
+  zh: 病苦，傷害。
+  en: To suffer; harm.
+  usage:
+    - { passage: shijing-192, lemma: 我瘉 }
+- head: 蔌
+  reading: sù
+  zh: 蔬菜；「蔌蔌」，鄙陋。
+  en: Vegetables; in 蔌蔌, base.
+  usage:
+    - { passage: shijing-261, lemma: 其蔌維 }
+    - { passage: shijing-192, lemma: 屋蔌蔌 }
+- head: 豔
+  reading: yàn
+  zh: 容色美麗。
+  en: Strikingly beautiful.
+  usage:
+    - { passage: zuo-014, lemma: 而豔 }
+- head: 壎
+  reading: xūn
+  zh: 陶製的吹奏樂器。
+  en: A clay ocarina.
+  usage:
+    - { passage: shijing-199, lemma: 吹壎仲 }
+- head: 蜮
+  reading: yù
+  zh: 傳說含沙射人的水蟲。
+  en: A water creature said to spit sand at people.
+  usage:
+    - { passage: shijing-199, lemma: 為蜮則 }
+- head: 砥
+  reading: dǐ
+  zh: 磨刀石；磨礪。
+  en: Whetstone; to hone.
+  usage:
+    - { passage: shijing-203, lemma: 如砥其 }
+    - { passage: liji-042, lemma: 章砥厲 }
+- head: 瘼
+  reading: mò
+  zh: 病苦。
+  en: Affliction.
+  usage:
+    - { passage: shijing-204, lemma: 離瘼矣 }
+- head: 苾
+  reading: bì
+  zh: 芳香。
+  en: Fragrant.
+  usage:
+    - { passage: shijing-210, lemma: 享苾苾 }
+- head: 稺
+  reading: zhì
+  zh: 幼禾；晚種的穀。
+  en: Young grain; grain sown late.
+  usage:
+    - { passage: shijing-212, lemma: 田稺 }
+    - { passage: shijing-300, lemma: 稙稺菽 }
+- head: 鴛
+  reading: yuān
+  zh: 「鴛鴦」，成對而居的水鳥。
+  en: In 鴛鴦, mandarin ducks.
+  usage:
+    - { passage: shijing-216, lemma: 鴛鴦 }
+- head: 頍
+  reading: kuǐ
+  zh: 皮弁高戴貌。
+  en: Standing high, of a cap.
+  usage:
+    - { passage: shijing-217, lemma: 有頍者 }
+- head: 蹢
+  reading: dí
+  zh: 蹄；「蹢躅」，徘徊。
+  en: Hoof; in 蹢躅, to pace about.
+  usage:
+    - { passage: shijing-232, lemma: 白蹢烝 }
+    - { passage: zhouyi-044, lemma: 孚蹢躅 }
+- head: 蹢
+  reading: zhí
+  zh: 「蹢躅」，徘徊不前。
+  en: In 蹢躅, to pace about.
+  usage:
+    - { passage: liji-039, lemma: 焉蹢躅 }
+- head: 鼉
+  reading: tuó
+  zh: 揚子鱷，皮可蒙鼓。
+  en: Alligator, whose hide covers drums.
+  usage:
+    - { passage: shijing-242, lemma: 鼉鼓 }
+- head: 瞍
+  reading: sǒu
+  zh: 盲人，盲樂師；「瞽瞍」，舜父。
+  en: A blind musician; in 瞽瞍, Shun’s father.
+  usage:
+    - { passage: shijing-242, lemma: 矇瞍奏 }
+    - { passage: shujing-003, lemma: 瞽瞍夔 }
+- head: 呱
+  reading: gū
+  zh: 嬰兒哭聲。
+  en: A baby’s cry.
+  usage:
+    - { passage: shijing-245, lemma: 稷呱矣 }
+- head: 穎
+  reading: yǐng
+  zh: 禾穗；刀環。
+  en: An ear of grain; the ring of a knife.
+  usage:
+    - { passage: shujing-059, lemma: 同穎獻 }
+    - { passage: liji-018, lemma: 授穎 }
+- head: 羝
+  reading: dī
+  zh: 公羊。
+  en: A ram.
+  usage:
+    - { passage: zhouyi-034, lemma: 羝羊 }
+- head: 豳
+  reading: bīn
+  zh: 周先祖公劉所居之地；國風之一。
+  en: Bin, home of the Zhou ancestor Gong Liu; a section of the Airs.
+  usage:
+    - { passage: shijing-250, lemma: 于豳斯 }
+    - { passage: zuo-225, lemma: 歌豳曰 }
+- head: 燼
+  reading: jìn
+  zh: 灰燼；殘餘。
+  en: Ashes; remnants.
+  usage:
+    - { passage: shijing-257, lemma: 以燼 }
+    - { passage: zuo-154, lemma: 餘燼背 }
+- head: 瘞
+  reading: yì
+  zh: 埋祭品以祭地。
+  en: To bury offerings to the earth.
+  usage:
+    - { passage: liji-024, lemma: 也瘞埋 }
+- head: 貔
+  reading: pí
+  zh: 豹類猛獸。
+  en: A leopardlike beast.
+  usage:
+    - { passage: shujing-030, lemma: 如貔如 }
+- head: 鎛
+  reading: bó
+  zh: 鋤；大鐘。
+  en: A hoe; a large bell.
+  usage:
+    - { passage: shijing-291, lemma: 其鎛斯 }
+    - { passage: zuo-192, lemma: 其鎛磬 }
+- head: 鶬
+  reading: qiāng
+  zh: 鈴聲；金飾華美貌。
+  en: Jingling; glittering.
+  usage:
+    - { passage: shijing-302, lemma: 鸞鶬鶬 }
+    - { passage: shijing-283, lemma: 有鶬休 }
+- head: 芟
+  reading: shān
+  zh: 除草。
+  en: To mow, clear weeds.
+  usage:
+    - { passage: shijing-290, lemma: 載芟載 }
+- head: 伾
+  reading: pī
+  zh: 「伾伾」，有力；「大伾」，山名。
+  en: In 伾伾, powerful; in 大伾, a mountain.
+  usage:
+    - { passage: shijing-297, lemma: 車伾伾 }
+    - { passage: shujing-006, lemma: 大伾北 }
+- head: 丸
+  reading: wán
+  zh: 彈丸；「丸丸」，挺直。
+  en: A pellet; in 丸丸, straight and smooth.
+  usage:
+    - { passage: zuo-130, lemma: 辟丸也 }
+    - { passage: shijing-305, lemma: 柏丸丸 }
+- head: 勠
+  reading: lù
+  zh: 合力。
+  en: To join forces.
+  usage:
+    - { passage: zuo-168, lemma: 勠力 }
+- head: 悶
+  reading: mèn
+  zh: 煩悶。
+  en: Dejected.
+  usage:
+    - { passage: zhouyi-028, lemma: 无悶 }
+- head: 逑
+  reading: qiú
+  zh: 配偶；聚合。
+  en: A mate; to gather.
+  usage:
+    - { passage: shijing-001, lemma: 好逑 }
+    - { passage: shijing-253, lemma: 民逑 }
+- head: 濩
+  reading: huò
+  zh: 煮；商湯的樂舞。
+  en: To boil; the dance of Tang of Shang.
+  usage:
+    - { passage: shijing-002, lemma: 是濩為 }
+    - { passage: zuo-225, lemma: 韶濩者 }
+- head: 瘏
+  reading: tú
+  zh: 疲病。
+  en: Worn out, ill.
+  usage:
+    - { passage: shijing-003, lemma: 馬瘏矣 }
+- head: 詵
+  reading: shēn
+  zh: 「詵詵」，眾多。
+  en: In 詵詵, swarming.
+  usage:
+    - { passage: shijing-005, lemma: 羽詵詵 }
+- head: 掇
+  reading: duō
+  zh: 拾取。
+  en: To pick up.
+  usage:
+    - { passage: shijing-008, lemma: 言掇之 }
+- head: 惄
+  reading: nì
+  zh: 憂思。
+  en: Aching with longing or grief.
+  usage:
+    - { passage: shijing-010, lemma: 子惄如 }
+- head: 惙
+  reading: chuò
+  zh: 「惙惙」，憂愁。
+  en: In 惙惙, sorrowful.
+  usage:
+    - { passage: shijing-014, lemma: 心惙惙 }
+- head: 昴
+  reading: mǎo
+  zh: 星宿名。
+  en: The Pleiades.
+  usage:
+    - { passage: shijing-021, lemma: 與昴 }
+- head: 茁
+  reading: zhuó
+  zh: 草初生旺盛。
+  en: Sprouting.
+  usage:
+    - { passage: shijing-025, lemma: 彼茁者 }
+- head: 豵
+  reading: zōng
+  zh: 一歲的小豬，小獸。
+  en: A yearling pig; small game.
+  usage:
+    - { passage: shijing-154, lemma: 其豵獻 }
+- head: 闊
+  reading: kuò
+  zh: 遠離。
+  en: Far apart.
+  usage:
+    - { passage: shijing-031, lemma: 嗟闊兮 }
+- head: 湜
+  reading: shí
+  zh: 「湜湜」，水清見底。
+  en: In 湜湜, limpid.
+  usage:
+    - { passage: shijing-035, lemma: 濁湜湜 }
+- head: 赭
+  reading: zhě
+  zh: 紅土。
+  en: Red ocher.
+  usage:
+    - { passage: shijing-038, lemma: 渥赭公 }
+- head: 窶
+  reading: jù
+  zh: 貧寒，無力備禮。
+  en: Too poor to observe ritual.
+  usage:
+    - { passage: shijing-040, lemma: 終窶且 }
+- head: 踟
+  reading: chí
+  zh: 「踟躕」，徘徊。
+  en: In 踟躕, to pace hesitantly.
+  usage:
+    - { passage: shijing-042, lemma: 首踟躕 }
+- head: 荑
+  reading: tí
+  zh: 初生的白茅芽。
+  en: A tender white grass shoot.
+  usage:
+    - { passage: shijing-057, lemma: 柔荑膚 }
+- head: 浼
+  reading: měi
+  zh: 「浼浼」，水滿而平。
+  en: In 浼浼, full and smooth.
+  usage:
+    - { passage: shijing-043, lemma: 水浼浼 }
+- head: 髧
+  reading: dàn
+  zh: 頭髮下垂。
+  en: Hanging down, of hair.
+  usage:
+    - { passage: shijing-045, lemma: 髧彼 }
+- head: 鬒
+  reading: zhěn
+  zh: 毛髮黑而密。
+  en: Thick and black, of hair.
+  usage:
+    - { passage: shijing-047, lemma: 鬒髮 }
+- head: 椅
+  reading: yī
+  zh: 山桐子，桐類樹木。
+  en: The idesia tree.
+  usage:
+    - { passage: shijing-050, lemma: 栗椅桐 }
+- head: 瑩
+  reading: yíng
+  zh: 似玉的美石。
+  en: A lustrous gem.
+  usage:
+    - { passage: shijing-055, lemma: 琇瑩會 }
+- head: 菼
+  reading: tǎn
+  zh: 初生的荻。
+  en: Young reeds.
+  usage:
+    - { passage: shijing-057, lemma: 葭菼揭 }
+- head: 籊
+  reading: tì
+  zh: 「籊籊」，細長。
+  en: In 籊籊, long and tapering.
+  usage:
+    - { passage: shijing-059, lemma: 籊籊 }
+- head: 滺
+  reading: yōu
+  zh: 「滺滺」，水流貌。
+  en: In 滺滺, flowing on.
+  usage:
+    - { passage: shijing-059, lemma: 水滺滺 }
+- head: 芄
+  reading: wán
+  zh: 「芄蘭」，蔓草名，即蘿藦。
+  en: In 芄蘭, a milkweed vine.
+  usage:
+    - { passage: shijing-060, lemma: 芄蘭 }
+- head: 韘
+  reading: shè
+  zh: 射箭用的扳指。
+  en: An archer’s thumb ring.
+  usage:
+    - { passage: shijing-060, lemma: 佩韘 }
+- head: 痗
+  reading: mèi
+  zh: 憂病。
+  en: Sick with grief.
+  usage:
+    - { passage: shijing-062, lemma: 心痗 }
+- head: 玖
+  reading: jiǔ
+  zh: 似玉的黑石。
+  en: A black gemstone.
+  usage:
+    - { passage: shijing-064, lemma: 瓊玖 }
+- head: 翿
+  reading: dào
+  zh: 舞者所持的羽旄。
+  en: A dancer’s feather staff.
+  usage:
+    - { passage: shijing-067, lemma: 執翿右 }
+- head: 歗
+  reading: xiào
+  zh: 同「嘯」，長聲悲呼。
+  en: To wail (same as 嘯).
+  usage:
+    - { passage: shijing-069, lemma: 其歗矣 }
+- head: 漘
+  reading: chún
+  zh: 水邊。
+  en: Riverbank.
+  usage:
+    - { passage: shijing-071, lemma: 之漘 }
+- head: 寁
+  reading: zǎn
+  zh: 驟然棄絕。
+  en: To break off abruptly.
+  usage:
+    - { passage: shijing-081, lemma: 不寁故 }
+- head: 藘
+  reading: lǘ
+  zh: 「茹藘」，茜草，可染紅。
+  en: In 茹藘, madder, a red dye plant.
+  usage:
+    - { passage: shijing-089, lemma: 茹藘在 }
+- head: 蕳
+  reading: jiān
+  zh: 蘭草。
+  en: Fragrant thoroughwort.
+  usage:
+    - { passage: shijing-095, lemma: 秉蕳兮 }
+- head: 鬈
+  reading: quán
+  zh: 髮美，美好；分髮結髻。
+  en: Handsome, with fine hair; to wear hair in knots.
+  usage:
+    - { passage: shijing-103, lemma: 且鬈 }
+    - { passage: liji-022, lemma: 則鬈首 }
+- head: 濔
+  reading: nǐ
+  zh: 「濔濔」，眾多，一說柔軟。
+  en: In 濔濔, numerous, or supple.
+  usage:
+    - { passage: shijing-105, lemma: 轡濔濔 }
+- head: 囷
+  reading: qūn
+  zh: 圓形穀倉。
+  en: A round granary.
+  usage:
+    - { passage: shijing-112, lemma: 百囷兮 }
+- head: 杻
+  reading: niǔ
+  zh: 檍樹，可製弓。
+  en: A tree whose wood makes bows.
+  usage:
+    - { passage: shijing-115, lemma: 有杻 }
+- head: 匊
+  reading: jū
+  zh: 兩手一捧。
+  en: A double handful.
+  usage:
+    - { passage: shijing-117, lemma: 盈匊 }
+- head: 睘
+  reading: qióng
+  zh: 「睘睘」，孤獨無依。
+  en: In 睘睘, all alone.
+  usage:
+    - { passage: shijing-119, lemma: 行睘睘 }
+- head: 俴
+  reading: jiàn
+  zh: 淺；馬披薄甲。
+  en: Shallow; lightly armored.
+  usage:
+    - { passage: shijing-128, lemma: 戎俴收 }
+    - { passage: shijing-128, lemma: 俴駟 }
+- head: 馵
+  reading: zhù
+  zh: 左後足白的馬。
+  en: A horse with a white left hind foot.
+  usage:
+    - { passage: shijing-128, lemma: 騏馵 }
+- head: 枌
+  reading: fén
+  zh: 白榆。
+  en: White elm.
+  usage:
+    - { passage: shijing-137, lemma: 之枌宛 }
+- head: 娑
+  reading: suō
+  zh: 「婆娑」，盤旋起舞。
+  en: In 婆娑, to whirl in dance.
+  usage:
+    - { passage: shijing-137, lemma: 婆娑其 }
+- head: 滂
+  reading: pāng
+  zh: 「滂沱」，雨或淚傾注。
+  en: In 滂沱, pouring down.
+  usage:
+    - { passage: shijing-232, lemma: 俾滂沱 }
+- head: 曜
+  reading: yào
+  zh: 光耀。
+  en: To shine, flash.
+  usage:
+    - { passage: shijing-146, lemma: 有曜 }
+- head: 蘊
+  reading: yùn
+  zh: 鬱積；悶熱。
+  en: Pent up; sultry.
+  usage:
+    - { passage: shijing-147, lemma: 心蘊結 }
+    - { passage: shijing-258, lemma: 甚蘊隆 }
+- head: 穋
+  reading: lù
+  zh: 後種先熟的穀。
+  en: Grain sown late that ripens early.
+  usage:
+    - { passage: shijing-154, lemma: 重穋禾 }
+- head: 譙
+  reading: qiáo
+  zh: 「譙譙」，羽毛殘敝。
+  en: In 譙譙, frayed.
+  usage:
+    - { passage: shijing-155, lemma: 羽譙譙 }
+- head: 嘵
+  reading: xiāo
+  zh: 「嘵嘵」，驚恐的叫聲。
+  en: In 嘵嘵, cries of fear.
+  usage:
+    - { passage: shijing-155, lemma: 音嘵嘵 }
+- head: 町
+  reading: tǐng
+  zh: 「町畽」，舍旁空地；劃分小塊田地。
+  en: In 町畽, open ground by a house; to divide into plots.
+  usage:
+    - { passage: shijing-156, lemma: 町畽 }
+    - { passage: zuo-214, lemma: 町原 }
+- head: 鸛
+  reading: guàn
+  zh: 水鳥名；軍陣名。
+  en: Stork; a battle formation.
+  usage:
+    - { passage: shijing-156, lemma: 鸛鳴 }
+    - { passage: zuo-269, lemma: 為鸛其 }
+- head: 駸
+  reading: qīn
+  zh: 「駸駸」，馬疾馳。
+  en: In 駸駸, galloping.
+  usage:
+    - { passage: shijing-162, lemma: 驟駸駸 }
+- head: 駪
+  reading: shēn
+  zh: 「駪駪」，眾多而匆忙。
+  en: In 駪駪, many and hurrying.
+  usage:
+    - { passage: shijing-163, lemma: 駪駪 }
+- head: 駰
+  reading: yīn
+  zh: 淺黑雜白的馬。
+  en: A gray roan horse.
+  usage:
+    - { passage: shijing-163, lemma: 維駰六 }
+- head: 釃
+  reading: shī
+  zh: 濾酒。
+  en: To strain wine.
+  usage:
+    - { passage: shijing-165, lemma: 許釃酒 }
+- head: 饎
+  reading: chì
+  zh: 酒食。
+  en: Food and wine.
+  usage:
+    - { passage: shijing-166, lemma: 為饎是 }
+- head: 幝
+  reading: chǎn
+  zh: 「幝幝」，破舊。
+  en: In 幝幝, worn out.
+  usage:
+    - { passage: shijing-169, lemma: 車幝幝 }
+- head: 鱨
+  reading: cháng
+  zh: 黃頰魚。
+  en: Yellow catfish.
+  usage:
+    - { passage: shijing-170, lemma: 罶鱨鯊 }
+- head: 罩
+  reading: zhào
+  zh: 用竹籠捕魚；「罩罩」，一說魚群游貌。
+  en: To fish with a basket; 罩罩 is also read as swimming in shoals.
+  usage:
+    - { passage: shijing-171, lemma: 然罩罩 }
+- head: 濃
+  reading: nóng
+  zh: 露水厚重。
+  en: Thick, of dew.
+  usage:
+    - { passage: shijing-173, lemma: 露濃濃 }
+- head: 軝
+  reading: qí
+  zh: 車轂纏革的部分。
+  en: The leather-bound end of a hub.
+  usage:
+    - { passage: shijing-178, lemma: 約軝錯 }
+- head: 龐
+  reading: lóng
+  zh: 「龐龐」，強壯。
+  en: In 龐龐, sturdy.
+  usage:
+    - { passage: shijing-179, lemma: 牡龐龐 }
+- head: 嗸
+  reading: áo
+  zh: 「嗸嗸」，哀鳴聲。
+  en: In 嗸嗸, mournful cries.
+  usage:
+    - { passage: shijing-181, lemma: 鳴嗸嗸 }
+- head: 噲
+  reading: kuài
+  zh: 「噲噲」，寬敞明亮。
+  en: In 噲噲, airy and bright.
+  usage:
+    - { passage: shijing-189, lemma: 噲噲 }
+- head: 濈
+  reading: jí
+  zh: 「濈濈」，和順聚集。
+  en: In 濈濈, crowding peaceably.
+  usage:
+    - { passage: shijing-190, lemma: 角濈濈 }
+- head: 瘥
+  reading: cuó
+  zh: 疫病。
+  en: Pestilence.
+  usage:
+    - { passage: shijing-191, lemma: 薦瘥喪 }
+- head: 褒
+  reading: bāo
+  zh: 國名；「褒姒」，周幽王的寵妃。
+  en: A state; in 褒姒, Bao Si, favorite of King You of Zhou.
+  usage:
+    - { passage: shijing-192, lemma: 周褒姒 }
+- head: 爗
+  reading: yè
+  zh: 「爗爗」，電光閃耀。
+  en: In 爗爗, flashing.
+  usage:
+    - { passage: shijing-193, lemma: 爗爗 }
+- head: 潝
+  reading: xì
+  zh: 「潝潝」，互相附和。
+  en: In 潝潝, chiming in together.
+  usage:
+    - { passage: shijing-195, lemma: 潝潝 }
+- head: 踧
+  reading: dí
+  zh: 「踧踧」，平坦。
+  en: In 踧踧, level.
+  usage:
+    - { passage: shijing-197, lemma: 踧踧 }
+- head: 伎
+  reading: qí
+  zh: 「伎伎」，步履舒展。
+  en: In 伎伎, with an easy stride.
+  usage:
+    - { passage: shijing-197, lemma: 足伎伎 }
+- head: 杝
+  reading: chǐ
+  zh: 順著紋理劈開。
+  en: To split along the grain.
+  usage:
+    - { passage: shijing-197, lemma: 薪杝矣 }
+- head: 杝
+  reading: yí
+  zh: 椴木。
+  en: Linden wood.
+  usage:
+    - { passage: liji-003, lemma: 寸杝棺 }
+- head: 柚
+  reading: zhú
+  zh: 通「軸」，織機捲經線的軸。
+  en: The warp beam of a loom (for 軸).
+  usage:
+    - { passage: shijing-203, lemma: 杼柚其 }
+- head: 柚
+  reading: yòu
+  zh: 柚子。
+  en: Pomelo.
+  usage:
+    - { passage: shujing-006, lemma: 橘柚錫 }
+- head: 箱
+  reading: xiāng
+  zh: 車廂。
+  en: The body of a cart.
+  usage:
+    - { passage: shijing-211, lemma: 斯箱 }
+- head: 傍
+  reading: bēng
+  zh: 「傍傍」，忙碌不息。
+  en: In 傍傍, unrelenting.
+  usage:
+    - { passage: shijing-205, lemma: 事傍傍 }
+- head: 熲
+  reading: jiǒng
+  zh: 光明，一說憂悶；警枕。
+  en: Light, or anxiety; a pillow that keeps sleep light.
+  usage:
+    - { passage: shijing-206, lemma: 于熲 }
+    - { passage: liji-018, lemma: 几熲杖 }
+- head: 鼛
+  reading: gāo
+  zh: 大鼓。
+  en: A great drum.
+  usage:
+    - { passage: shijing-208, lemma: 伐鼛淮 }
+- head: 熯
+  reading: rǎn
+  zh: 恭敬。
+  en: Reverent.
+  usage:
+    - { passage: shijing-209, lemma: 孔熯矣 }
+- head: 熯
+  reading: hàn
+  zh: 烘乾。
+  en: Drying.
+  usage:
+    - { passage: zhouyi-067, lemma: 莫熯乎 }
+- head: 雰
+  reading: fēn
+  zh: 「雰雰」，雪紛飛。
+  en: In 雰雰, swirling, of snow.
+  usage:
+    - { passage: shijing-210, lemma: 雪雰雰 }
+- head: 耘
+  reading: yún
+  zh: 除草。
+  en: To weed.
+  usage:
+    - { passage: shijing-211, lemma: 或耘或 }
+- head: 螣
+  reading: tè
+  zh: 吃苗葉的害蟲。
+  en: A pest that eats leaves.
+  usage:
+    - { passage: shijing-212, lemma: 螟螣及 }
+- head: 韎
+  reading: mèi
+  zh: 茜草染成的赤黃色。
+  en: Dyed red with madder.
+  usage:
+    - { passage: shijing-213, lemma: 韎韐 }
+- head: 鶯
+  reading: yīng
+  zh: 羽毛有文采。
+  en: Brightly patterned, of plumage.
+  usage:
+    - { passage: shijing-215, lemma: 有鶯其 }
+- head: 蘿
+  reading: luó
+  zh: 「女蘿」，攀附樹木的松蘿。
+  en: In 女蘿, a plant that hangs on trees.
+  usage:
+    - { passage: shijing-217, lemma: 女蘿施 }
+- head: 僊
+  reading: xiān
+  zh: 「僊僊」，舞姿輕舉。
+  en: In 僊僊, capering.
+  usage:
+    - { passage: shijing-220, lemma: 舞僊僊 }
+- head: 僛
+  reading: qī
+  zh: 「僛僛」，醉舞歪斜。
+  en: In 僛僛, reeling.
+  usage:
+    - { passage: shijing-220, lemma: 舞僛僛 }
+- head: 芹
+  reading: qín
+  zh: 水芹。
+  en: Water celery.
+  usage:
+    - { passage: shijing-299, lemma: 其芹 }
+- head: 晛
+  reading: xiàn
+  zh: 日光的暖氣。
+  en: The sun’s warmth.
+  usage:
+    - { passage: shijing-223, lemma: 見晛曰 }
+- head: 撮
+  reading: cuō
+  zh: 束髮的小帽；一小把。
+  en: A small cap for the topknot; a pinch.
+  usage:
+    - { passage: shijing-225, lemma: 緇撮 }
+    - { passage: liji-032, lemma: 一撮土 }
+- head: 楨
+  reading: zhēn
+  zh: 築牆時兩端的木柱；骨幹。
+  en: End posts for ramming walls; a mainstay.
+  usage:
+    - { passage: shujing-057, lemma: 乃楨榦 }
+    - { passage: shijing-235, lemma: 之楨 }
+- head: 瓞
+  reading: dié
+  zh: 小瓜。
+  en: A small melon.
+  usage:
+    - { passage: shijing-237, lemma: 瓜瓞民 }
+- head: 陾
+  reading: réng
+  zh: 「陾陾」，人眾多，一說裝土聲。
+  en: In 陾陾, in crowds, or the sound of loading earth.
+  usage:
+    - { passage: shijing-237, lemma: 之陾陾 }
+- head: 楛
+  reading: hù
+  zh: 似荊的樹，可作箭桿。
+  en: A shrub used for arrow shafts.
+  usage:
+    - { passage: shujing-006, lemma: 簬楛三 }
+- head: 檉
+  reading: chēng
+  zh: 河柳；宋地名。
+  en: Tamarisk; a place in Song.
+  usage:
+    - { passage: shijing-241, lemma: 其檉其 }
+    - { passage: zuo-068, lemma: 于檉 }
+- head: 檿
+  reading: yǎn
+  zh: 山桑。
+  en: Wild mulberry.
+  usage:
+    - { passage: shijing-241, lemma: 其檿其 }
+- head: 按
+  reading: àn
+  zh: 查驗；遏止。
+  en: To check; to halt.
+  usage:
+    - { passage: liji-006, lemma: 器按度 }
+    - { passage: shijing-241, lemma: 以按徂 }
+- head: 翯
+  reading: hè
+  zh: 「翯翯」，潔白肥澤。
+  en: In 翯翯, glossy white.
+  usage:
+    - { passage: shijing-242, lemma: 鳥翯翯 }
+- head: 嫄
+  reading: yuán
+  zh: 「姜嫄」，后稷之母。
+  en: In 姜嫄, Jiang Yuan, mother of Hou Ji.
+  usage:
+    - { passage: shijing-245, lemma: 姜嫄 }
+- head: 唪
+  reading: běng
+  zh: 「唪唪」，果實纍纍。
+  en: In 唪唪, heavy with fruit.
+  usage:
+    - { passage: shijing-245, lemma: 瓞唪唪 }
+- head: 穈
+  reading: mén
+  zh: 赤苗的穀子。
+  en: Red millet.
+  usage:
+    - { passage: shijing-245, lemma: 維穈維 }
+- head: 菶
+  reading: běng
+  zh: 「菶菶」，茂盛。
+  en: In 菶菶, luxuriant.
+  usage:
+    - { passage: shijing-252, lemma: 菶菶 }
+- head: 綣
+  reading: quǎn
+  zh: 「繾綣」，緊隨不離，糾纏。
+  en: In 繾綣, clinging closely.
+  usage:
+    - { passage: zuo-274, lemma: 繾綣從 }
+- head: 懟
+  reading: duì
+  zh: 怨恨。
+  en: To resent.
+  usage:
+    - { passage: zuo-095, lemma: 誰懟 }
+- head: 僾
+  reading: ài
+  zh: 彷彿；氣噎。
+  en: Dimly, as if; to gasp.
+  usage:
+    - { passage: liji-025, lemma: 室僾然 }
+    - { passage: shijing-257, lemma: 之僾 }
+- head: 甡
+  reading: shēn
+  zh: 「甡甡」，成群。
+  en: In 甡甡, in herds.
+  usage:
+    - { passage: shijing-257, lemma: 林甡甡 }
+- head: 揉
+  reading: róu
+  zh: 使木彎曲；安撫。
+  en: To bend wood; to pacify.
+  usage:
+    - { passage: zhouyi-066, lemma: 耜揉木 }
+    - { passage: shijing-259, lemma: 揉此 }
+- head: 筍
+  reading: sǔn
+  zh: 竹筍；竹的青皮。
+  en: Bamboo shoots; bamboo rind.
+  usage:
+    - { passage: shijing-261, lemma: 維筍及 }
+    - { passage: shujing-050, lemma: 重筍席 }
+- head: 噳
+  reading: yǔ
+  zh: 「噳噳」，鹿成群。
+  en: In 噳噳, thronging, of deer.
+  usage:
+    - { passage: shijing-261, lemma: 鹿噳噳 }
+- head: 虜
+  reading: lǔ
+  zh: 俘虜。
+  en: A captive.
+  usage:
+    - { passage: shijing-263, lemma: 醜虜 }
+- head: 禎
+  reading: zhēn
+  zh: 吉祥。
+  en: A good omen.
+  usage:
+    - { passage: liji-032, lemma: 有禎祥 }
+- head: 秭
+  reading: zǐ
+  zh: 大於億的數目。
+  en: A vast number, greater than 億.
+  usage:
+    - { passage: shijing-279, lemma: 及秭 }
+- head: 嬛
+  reading: qióng
+  zh: 「嬛嬛」，孤獨無依。
+  en: In 嬛嬛, all alone.
+  usage:
+    - { passage: shijing-286, lemma: 造嬛嬛 }
+- head: 畟
+  reading: cè
+  zh: 「畟畟」，耜鋒利。
+  en: In 畟畟, sharp.
+  usage:
+    - { passage: shijing-291, lemma: 畟畟 }
+- head: 俅
+  reading: qiú
+  zh: 「俅俅」，恭順。
+  en: In 俅俅, respectful.
+  usage:
+    - { passage: shijing-292, lemma: 弁俅俅 }
+- head: 祛
+  reading: qū
+  zh: 「祛祛」，強健。
+  en: In 祛祛, sturdy.
+  usage:
+    - { passage: shijing-297, lemma: 車祛祛 }
+- head: 絿
+  reading: qiú
+  zh: 急躁。
+  en: Hasty.
+  usage:
+    - { passage: shijing-304, lemma: 不絿不 }
+- head: 羌
+  reading: qiāng
+  zh: 西方部族。
+  en: The Qiang, a western people.
+  usage:
+    - { passage: shijing-305, lemma: 氐羌 }
+- head: 崑
+  reading: kūn
+  zh: 崑崙，產玉的山，也指西方部族。
+  en: Kunlun, a mountain yielding jade; a western people.
+  usage:
+    - { passage: shujing-009, lemma: 炎崑岡 }
+    - { passage: shujing-006, lemma: 皮崑崙 }
+- head: 斅
+  reading: xiào
+  zh: 教導。
+  en: To teach.
+  usage:
+    - { passage: shujing-023, lemma: 惟斅學 }
+- head: 氂
+  reading: lí
+  zh: 通「釐」，極小的長度；人名。
+  en: A tiny unit of length (for 釐); a personal name.
+  usage:
+    - { passage: liji-027, lemma: 豪氂繆 }
+    - { passage: zuo-209, lemma: 晏氂 }
+- head: 肓
+  reading: huāng
+  zh: 心臟下方的膈膜處。
+  en: The diaphragm region below the heart.
+  usage:
+    - { passage: zuo-164, lemma: 在肓之 }
+- head: 雎
+  reading: jū
+  zh: 「雎鳩」，水鳥名，舊說即魚鷹。
+  en: In 雎鳩, a water bird, traditionally the osprey.
+  usage:
+    - { passage: shijing-001, lemma: 關雎鳩 }
+- head: 縈
+  reading: yíng
+  zh: 纏繞。
+  en: To twine around.
+  usage:
+    - { passage: shijing-004, lemma: 藟縈之 }
+- head: 襭
+  reading: xié
+  zh: 把衣襟掖在帶上兜物。
+  en: To carry in a skirt tucked into the belt.
+  usage:
+    - { passage: shijing-008, lemma: 言襭之 }
+- head: 憩
+  reading: qì
+  zh: 休息。
+  en: To rest.
+  usage:
+    - { passage: shijing-016, lemma: 所憩 }
+- head: 紽
+  reading: tuó
+  zh: 絲線的計數單位，一說衣縫。
+  en: A count of silk threads, or a seam.
+  usage:
+    - { passage: shijing-018, lemma: 五紽 }
+- head: 汜
+  reading: sì
+  zh: 分出後又流回的支流。
+  en: A branch that rejoins its river.
+  usage:
+    - { passage: shijing-022, lemma: 有汜之 }
+- head: 樕
+  reading: sù
+  zh: 「樸樕」，小樹。
+  en: In 樸樕, scrub.
+  usage:
+    - { passage: shijing-023, lemma: 樸樕野 }
+- head: 頏
+  reading: háng
+  zh: 鳥向下飛。
+  en: To swoop down.
+  usage:
+    - { passage: shijing-028, lemma: 之頏之 }
+- head: 霾
+  reading: mái
+  zh: 風捲塵土。
+  en: A dust storm.
+  usage:
+    - { passage: shijing-030, lemma: 且霾惠 }
+- head: 睍
+  reading: xiàn
+  zh: 「睍睆」，美好，一說鳴聲婉轉。
+  en: In 睍睆, lovely to see or hear.
+  usage:
+    - { passage: shijing-032, lemma: 睍睆 }
+- head: 旭
+  reading: xù
+  zh: 太陽初升。
+  en: Rising, of the sun.
+  usage:
+    - { passage: shijing-034, lemma: 雁旭日 }
+- head: 慉
+  reading: xù
+  zh: 愛惜，養。
+  en: To cherish.
+  usage:
+    - { passage: shijing-035, lemma: 能慉反 }
+- head: 泲
+  reading: jǐ
+  zh: 地名。
+  en: A place name.
+  usage:
+    - { passage: shijing-039, lemma: 于泲飲 }
+- head: 雱
+  reading: pāng
+  zh: 雪大貌。
+  en: Falling heavily, of snow.
+  usage:
+    - { passage: shijing-041, lemma: 其雱 }
+- head: 泚
+  reading: cǐ
+  zh: 鮮明。
+  en: Bright and new.
+  usage:
+    - { passage: shijing-043, lemma: 有泚河 }
+- head: 縐
+  reading: zhòu
+  zh: 有皺紋的細葛布。
+  en: Fine crinkled kudzu cloth.
+  usage:
+    - { passage: shijing-047, lemma: 彼縐絺 }
+- head: 袢
+  reading: fán
+  zh: 「紲袢」，暑天的貼身衣。
+  en: In 紲袢, a summer undergarment.
+  usage:
+    - { passage: shijing-047, lemma: 紲袢也 }
+- head: 倌
+  reading: guān
+  zh: 「倌人」，駕車的小臣。
+  en: In 倌人, a groom.
+  usage:
+    - { passage: shijing-050, lemma: 彼倌人 }
+- head: 蝃
+  reading: dì
+  zh: 「蝃蝀」，虹。
+  en: In 蝃蝀, rainbow.
+  usage:
+    - { passage: shijing-051, lemma: 蝃蝀 }
+- head: 蝱
+  reading: méng
+  zh: 貝母，藥草。
+  en: Fritillary, a medicinal herb.
+  usage:
+    - { passage: shijing-054, lemma: 其蝱 }
+- head: 薖
+  reading: kē
+  zh: 寬和。
+  en: At ease, generous.
+  usage:
+    - { passage: shijing-056, lemma: 之薖 }
+- head: 蠐
+  reading: qí
+  zh: 「蝤蠐」，白而長的天牛幼蟲。
+  en: In 蝤蠐, a long white tree grub.
+  usage:
+    - { passage: shijing-057, lemma: 蝤蠐齒 }
+- head: 倩
+  reading: qiàn
+  zh: 笑時面頰美好。
+  en: Dimpling prettily.
+  usage:
+    - { passage: shijing-057, lemma: 笑倩兮 }
+- head: 幩
+  reading: fén
+  zh: 馬嚼兩旁的綢飾。
+  en: Ribbons on a horse’s bit.
+  usage:
+    - { passage: shijing-057, lemma: 朱幩鑣 }
+- head: 氓
+  reading: méng
+  zh: 民，男子。
+  en: A man of the people.
+  usage:
+    - { passage: shijing-058, lemma: 氓之 }
+- head: 葚
+  reading: shèn
+  zh: 桑樹的果實。
+  en: Mulberries.
+  usage:
+    - { passage: shijing-058, lemma: 桑葚 }
+- head: 噎
+  reading: yē
+  zh: 咽喉堵塞。
+  en: To choke.
+  usage:
+    - { passage: shijing-065, lemma: 如噎 }
+- head: 佸
+  reading: huó
+  zh: 相會。
+  en: To be reunited.
+  usage:
+    - { passage: shijing-066, lemma: 有佸雞 }
+- head: 罿
+  reading: chōng
+  zh: 捕鳥的網。
+  en: A bird net.
+  usage:
+    - { passage: shijing-070, lemma: 于罿 }
+- head: 皦
+  reading: jiǎo
+  zh: 明亮。
+  en: Bright.
+  usage:
+    - { passage: shijing-073, lemma: 如皦日 }
+- head: 掤
+  reading: bīng
+  zh: 箭筒蓋。
+  en: A quiver lid.
+  usage:
+    - { passage: shijing-078, lemma: 釋掤忌 }
+- head: 丰
+  reading: fēng
+  zh: 容貌豐美。
+  en: Handsome and well built.
+  usage:
+    - { passage: shijing-088, lemma: 之丰兮 }
+- head: 娛
+  reading: yú
+  zh: 歡樂。
+  en: To enjoy oneself.
+  usage:
+    - { passage: shijing-093, lemma: 與娛 }
+- head: 瀏
+  reading: liú
+  zh: 水深而清。
+  en: Deep and clear.
+  usage:
+    - { passage: shijing-095, lemma: 洧瀏其 }
+- head: 丱
+  reading: guàn
+  zh: 兒童束髮成兩角。
+  en: With hair in two childhood tufts.
+  usage:
+    - { passage: shijing-102, lemma: 角丱兮 }
+- head: 偲
+  reading: cāi
+  zh: 多才，一說多鬚。
+  en: Able, or full-bearded.
+  usage:
+    - { passage: shijing-103, lemma: 且偲 }
+- head: 洳
+  reading: rù
+  zh: 「沮洳」，低濕之地。
+  en: In 沮洳, marshy ground.
+  usage:
+    - { passage: shijing-108, lemma: 沮洳言 }
+- head: 岵
+  reading: hù
+  zh: 有草木的山，一說無草木。
+  en: A wooded hill; also read as a bare one.
+  usage:
+    - { passage: shijing-110, lemma: 彼岵兮 }
+- head: 貆
+  reading: huán
+  zh: 幼貉，一說獾。
+  en: A young raccoon dog, or a badger.
+  usage:
+    - { passage: shijing-112, lemma: 縣貆兮 }
+- head: 巔
+  reading: diān
+  zh: 山頂。
+  en: Summit.
+  usage:
+    - { passage: shijing-125, lemma: 之巔 }
+- head: 獫
+  reading: xiǎn
+  zh: 長嘴獵犬。
+  en: A long-muzzled hound.
+  usage:
+    - { passage: shijing-127, lemma: 載獫歇 }
+- head: 騧
+  reading: guā
+  zh: 黑嘴的黃馬。
+  en: A yellow horse with a black muzzle.
+  usage:
+    - { passage: shijing-128, lemma: 中騧驪 }
+- head: 軜
+  reading: nà
+  zh: 驂馬內側的韁繩。
+  en: The inner reins of the outer horses.
+  usage:
+    - { passage: shijing-128, lemma: 觼軜 }
+- head: 錞
+  reading: duì
+  zh: 矛柄末端的金屬套。
+  en: The butt cap of a spear.
+  usage:
+    - { passage: shijing-128, lemma: 鋈錞蒙 }
+- head: 湄
+  reading: méi
+  zh: 水草相接的岸邊。
+  en: The grassy edge of a river.
+  usage:
+    - { passage: shijing-129, lemma: 之湄 }
+- head: 檖
+  reading: suì
+  zh: 山梨。
+  en: Wild pear.
+  usage:
+    - { passage: shijing-132, lemma: 樹檖 }
+- head: 泌
+  reading: bì
+  zh: 泉水。
+  en: A flowing spring.
+  usage:
+    - { passage: shijing-138, lemma: 泌之 }
+- head: 鷊
+  reading: yì
+  zh: 綬草。
+  en: Lady’s tresses, a small orchid.
+  usage:
+    - { passage: shijing-142, lemma: 旨鷊 }
+- head: 懮
+  reading: yǒu
+  zh: 「懮受」，體態舒緩。
+  en: In 懮受, gentle and graceful.
+  usage:
+    - { passage: shijing-143, lemma: 舒懮受 }
+- head: 菡
+  reading: hàn
+  zh: 「菡萏」，荷花。
+  en: In 菡萏, lotus flower.
+  usage:
+    - { passage: shijing-145, lemma: 蒲菡萏 }
+- head: 偈
+  reading: jié
+  zh: 疾馳。
+  en: Speeding.
+  usage:
+    - { passage: shijing-149, lemma: 車偈兮 }
+- head: 鬵
+  reading: xín
+  zh: 大鍋。
+  en: A large pot.
+  usage:
+    - { passage: shijing-149, lemma: 釜鬵 }
+- head: 薈
+  reading: huì
+  zh: 雲氣聚集。
+  en: Massing, of clouds.
+  usage:
+    - { passage: shijing-151, lemma: 薈兮 }
+- head: 葽
+  reading: yāo
+  zh: 草名，一說即遠志。
+  en: A plant, perhaps milkwort.
+  usage:
+    - { passage: shijing-154, lemma: 秀葽五 }
+- head: 莎
+  reading: shā
+  zh: 「莎雞」，紡織娘。
+  en: In 莎雞, katydid.
+  usage:
+    - { passage: shijing-154, lemma: 月莎雞 }
+- head: 綯
+  reading: táo
+  zh: 繩索。
+  en: Rope.
+  usage:
+    - { passage: shijing-154, lemma: 索綯 }
+- head: 拮
+  reading: jié
+  zh: 「拮据」，手操勞而僵。
+  en: In 拮据, cramped with toil.
+  usage:
+    - { passage: shijing-155, lemma: 手拮据 }
+- head: 蠋
+  reading: zhú
+  zh: 似蠶的桑蟲。
+  en: A mulberry caterpillar.
+  usage:
+    - { passage: shijing-156, lemma: 者蠋烝 }
+- head: 蛸
+  reading: shāo
+  zh: 「蠨蛸」，長腳蜘蛛。
+  en: In 蠨蛸, a long-legged spider.
+  usage:
+    - { passage: shijing-156, lemma: 蠨蛸在 }
+- head: 垤
+  reading: dié
+  zh: 蟻穴外的土堆。
+  en: Anthill.
+  usage:
+    - { passage: shijing-156, lemma: 于垤婦 }
+- head: 銶
+  reading: qiú
+  zh: 鑿類工具。
+  en: A kind of chisel.
+  usage:
+    - { passage: shijing-157, lemma: 我銶 }
+- head: 鱒
+  reading: zūn
+  zh: 赤眼鱒。
+  en: Red-eyed carp.
+  usage:
+    - { passage: shijing-159, lemma: 魚鱒魴 }
+- head: 恌
+  reading: tiāo
+  zh: 輕薄。
+  en: Frivolous.
+  usage:
+    - { passage: shijing-161, lemma: 不恌君 }
+- head: 倭
+  reading: wēi
+  zh: 「倭遲」，迂迴遙遠。
+  en: In 倭遲, long and winding.
+  usage:
+    - { passage: shijing-162, lemma: 道倭遲 }
+- head: 羜
+  reading: zhù
+  zh: 小羊。
+  en: Lamb.
+  usage:
+    - { passage: shijing-165, lemma: 肥羜以 }
+- head: 鯊
+  reading: shā
+  zh: 吹沙小魚。
+  en: Sand goby.
+  usage:
+    - { passage: shijing-170, lemma: 鱨鯊 }
+- head: 枸
+  reading: jǔ
+  zh: 枳椇樹。
+  en: Raisin tree.
+  usage:
+    - { passage: shijing-172, lemma: 有枸北 }
+- head: 輊
+  reading: zhì
+  zh: 車前低後高。
+  en: Dipping in front, of a carriage.
+  usage:
+    - { passage: shijing-177, lemma: 如輊如 }
+- head: 鉦
+  reading: zhēng
+  zh: 行軍用的有柄銅鐘。
+  en: A military handbell.
+  usage:
+    - { passage: shijing-178, lemma: 止鉦人 }
+- head: 藿
+  reading: huò
+  zh: 豆葉。
+  en: Bean leaves.
+  usage:
+    - { passage: shijing-186, lemma: 場藿 }
+- head: 葍
+  reading: fú
+  zh: 蔓生野菜，根可食。
+  en: Bindweed with edible roots.
+  usage:
+    - { passage: shijing-188, lemma: 其葍 }
+- head: 傭
+  reading: chōng
+  zh: 公平。
+  en: Fair.
+  usage:
+    - { passage: shijing-191, lemma: 不傭降 }
+- head: 癙
+  reading: shǔ
+  zh: 憂悶成病。
+  en: Sick with worry.
+  usage:
+    - { passage: shijing-192, lemma: 心癙憂 }
+- head: 蜴
+  reading: yì
+  zh: 蜥蜴。
+  en: Lizard.
+  usage:
+    - { passage: shijing-192, lemma: 虺蜴 }
+- head: 烕
+  reading: miè
+  zh: 同「滅」。
+  en: To destroy (same as 滅).
+  usage:
+    - { passage: shijing-192, lemma: 姒烕之 }
+- head: 炤
+  reading: zhuó
+  zh: 明顯。
+  en: Plain to see.
+  usage:
+    - { passage: shijing-192, lemma: 之炤 }
+- head: 棸
+  reading: zōu
+  zh: 姓氏。
+  en: A surname.
+  usage:
+    - { passage: shijing-193, lemma: 棸子 }
+- head: 煽
+  reading: shān
+  zh: 氣焰熾盛。
+  en: Blazing with power.
+  usage:
+    - { passage: shijing-193, lemma: 妻煽方 }
+- head: 勩
+  reading: yì
+  zh: 勞苦。
+  en: Toil.
+  usage:
+    - { passage: shijing-194, lemma: 我勩 }
+- head: 蛉
+  reading: líng
+  zh: 「螟蛉」，桑上的青蟲。
+  en: In 螟蛉, a mulberry caterpillar.
+  usage:
+    - { passage: shijing-196, lemma: 螟蛉有 }
+- head: 鸒
+  reading: yù
+  zh: 寒鴉。
+  en: Jackdaw.
+  usage:
+    - { passage: shijing-197, lemma: 彼鸒斯 }
+- head: 涵
+  reading: hán
+  zh: 容納。
+  en: To admit, tolerate.
+  usage:
+    - { passage: shijing-198, lemma: 既涵 }
+- head: 毚
+  reading: chán
+  zh: 狡猾。
+  en: Wily.
+  usage:
+    - { passage: shijing-198, lemma: 躍毚兔 }
+- head: 攪
+  reading: jiǎo
+  zh: 擾亂。
+  en: To disturb.
+  usage:
+    - { passage: shijing-199, lemma: 祇攪我 }
+- head: 哆
+  reading: chǐ
+  zh: 張大口。
+  en: Gaping.
+  usage:
+    - { passage: shijing-200, lemma: 哆兮 }
+- head: 潸
+  reading: shān
+  zh: 流淚貌。
+  en: Tearfully.
+  usage:
+    - { passage: shijing-203, lemma: 之潸焉 }
+- head: 璲
+  reading: suì
+  zh: 佩帶的瑞玉。
+  en: A jade pendant.
+  usage:
+    - { passage: shijing-203, lemma: 佩璲不 }
+- head: 艽
+  reading: qiú
+  zh: 荒遠。
+  en: Remote and wild.
+  usage:
+    - { passage: shijing-207, lemma: 于艽野 }
+- head: 妯
+  reading: chōu
+  zh: 心動不安。
+  en: Agitated.
+  usage:
+    - { passage: shijing-208, lemma: 且妯 }
+- head: 霂
+  reading: mù
+  zh: 「霡霂」，小雨。
+  en: In 霡霂, drizzle.
+  usage:
+    - { passage: shijing-210, lemma: 霡霂既 }
+- head: 渰
+  reading: yǎn
+  zh: 雲興起。
+  en: Gathering, of clouds.
+  usage:
+    - { passage: shijing-212, lemma: 有渰萋 }
+- head: 珌
+  reading: bì
+  zh: 刀鞘末端的玉飾。
+  en: The jade tip of a scabbard.
+  usage:
+    - { passage: shijing-213, lemma: 有珌 }
+- head: 鷮
+  reading: jiāo
+  zh: 長尾野雞。
+  en: A long-tailed pheasant.
+  usage:
+    - { passage: shijing-218, lemma: 維鷮 }
+- head: 俄
+  reading: é
+  zh: 傾斜。
+  en: Askew.
+  usage:
+    - { passage: shijing-220, lemma: 之俄屢 }
+- head: 纚
+  reading: lí
+  zh: 繫船的繩索。
+  en: A mooring rope.
+  usage:
+    - { passage: shijing-222, lemma: 紼纚維 }
+- head: 饇
+  reading: yù
+  zh: 飽。
+  en: Sated.
+  usage:
+    - { passage: shijing-223, lemma: 宜饇如 }
+- head: 襜
+  reading: chān
+  zh: 圍裙。
+  en: Apron.
+  usage:
+    - { passage: shijing-226, lemma: 一襜 }
+- head: 烘
+  reading: hōng
+  zh: 燒火。
+  en: To burn.
+  usage:
+    - { passage: shijing-229, lemma: 卬烘于 }
+- head: 鶖
+  reading: qiū
+  zh: 禿鶖，大水鳥。
+  en: Adjutant stork.
+  usage:
+    - { passage: shijing-229, lemma: 有鶖在 }
+- head: 棧
+  reading: zhàn
+  zh: 簡陋的役車，一說車高貌。
+  en: A rough work cart; also read as tall.
+  usage:
+    - { passage: shijing-234, lemma: 有棧之 }
+- head: 俔
+  reading: qiàn
+  zh: 好比。
+  en: To be like.
+  usage:
+    - { passage: shijing-236, lemma: 子俔天 }
+- head: 駾
+  reading: tuì
+  zh: 驚慌奔逃。
+  en: To bolt.
+  usage:
+    - { passage: shijing-237, lemma: 夷駾矣 }
+- head: 栵
+  reading: liè
+  zh: 叢生小樹，一說小栗。
+  en: Scrub, or dwarf chestnut.
+  usage:
+    - { passage: shijing-241, lemma: 其栵 }
+- head: 串
+  reading: guàn
+  zh: 「串夷」，西方部族，即混夷。
+  en: In 串夷, a western people, also called 混夷.
+  usage:
+    - { passage: shijing-241, lemma: 德串夷 }
+- head: 樅
+  reading: cōng
+  zh: 鐘架上的崇牙。
+  en: Toothed pegs on a bell frame.
+  usage:
+    - { passage: shijing-242, lemma: 維樅賁 }
+- head: 嶷
+  reading: nì
+  zh: 幼而有識。
+  en: Discerning, of a child.
+  usage:
+    - { passage: shijing-245, lemma: 克嶷以 }
+- head: 蹂
+  reading: róu
+  zh: 踩搓穀粒。
+  en: To tread or rub grain.
+  usage:
+    - { passage: shijing-245, lemma: 或蹂 }
+- head: 醓
+  reading: tǎn
+  zh: 多汁的肉醬。
+  en: Juicy meat sauce.
+  usage:
+    - { passage: shijing-246, lemma: 醓醢 }
+- head: 咢
+  reading: è
+  zh: 只擊鼓而不唱。
+  en: To drum without singing.
+  usage:
+    - { passage: shijing-246, lemma: 或咢 }
+- head: 祺
+  reading: qí
+  zh: 吉祥。
+  en: Good fortune.
+  usage:
+    - { passage: shijing-246, lemma: 維祺以 }
+- head: 壼
+  reading: kǔn
+  zh: 宮中巷道，引申為廣大、齊整。
+  en: A palace lane; hence broad or orderly.
+  usage:
+    - { passage: shijing-247, lemma: 之壼 }
+- head: 巘
+  reading: yǎn
+  zh: 小山。
+  en: A hill.
+  usage:
+    - { passage: shijing-250, lemma: 在巘復 }
+- head: 伴
+  reading: pàn
+  zh: 「伴奐」，閒適。
+  en: In 伴奐, at leisure.
+  usage:
+    - { passage: shijing-252, lemma: 伴奐 }
+- head: 惽
+  reading: hūn
+  zh: 「惽怓」，喧鬧作亂。
+  en: In 惽怓, rowdy.
+  usage:
+    - { passage: shijing-253, lemma: 謹惽怓 }
+- head: 懠
+  reading: qí
+  zh: 憤怒。
+  en: Angry.
+  usage:
+    - { passage: shijing-254, lemma: 方懠無 }
+- head: 屎
+  reading: xī
+  zh: 「殿屎」，呻吟。
+  en: In 殿屎, to groan.
+  usage:
+    - { passage: shijing-254, lemma: 殿屎則 }
+- head: 掊
+  reading: póu
+  zh: 「掊克」，搜刮，一說自誇好勝。
+  en: In 掊克, extortionate, or boastful.
+  usage:
+    - { passage: shijing-255, lemma: 是掊克 }
+- head: 螗
+  reading: táng
+  zh: 蟬的一種。
+  en: A kind of cicada.
+  usage:
+    - { passage: shijing-255, lemma: 如螗如 }
+- head: 捫
+  reading: mén
+  zh: 按住。
+  en: To hold.
+  usage:
+    - { passage: shijing-256, lemma: 莫捫朕 }
+- head: 痻
+  reading: mín
+  zh: 病苦。
+  en: Affliction.
+  usage:
+    - { passage: shijing-257, lemma: 覯痻孔 }
+- head: 魃
+  reading: bá
+  zh: 旱神。
+  en: The drought demon.
+  usage:
+    - { passage: shijing-258, lemma: 旱魃為 }
+- head: 鞃
+  reading: hóng
+  zh: 車軾中段裹的皮革。
+  en: Leather binding on a chariot rail.
+  usage:
+    - { passage: shijing-261, lemma: 鞹鞃淺 }
+- head: 厄
+  reading: è
+  zh: 通「軛」，馬頸上的駕具。
+  en: Yoke (for 軛).
+  usage:
+    - { passage: shijing-261, lemma: 金厄 }
+- head: 濆
+  reading: fén
+  zh: 水邊高地。
+  en: A high riverbank.
+  usage:
+    - { passage: shijing-263, lemma: 淮濆仍 }
+- head: 訌
+  reading: hòng
+  zh: 爭鬥潰亂。
+  en: Strife.
+  usage:
+    - { passage: shijing-265, lemma: 內訌 }
+- head: 疊
+  reading: dié
+  zh: 通「慴」，畏懼。
+  en: To fear (for 慴).
+  usage:
+    - { passage: shijing-273, lemma: 震疊 }
+- head: 界
+  reading: jiè
+  zh: 疆界。
+  en: Boundary.
+  usage:
+    - { passage: shijing-275, lemma: 爾界陳 }
+- head: 錢
+  reading: jiǎn
+  zh: 鏟類農具。
+  en: A spade.
+  usage:
+    - { passage: shijing-276, lemma: 乃錢鎛 }
+- head: 仔
+  reading: zī
+  zh: 「仔肩」，所負的責任。
+  en: In 仔肩, a burden of duty.
+  usage:
+    - { passage: shijing-288, lemma: 時仔肩 }
+- head: 螫
+  reading: shì
+  zh: 毒蟲刺人。
+  en: To sting.
+  usage:
+    - { passage: shijing-289, lemma: 辛螫 }
+- head: 傑
+  reading: jié
+  zh: 先長出的壯苗。
+  en: The tallest seedlings.
+  usage:
+    - { passage: shijing-290, lemma: 其傑 }
+- head: 饟
+  reading: xiǎng
+  zh: 同「餉」，送到田間的飯。
+  en: Food brought to the fields (same as 餉).
+  usage:
+    - { passage: shijing-291, lemma: 其饟伊 }
+- head: 紑
+  reading: fóu
+  zh: 衣服潔淨鮮明。
+  en: Spotless, of clothes.
+  usage:
+    - { passage: shijing-292, lemma: 其紑載 }
+- head: 鼒
+  reading: zī
+  zh: 小鼎。
+  en: A small cauldron.
+  usage:
+    - { passage: shijing-292, lemma: 及鼒 }
+- head: 驈
+  reading: yù
+  zh: 胯間白的黑馬。
+  en: A black horse white between the thighs.
+  usage:
+    - { passage: shijing-297, lemma: 有驈有 }
+- head: 驒
+  reading: tuó
+  zh: 有鱗狀斑紋的青黑馬。
+  en: A dark horse with scalelike dapples.
+  usage:
+    - { passage: shijing-297, lemma: 有驒有 }
+- head: 驔
+  reading: diàn
+  zh: 小腿有長白毛的馬。
+  en: A horse with long white hair on its shins.
+  usage:
+    - { passage: shijing-297, lemma: 有驔有 }
+- head: 茆
+  reading: mǎo
+  zh: 蓴菜。
+  en: Water shield, an edible plant.
+  usage:
+    - { passage: shijing-299, lemma: 其茆 }
+- head: 憬
+  reading: jǐng
+  zh: 遠行貌，一說覺悟。
+  en: From afar, or coming to one’s senses.
+  usage:
+    - { passage: shijing-299, lemma: 憬彼 }
+- head: 侐
+  reading: xù
+  zh: 清靜。
+  en: Still.
+  usage:
+    - { passage: shijing-300, lemma: 有侐實 }
+- head: 楅
+  reading: bī
+  zh: 「楅衡」，縛在牛角上的橫木。
+  en: In 楅衡, a bar tied across a bull’s horns.
+  usage:
+    - { passage: shijing-300, lemma: 而楅衡 }
+- head: 糦
+  reading: xī
+  zh: 祭祀用的黍稷。
+  en: Sacrificial grain.
+  usage:
+    - { passage: shijing-303, lemma: 大糦是 }
+- head: 戁
+  reading: nǎn
+  zh: 恐懼。
+  en: Afraid.
+  usage:
+    - { passage: shijing-304, lemma: 不戁不 }
+- head: 罙
+  reading: shēn
+  zh: 深入。
+  en: Deeply.
+  usage:
+    - { passage: shijing-305, lemma: 罙入 }
+- head: 檢
+  reading: jiǎn
+  zh: 約束。
+  en: To discipline.
+  usage:
+    - { passage: shujing-013, lemma: 備檢身 }
+- head: 簣
+  reading: kuì
+  zh: 盛土的竹筐。
+  en: A basket for earth.
+  usage:
+    - { passage: shujing-033, lemma: 一簣 }
+- head: 豪
+  reading: háo
+  zh: 通「毫」，極小的長度。
+  en: A hair’s breadth (for 毫).
+  usage:
+    - { passage: liji-027, lemma: 若豪氂 }
+- head: 蠖
+  reading: huò
+  zh: 「尺蠖」，屈伸而行的蟲。
+  en: In 尺蠖, inchworm.
+  usage:
+    - { passage: zhouyi-066, lemma: 尺蠖之 }
