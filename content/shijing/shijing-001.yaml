@@ -17,6 +17,13 @@ paragraphs:
       - {last: 001-4a.1, translation: 17-18}
     vernacular: 雎鳩關關地相對鳴叫，棲息在河中的沙洲上。文靜美好的姑娘，是君子的好配偶。
     variants:
+      - lemma: 洲
+        kind: textual
+        text: 州
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《說文》引作「在河之州」；「州」本義就是水中陸地，水旁是後加的。
+          en: The Shikao records the Shuowen’s 州, which itself first meant an islet; the water radical was added later.
       - lemma: 逑
         kind: textual
         text: 仇

@@ -25,6 +25,13 @@ paragraphs:
       - {lemma: 施, pinyin: shī}
       - {lemma: 仇, pinyin: qiú}
     variants:
+      - lemma: 逵
+        kind: textual
+        text: 馗
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「中馗」，薛君解為九條道路交會之處。
+          en: The Shikao gives 馗 for the Han school, whose commentator Xue explains it as a junction of nine roads.
       - lemma: 仇
         kind: loan
         text: 逑

@@ -29,6 +29,13 @@ paragraphs:
         note:
           zh: 《詩攷》所錄作「休思」，「思」是語助詞，正與下文句式一致；《釋文》則認為這是臆改。
           en: The Shikao has 休思, with the particle that ends the following lines. The Shiwen dismisses this reading as a guess.
+      - lemma: 永
+        kind: textual
+        text: 漾
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「江之漾矣」，薛君解「漾」為長。
+          en: The Shikao gives 漾 for the Han school, which its commentator Xue glosses as “long.”
     famousLines:
       - {lemma: 漢有游女不可求思, english: 'By the Han a girl is walking, but she cannot be won.'}
   - first: 001-53a.2

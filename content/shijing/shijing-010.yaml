@@ -19,6 +19,13 @@ paragraphs:
     readings:
       - {lemma: 調, pinyin: zhōu, reason: {zh: 通「朝」, en: 'For 朝: morning'}}
     variants:
+      - lemma: 墳
+        kind: textual
+        text: 濆
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《爾雅》注引作「汝濆」，指汝水的支流；毛傳的「墳」則是大堤。
+          en: The Shikao records 濆, a side stream of the Ru, from the Erya commentary. Mao’s 墳 is an embankment.
       - lemma: 惄
         kind: textual
         text: 愵

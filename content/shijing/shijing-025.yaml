@@ -24,6 +24,13 @@ paragraphs:
         note:
           zh: 「于嗟」的「于」通「吁」，讀xū，是讚歎聲，不是介詞。
           en: In 于嗟, 于 stands for 吁 and is read xū. It is a cry of admiration, not a preposition.
+      - lemma: 虞
+        kind: textual
+        text: 吾
+        witness: shi-kao
+        note:
+          zh: 《詩攷》引劉芳《詩義疏》，說「騶虞」或作「騶吾」，兩字古音相近。
+          en: The Shikao cites Liu Fang for the spelling 騶吾; the two final characters were close in old pronunciation.
   - first: 002-81a.2
     last: 002-82a.1
     opening: 彼茁者蓬

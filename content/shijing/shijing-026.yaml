@@ -45,6 +45,14 @@ paragraphs:
       - {last: 003-5a.5, translation: 24-25}
       - {last: 003-6a.1, translation: 26-27}
     vernacular: 我的心不是石頭，不能任人轉動。我的心不是蓆子，不能任人捲起。我的儀容端莊嫻雅，沒有可以挑剔的地方。
+    variants:
+      - lemma: 選
+        kind: textual
+        text: 算
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記朱穆《絕交論》引作「不可算也」，是說威儀多得數不清。
+          en: 'The Shikao records 算 from Zhu Mu’s essay on ending friendships: the marks of dignity are past counting.'
     famousLines:
       - {lemma: 我心匪石不可轉也, english: My heart is not a stone; it cannot be rolled about.}
   - first: 003-6a.2

@@ -25,6 +25,13 @@ paragraphs:
         note:
           zh: 「微君」的「微」義同「非」，即「若不是」，與上句表示昏暗衰微的「微」不同。
           en: In 微君, 微 does the work of 非, “were it not for,” unlike the 微 of the first line, “fading.”
+      - lemma: 露
+        kind: textual
+        text: 路
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《列女傳》引作「中路」，即半路上；毛傳則把「中露」當作衛國的邑名。
+          en: The Shikao records 中路, “on the road,” from the Biographies of Women. Mao takes the received 中露 as a town in Wey.
     famousLines:
       - {lemma: 式微式微胡不歸, english: 'It is fading, fading; why not go home?'}
   - first: 003-78a.2

@@ -18,6 +18,14 @@ paragraphs:
     vernacular: 新築的高臺多麼鮮明，黃河的水滿滿地流。本想求個溫柔美好的伴侶，卻遇上彎不下腰的醜漢，真不像樣。
     readings:
       - {lemma: 瀰瀰, pinyin: mǐ mǐ, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+    variants:
+      - lemma: 燕婉之求
+        kind: textual
+        text: 嬿婉之求
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「嬿婉」，解為容貌美好；毛傳則解作安順。
+          en: The Shikao gives 嬿婉, “handsome,” for the Han school; Mao understands “peaceable and gentle.”
   - first: 003-122a.2
     last: 003-123a.1
     opening: 新臺有洒

@@ -32,6 +32,14 @@ paragraphs:
     vernacular: 手指像柔嫩的茅芽，皮膚像凝結的油脂。脖頸像白而長的蝤蠐，牙齒像整齊的瓠瓜子，前額方正像螓，眉毛細彎像蠶蛾的觸鬚。輕巧地一笑，酒窩多麼動人；美麗的眼睛，黑白多麼分明。
     readings:
       - {lemma: 蛾, pinyin: é}
+    variants:
+      - lemma: 犀
+        kind: textual
+        text: 棲
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《爾雅》注引作「齒如瓠棲」，「瓠棲」就是葫蘆裡排列整齊的籽。
+          en: The Shikao records 瓠棲 from the Erya commentary, the term for the even rows of seeds in a gourd.
     famousLines:
       - {lemma: 手如柔荑膚如凝脂, english: 'Her hands are like soft young shoots, her skin like smooth cream.'}
       - {lemma: 巧笑倩兮美目盼兮, english: 'Her winning smile, how it dimples; her lovely eyes, how clear they shine.'}

@@ -72,6 +72,14 @@ paragraphs:
     vernacular: 桑樹落葉的時候，葉子枯黃飄墜。自從我嫁到你家，多年來過著貧苦的日子。淇水浩浩蕩蕩，濺濕了我車上的帷幔。做妻子的沒有差錯，做丈夫的行為卻前後不一。男人真是沒有準則，三心二意，反覆無常。
     readings:
       - {lemma: 漸, pinyin: jiān}
+    variants:
+      - lemma: 帷
+        kind: textual
+        text: 幃
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《儀禮疏》引作「漸車幃裳」，同指婦人車子四周的布幔。
+          en: The Shikao records 幃 from the Yili subcommentary, likewise the curtain around a woman’s carriage.
   - first: 005-26a.2
     last: 005-26a.11
     opening: 三歲為婦

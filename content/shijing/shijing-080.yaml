@@ -19,6 +19,14 @@ paragraphs:
     readings:
       - {lemma: 其, pinyin: jì}
       - {lemma: 舍, pinyin: shě}
+    variants:
+      - lemma: 渝
+        kind: textual
+        text: 偷
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《韓詩外傳》引作「舍命不偷」，「不改變」便成了「不苟且」。
+          en: 'The Shikao records 偷 from the Han Outer Commentary: he does not shirk, rather than does not change.'
   - first: 007-34a.2
     last: 007-35a.1
     opening: 羔裘豹飾

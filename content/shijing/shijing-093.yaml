@@ -18,6 +18,14 @@ paragraphs:
     readings:
       - {lemma: 樂, pinyin: lè}
       - {lemma: 員, pinyin: yún, reason: {zh: 通「云」, en: 'For 云: a final particle'}}
+    variants:
+      - lemma: 員
+        kind: textual
+        text: 魂
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「聊樂我魂」，解為精神；毛詩的「員」是語助詞。
+          en: The Shikao gives 魂, “spirit,” for the Han school, where Mao’s 員 is only a particle.
     famousLines:
       - {lemma: 出其東門有女如雲, english: 'I go out by the east gate, where the girls are as many as clouds.'}
   - first: 007-105a.2

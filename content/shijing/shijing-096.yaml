@@ -33,6 +33,14 @@ paragraphs:
       - {last: 008-4a.5, translation: 16-17}
     vernacular: 「東方已經亮了，朝堂上已經很熱鬧了。」「那不是東方亮了，是月亮出來的光。」
     variants:
+      - lemma: 明
+        context: 明矣
+        kind: textual
+        text: 昌
+        witness: shi-kao
+        note:
+          zh: 《詩攷》補遺錄有「東方昌矣」，「昌」指日光明盛，與下句「朝既昌矣」用字相重。
+          en: The Shikao’s supplement has 昌, “radiant,” for “bright,” repeating the word that ends the next phrase.
       - lemma: 匪
         kind: loan
         text: 非

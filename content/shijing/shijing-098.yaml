@@ -21,6 +21,13 @@ paragraphs:
       - {last: 008-16a.1, translation: 7-9}
     vernacular: 他在大門和屏風之間等著我呀，冠旁的充耳用白絲線繫著呀，上面還綴著光彩的美玉呀。
     variants:
+      - lemma: 俟
+        kind: textual
+        text: 竢
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《漢書》引作「竢我於著」，顏師古把「著」解作濟南郡的地名，不是門屏之間。
+          en: The Shikao records 竢 from the Han History, where Yan Shigu takes 著 as a county in Jinan rather than the space inside the gate.
       - lemma: 著
         kind: loan
         text: 宁

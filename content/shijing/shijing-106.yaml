@@ -40,6 +40,13 @@ paragraphs:
       - {last: 008-67a.1, translation: 29-30}
     vernacular: 啊，多麼俊美，眉清目秀多麼溫雅。跳起舞來合於節拍，射起箭來穿透箭靶。四支箭都射在同一處，這樣的本領可以抵禦禍亂。
     variants:
+      - lemma: 選
+        kind: textual
+        text: 纂
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「舞則纂兮」，薛君說是舞步應和雅樂。
+          en: The Shikao gives 纂 for the Han school, explained as dancing in time with the court music.
       - lemma: 反
         kind: textual
         text: 變

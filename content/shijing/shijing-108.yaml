@@ -18,6 +18,15 @@ paragraphs:
     readings:
       - {lemma: 莫, pinyin: mù, reason: {zh: 菜名，即酸模。, en: 'A plant name, sorrel.'}}
       - {lemma: 其, context: 其之, pinyin: jì}
+    variants:
+      - lemma: 其
+        context: 其之
+        kind: textual
+        text: 己
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《韓詩外傳》引此篇作「彼己之子」，可見「其」是讀如「記」的語助詞。
+          en: The Shikao notes that the Han Outer Commentary quotes this song with 己, which shows that 其 is a particle read jì.
   - first: 009-9a.2
     last: 009-10a.1
     opening: 彼汾一方

@@ -21,6 +21,14 @@ paragraphs:
       - {last: 009-20a.1, translation: 11-12}
     vernacular: 登上那草木茂盛的山啊，遠望我的父親。父親在說：「唉，我的兒子在外服役，早晚都不得休息。你可要小心啊，還是回來吧，不要滯留在外。」
     variants:
+      - lemma: 無
+        context: 無已
+        kind: textual
+        text: 毋
+        witness: shi-kao
+        note:
+          zh: 《詩攷》所錄漢石經魯詩殘碑作「夙夜毋已」，父親的話便帶有叮囑的口氣。
+          en: The Han stone fragment of the Lu school, recorded in the Shikao, has 毋, “do not,” making the father’s words an injunction.
       - lemma: 上
         kind: loan
         text: 尚

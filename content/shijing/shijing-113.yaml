@@ -29,6 +29,13 @@ paragraphs:
       - {lemma: 女, context: 女莫, pinyin: rǔ}
       - {lemma: 女, context: 女適, pinyin: rǔ}
     variants:
+      - lemma: 貫
+        kind: textual
+        text: 宦
+        witness: shi-kao
+        note:
+          zh: 《詩攷》所錄漢石經魯詩作「三歲宦女」，「宦」是做臣僕侍奉人。
+          en: The Han stone text of the Lu school, recorded in the Shikao, has 宦, “to serve as a retainer.”
       - lemma: 女
         context: 女莫
         kind: textual

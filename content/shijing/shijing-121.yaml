@@ -34,6 +34,13 @@ paragraphs:
         note:
           zh: 「蓺」是「藝」的古體，本義是種植，不是技藝。
           en: 蓺 is an older form of 藝 and has its original meaning, “to plant,” not “skill.”
+      - lemma: 蒼
+        kind: textual
+        text: 倉
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《韓詩外傳》引作「悠悠倉天」，以「倉」為「蒼」。
+          en: The Shikao records that the Han Outer Commentary writes 倉, “granary,” for the 蒼 of “blue Heaven.”
   - first: 010-43a.2
     last: 010-44a.1
     opening: 肅肅鴇翼

@@ -38,3 +38,11 @@ paragraphs:
       - {last: 011-46a.3, translation: 22-23}
       - {last: 011-47a.1, translation: 24-26}
     vernacular: 誰說沒有衣裳？我和你同穿一件下裳。君王要起兵，修好我的鎧甲和兵器，和你一同前進。
+    variants:
+      - lemma: 偕
+        kind: textual
+        text: 皆
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《漢書》引作「與子皆行」，「皆」同樣是一起的意思。
+          en: The Shikao records 皆 from the Han History, likewise “together.”

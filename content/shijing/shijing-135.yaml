@@ -30,6 +30,14 @@ paragraphs:
         note:
           zh: 「于嗟乎」的「于」通「吁」，是嘆息聲，與首句的「於」不是一個詞。
           en: The 于 of 于嗟乎 stands for 吁, a sigh. It is a different word from the 於 that opens the poem.
+      - lemma: 乎
+        context: 乎不
+        kind: textual
+        text: 胡
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《爾雅》注引作「胡不承權輿」，嘆息便成了質問：為什麼不能像當初一樣？
+          en: 'The Shikao records 胡, “why,” from the Erya commentary, turning the sigh into a question: why not go on as at first?'
   - first: 011-56a.2
     last: 011-57a.1
     opening: 於我乎每

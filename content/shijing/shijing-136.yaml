@@ -18,11 +18,12 @@ paragraphs:
       - {lemma: 湯, pinyin: dàng, reason: {zh: 通「蕩」, en: 'For 蕩: to sway'}}
     variants:
       - lemma: 湯
-        kind: loan
+        kind: textual
         text: 蕩
+        witness: shi-kao
         note:
-          zh: 「湯」通「蕩」，舊說指放蕩，今人多解作舞姿搖擺。
-          en: 湯 stands for 蕩, traditionally “dissolute,” now often taken as the swaying of the dancer.
+          zh: 《詩攷》記《楚辭章句》引作「子之蕩兮」，與毛傳以「蕩」釋「湯」相合。
+          en: The Shikao records 蕩, “dissolute,” from Wang Yi’s Chuci commentary, the very word with which Mao glosses 湯.
   - first: 012-4a.2
     last: 012-4a.5
     opening: 坎其擊鼓

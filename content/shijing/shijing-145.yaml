@@ -54,3 +54,11 @@ paragraphs:
       - {last: 012-55a.5, translation: 27-28}
       - {last: 012-55a.7, translation: 29-30}
     vernacular: 在那池塘的堤岸邊，有蒲草和荷花的花苞。有一位美好的人，身材高大又莊重。醒著睡著都沒有辦法，翻來覆去伏在枕上。
+    variants:
+      - lemma: 儼
+        kind: textual
+        text: 㜝
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「碩大且㜝」，薛君解為雙下巴；毛傳的「儼」是端莊。
+          en: The Shikao gives 㜝 for the Han school, explained as a double chin; Mao’s 儼 means dignified.

@@ -22,6 +22,13 @@ paragraphs:
         note:
           zh: 毛傳把「棘」解作急，指哀痛急切；一說通「瘠」，指居喪而消瘦。
           en: Mao explains 棘 as “urgent” in grief. Others take it as a loan for 瘠, “emaciated.”
+      - lemma: 欒欒
+        kind: textual
+        text: 臠臠
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《說文》引作「臠臠」，字從肉，正是消瘦的意思。
+          en: The Shikao records the Shuowen’s 臠臠, whose flesh radical fits the sense “emaciated.”
   - first: 013-10a.2
     last: 013-11a.1
     opening: 庶見素衣

@@ -34,6 +34,14 @@ paragraphs:
     vernacular: 低濕的地方有羊桃，它的花朵柔美多姿。又鮮嫩又潤澤，真羨慕你沒有家庭。
     readings:
       - {lemma: 樂, pinyin: lè}
+    variants:
+      - lemma: 猗儺
+        kind: textual
+        text: 旖旎
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《楚辭章句》引作「旖旎其華」，是同一個聯綿詞的另一種寫法。
+          en: The Shikao records 旖旎 from Wang Yi’s Chuci commentary, another spelling of the same binome for graceful growth.
   - first: 013-17a.2
     last: 013-18a.1
     opening: 隰有萇楚

@@ -108,6 +108,14 @@ paragraphs:
       - {lemma: 亨, pinyin: pēng}
       - {lemma: 剝, pinyin: pū, reason: {zh: 通「撲」, en: 'For 撲: to beat'}}
       - {lemma: 食, context: 食我, pinyin: sì}
+    variants:
+      - lemma: 薁
+        kind: textual
+        text: 蒮
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「食鬱及蒮」，「蒮」是山韭；毛詩的「薁」是野葡萄。
+          en: The Shikao gives 蒮, wild chives, for the Han school; Mao’s 薁 is the wild grape.
   - first: 015-9a.2
     last: 015-10a.1
     opening: 九月築場

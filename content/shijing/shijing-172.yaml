@@ -25,6 +25,14 @@ paragraphs:
         note:
           zh: 「臺」通「薹」，是可以編蓑笠的莎草，不是樓臺。
           en: 臺 stands for 薹, a sedge used for rain capes and hats, not a terrace.
+      - lemma: 只
+        context: 萊樂只
+        kind: textual
+        text: 旨
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《左傳》引作「樂旨君子」，注家把「旨」解作美；今本的「只」是語助詞。
+          en: The Shikao records 旨 from a copy of the Zuo Tradition, glossed as “excellent”; the received 只 is a particle.
   - first: 017-11a.2
     last: 017-12a.1
     opening: 南山有桑

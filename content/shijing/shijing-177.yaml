@@ -22,6 +22,14 @@ paragraphs:
     vernacular: 六月裡忙忙碌碌，兵車已經整備好。四匹公馬多麼雄壯，車上載著日常的軍服。玁狁的氣焰十分囂張，我們因此緊急行動。周王下令出征，來救助王國。
     readings:
       - {lemma: 棲棲, pinyin: xī xī}
+    variants:
+      - lemma: 急
+        kind: textual
+        text: 戒
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《鹽鐵論》引作「我是用戒」，是說因此戒備。
+          en: 'The Shikao records 戒 from the Discourses on Salt and Iron: “so we are on guard.”'
   - first: 017-49a.2
     last: 017-49a.9
     opening: 比物四驪

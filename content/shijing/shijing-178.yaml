@@ -57,3 +57,12 @@ paragraphs:
     vernacular: 你們這些蠢動的荊蠻，竟與大國為敵。方叔是位元老，他的謀略卻很雄壯。方叔率領著軍隊，捉住要審問的敵人，俘獲大批徒眾。兵車眾多，又眾多又盛大，聲勢像霹靂，像雷鳴。英明誠信的方叔，曾經征伐玁狁，荊蠻因此前來歸服。
     readings:
       - {lemma: 焞焞, pinyin: tuī tuī, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
+    variants:
+      - lemma: 蠻荊
+        context: 蠻荊來
+        kind: textual
+        text: 荆蠻
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《漢書》引作「荊蠻來威」，兩字的次序與今本相反。
+          en: The Shikao records the Han History’s quotation with the two names reversed, “the Man of Jing.”

@@ -40,3 +40,11 @@ paragraphs:
       - {last: 018-28a.3, translation: 21-22}
       - {last: 018-29a.1, translation: 23-24}
     vernacular: 祈父啊，你實在不聰明。為什麼把我調到憂患之中？使我的母親還得自己操持飯食。
+    variants:
+      - lemma: 饔
+        kind: textual
+        text: 雍
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《韓詩外傳》引作「尸雍」；毛詩的「饔」指熟食。
+          en: The Shikao records 雍 from the Han Outer Commentary. Mao’s 饔 means cooked food.

@@ -95,6 +95,14 @@ paragraphs:
       - {last: 019-8a.7, translation: 72-73}
       - {last: 019-9a.1, translation: 74-75}
     vernacular: 不肯憐憫的蒼天啊，禍亂沒有平定的時候。每個月都在發生，使人民不得安寧。我心中憂愁像害了酒病，是誰掌管國家的法度？自己不親理政事，結果使百姓勞苦。
+    variants:
+      - lemma: 政
+        kind: textual
+        text: 正
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《禮記》引作「不自為正」，可以解作自己不端正。
+          en: The Shikao records 正 from the Rites, which can mean that he is not upright himself, rather than that he does not govern.
   - first: 019-9a.2
     last: 019-10a.1
     opening: 駕彼四牡

@@ -115,6 +115,13 @@ paragraphs:
     readings:
       - {lemma: 燎, pinyin: liǎo}
     variants:
+      - lemma: 寧
+        kind: textual
+        text: 能
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《漢書》引作「能或滅之」，問的是誰能把它撲滅。
+          en: 'The Shikao records 能, “can,” from the Han History: can anyone put out the blaze?'
       - lemma: 烕
         kind: textual
         text: 滅

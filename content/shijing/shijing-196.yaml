@@ -65,6 +65,13 @@ paragraphs:
       - {lemma: 場, pinyin: cháng}
       - {lemma: 填, pinyin: tiǎn, reason: {zh: 通「殄」, en: 'For 殄: distressed'}}
     variants:
+      - lemma: 填
+        kind: textual
+        text: 疹
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「哀我疹寡」，解「疹」為苦；毛傳解「填」為盡。
+          en: The Shikao gives 疹, “suffering,” for the Han school; Mao glosses 填 as “exhausted.”
       - lemma: 岸
         kind: textual
         text: 豻

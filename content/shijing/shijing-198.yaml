@@ -72,6 +72,13 @@ paragraphs:
         note:
           zh: 《釋文》記一本作「謨」，即謀劃；可見「莫」在這裡不是否定詞。
           en: The Shiwen records 謨, “to plan,” showing that 莫 is not the negative here.
+      - lemma: 躍躍
+        kind: textual
+        text: 趯趯
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「趯趯毚兔」，解為狡兔來回奔跑，藏匿蹤跡。
+          en: The Shikao gives 趯趯 for the Han school, explained as a hare running back and forth to hide its tracks.
   - first: 019-85a.2
     last: 019-86a.1
     opening: 荏染柔木

@@ -43,6 +43,14 @@ paragraphs:
     vernacular: 簋裡盛著滿滿的熟飯，酸棗木的勺子又彎又長。通往周京的大道平得像磨刀石，直得像箭桿。那是貴人們行走的，小民只能在一旁看著。我回過頭來望它，不禁潸然落淚。
     readings:
       - {lemma: 捄, pinyin: qiú}
+    variants:
+      - lemma: 砥
+        kind: textual
+        text: 底
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《孟子》引作「周道如底」，仍是說大路平得像磨刀石。
+          en: The Shikao records 底 from the Mencius; the road is still as level as a whetstone.
   - first: 020-18a.2
     last: 020-19a.1
     opening: 小東大東

@@ -34,6 +34,13 @@ paragraphs:
         note:
           zh: 《左傳》《孟子》引作「普天之下」，後世通行的正是這個寫法。
           en: The Zuo Tradition and Mencius quote 普, the form in which the saying is now known.
+      - lemma: 濱
+        kind: textual
+        text: 賓
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《漢書》引作「率土之賓」，是「濱」的同音借字。
+          en: The Shikao records 賓 from the Han History, a homophone used for 濱, the land’s edge.
     famousLines:
       - {lemma: 溥天之下莫非王土率土之濱莫非王臣, english: 'Under all of Heaven, no land is not the king’s; to the edges of the earth, no one is not his subject.'}
   - first: 020-40a.2

@@ -72,5 +72,12 @@ paragraphs:
         note:
           zh: 《史記》引作「景行行之」，句末的語氣詞「止」成了代詞「之」。
           en: The Shiji quotes 之, “it,” in place of the final particle 止.
+      - lemma: 慰
+        kind: textual
+        text: 慍
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「以慍我心」，解為惱恨，與「安慰」的意思正相反。
+          en: The Shikao gives 慍, “to vex,” for the Han school, the opposite of the received “to comfort.”
     famousLines:
       - {lemma: 高山仰止景行行止, english: The high mountain we look up to; the great road we walk.}

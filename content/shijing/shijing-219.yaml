@@ -15,6 +15,13 @@ paragraphs:
       - {last: 021-59a.1, translation: 9-10}
     vernacular: 嗡嗡亂飛的蒼蠅，停在籬笆上。和樂平易的君子，不要相信讒言。
     variants:
+      - lemma: 樊
+        kind: textual
+        text: 藩
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《漢書》引作「止于藩」，毛傳也以「藩」釋「樊」，即籬笆。
+          en: The Shikao records 藩, “fence,” from the Han History, the word with which Mao glosses 樊.
       - lemma: 豈弟
         kind: textual
         text: 愷悌

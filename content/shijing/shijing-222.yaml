@@ -42,6 +42,14 @@ paragraphs:
       - {lemma: 沸, pinyin: fú, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
       - {lemma: 淠, context: 旂淠, pinyin: pèi, reason: {zh: 旗幟飄動的樣子, en: 'Fluttering, of banners'}}
       - {lemma: 淠, context: 淠鸞, pinyin: pèi, reason: {zh: 旗幟飄動的樣子, en: 'Fluttering, of banners'}}
+    variants:
+      - lemma: 檻
+        kind: textual
+        text: 濫
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《說文》引作「觱沸濫泉」，「濫泉」是向上湧出的泉水，「檻」是借字。
+          en: The Shikao records the Shuowen’s 濫, a spring that wells straight up, for which 檻 is a loan.
   - first: 022-11a.2
     last: 022-11a.9
     opening: 赤芾在股

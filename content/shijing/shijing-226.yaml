@@ -55,3 +55,11 @@ paragraphs:
       - {last: 022-45a.3, translation: 28-29}
       - {last: 022-46a.1, translation: 30-31}
     vernacular: 他釣到的是什麼？是魴魚和鰱魚。是魴魚和鰱魚，我就在一旁看著。
+    variants:
+      - lemma: 觀
+        kind: textual
+        text: 覩
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「薄言覩者」，是觀看；鄭玄則把「觀」解作多。
+          en: The Shikao gives 覩, “to look,” for the Han school, whereas Zheng Xuan takes 觀 as “many.”

@@ -44,6 +44,14 @@ paragraphs:
     readings:
       - {lemma: 飲, pinyin: yìn}
       - {lemma: 食, pinyin: sì}
+    variants:
+      - lemma: 綿
+        kind: textual
+        text: 緡
+        witness: liji-043
+        note:
+          zh: 《大學》引作「緡蠻黃鳥」，借黃鳥知道棲止之處，說人應當止於至善。
+          en: The Great Learning quotes the line with 緡 and uses the bird that knows where to rest to teach resting in the highest good.
   - first: 022-77a.2
     last: 022-77a.9
     opening: 綿蠻黃鳥

@@ -96,6 +96,14 @@ paragraphs:
       - {last: 023-8a.7, translation: 72-73}
       - {last: 023-9a.1, translation: 74-75}
     vernacular: 怎能不追念你們的祖先？要修養自己的德行。永遠與天命相配，靠自己求得多福。殷還沒有失去民眾的時候，也能夠配得上上帝。應該以殷為鑒戒，偉大的天命不容易保持。
+    variants:
+      - lemma: 駿
+        kind: textual
+        text: 峻
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《禮記》引作「峻命不易」，「峻」「駿」都是大的意思。
+          en: The Shikao records 峻 from the Rites; both words describe the Mandate as great.
     famousLines:
       - {lemma: 永言配命自求多福, english: 'Always be worthy of the mandate, and seek your blessings by your own effort.'}
   - first: 023-9a.2

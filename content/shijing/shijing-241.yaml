@@ -50,6 +50,13 @@ paragraphs:
         note:
           zh: 《漢書》引作「求民之瘼」，是訪求人民的疾苦；毛傳把「莫」解作安定。
           en: 'The Hanshu quotes 瘼: he seeks out the people’s sufferings. Mao explains 莫 as “settled peace.”'
+      - lemma: 與
+        kind: textual
+        text: 予
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記匡衡引作「此維予宅」，解為上天把文王的都邑當作自己的居所。
+          en: 'The Shikao records Kuang Heng’s 予, “my”: Heaven takes King Wen’s capital as its own dwelling.'
   - first: 023-62a.2
     last: 023-62a.13
     opening: 作之屏之

@@ -75,6 +75,14 @@ paragraphs:
     readings:
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 種, context: 種之, pinyin: zhòng}
+    variants:
+      - lemma: 茀
+        kind: textual
+        text: 拂
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「拂厥豐草」，是除去茂草；毛傳解「茀」為治。
+          en: The Shikao gives 拂 for the Han school, clearing away the rank grass; Mao glosses 茀 as “to put in order.”
   - first: 024-8a.2
     last: 024-8a.10
     opening: 誕降嘉種

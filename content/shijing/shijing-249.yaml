@@ -26,6 +26,13 @@ paragraphs:
         note:
           zh: 《禮記·中庸》引作「嘉樂君子」，可知「假」是「嘉」的借字，意為美好。
           en: The Doctrine of the Mean quotes 嘉, “admirable,” for which 假 is a loan.
+      - lemma: 顯顯
+        kind: textual
+        text: 憲憲
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《禮記》引作「憲憲令德」，孔穎達認為這是三家詩與毛詩的不同。
+          en: The Shikao records 憲憲 from the Rites, which Kong Yingda attributes to a difference between the three schools and Mao.
       - lemma: 右
         kind: textual
         text: 佑

@@ -124,3 +124,11 @@ paragraphs:
     vernacular: 要敬畏上天的震怒，不敢嬉戲逸樂。要敬畏上天的變異，不敢任意馳騁。蒼天是那樣明察，同你一道出入往來。蒼天是那樣清亮，同你一道四處遊逛。
     readings:
       - {lemma: 王, pinyin: wǎng, reason: {zh: 通「往」, en: 'For 往: to go'}}
+    variants:
+      - lemma: 怒
+        kind: textual
+        text: 威
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《後漢書》引作「敬天之威」，所敬畏的是天的威嚴。
+          en: 'The Shikao records 威 from the Later Han History: revere Heaven’s majesty, rather than its anger.'

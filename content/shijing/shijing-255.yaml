@@ -142,5 +142,13 @@ paragraphs:
     readings:
       - {lemma: 女, pinyin: rǔ}
       - {lemma: 揭, pinyin: jiē}
+    variants:
+      - lemma: 在夏后
+        kind: textual
+        text: 近在夏后
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《國語》引此句多一個「近」字，與上句的「不遠」相應。
+          en: The Shikao records the Guoyu’s quotation with an added 近, “near,” answering “not far” in the preceding phrase.
     famousLines:
       - {lemma: 殷鑒不遠在夏后之世, english: The mirror for Yin is not far off; it lies in the age of the Xia kings.}

@@ -61,6 +61,14 @@ paragraphs:
       - {last: 025-60a.7, translation: 24-25}
       - {last: 025-60a.9, translation: 26-27}
     vernacular: 勤勉的申伯，王要他繼承先人的事業。在謝地建立城邑，做南方各國的榜樣。王命令召伯，選定申伯的住處。建成這南方的邦國，讓他世世代代保持功業。
+    variants:
+      - lemma: 纘
+        kind: textual
+        text: 踐
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「王踐之事」，解「踐」為任用；毛詩的「纘」是繼承。
+          en: The Shikao gives 踐, “to entrust,” for the Han school; Mao’s 纘 means to continue.
   - first: 025-61a.2
     last: 025-61a.9
     opening: 王命申伯

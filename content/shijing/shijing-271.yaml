@@ -23,9 +23,17 @@ paragraphs:
       - {lemma: 於, pinyin: wū}
       - {lemma: 單, pinyin: dǎn, reason: {zh: 通「亶」, en: 'For 亶: sincere'}}
     variants:
-      - lemma: 單
-        kind: loan
-        text: 亶
+      - lemma: 基
+        kind: textual
+        text: 其
+        witness: liji-030
         note:
-          zh: 「單」在此通「亶」，毛傳解作厚，指心意誠厚；一說通「殫」，即竭盡。
-          en: 單 stands for 亶, which Mao explains as “generous, sincere.” Others take it as 殫, “to exert to the full.”
+          zh: 《禮記·孔子閒居》引作「夙夜其命宥密」，鄭玄仍把「其」讀為「基」。
+          en: The Rites quotes the line with 其, which Zheng Xuan still reads as 基.
+      - lemma: 單
+        kind: textual
+        text: 亶
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《國語》引作「亶厥心」，解為使其心篤厚。
+          en: The Shikao records 亶 from the Guoyu, explained there as making the heart generous.

@@ -28,3 +28,10 @@ paragraphs:
         note:
           zh: 「假」通「格」，意為到達；「昭假」指誠意上達於神。
           en: '假 stands for 格, “to reach”: his devotion has reached the spirits.'
+      - lemma: 率
+        kind: textual
+        text: 帥
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「帥時農夫」，同是率領的意思。
+          en: The Shikao gives 帥 for the Han school, likewise “to lead” the farmers.

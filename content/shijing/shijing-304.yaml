@@ -110,6 +110,14 @@ paragraphs:
       - {lemma: 共, context: 共為, pinyin: gǒng}
       - {lemma: 何, pinyin: hè, reason: {zh: 通「荷」, en: 'For 荷: to shoulder'}}
       - {lemma: 龍, pinyin: chǒng, reason: {zh: 通「寵」, en: 'For 寵: favor'}}
+    variants:
+      - lemma: 厖
+        kind: textual
+        text: 蒙
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《荀子》引作「駿蒙」，可解作庇護下國；毛傳解「厖」為厚。
+          en: The Shikao records 蒙 from the Xunzi, which can mean sheltering the states; Mao glosses 厖 as “generous.”
   - first: 030-20a.2
     last: 030-21a.1
     opening: 武王載旆

@@ -90,6 +90,14 @@ paragraphs:
       - {last: 030-29a.5, translation: {lines: '1475', startsAt: Glorious was, endsBefore: Long}}
       - {last: 030-30a.1, translation: {lines: 1475-1476, startsAt: Long lived}}
     vernacular: 商的都城嚴整壯麗，是四方的準則。他的名聲顯赫，他的威靈光明。他長壽而且安寧，保佑著我們這些後代。
+    variants:
+      - lemma: 商邑
+        kind: textual
+        text: 京師
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《後漢書》引韓詩作「京師翼翼，四方是則」，不點出商的名號。
+          en: The Shikao gives the Han school’s line as “the capital is well ordered, a model for the four quarters,” without naming Shang.
   - first: 030-30a.2
     last: 030-30a.8
     opening: 陟彼景山
