@@ -2774,7 +2774,6 @@
   en: To return; to give back; to draw back; to circle.
   usage:
     - { passage: zuo-250, lemma: 而還游 }
-    - { passage: liji-002, lemma: 拜則還辟不 }
 - head: 還
   reading: xuán
   zh: 通「旋」，轉身，回轉；隨即；輕捷。
@@ -3169,7 +3168,6 @@
   en: To carry, bear; to record, a covenant text; a particle, “now … now”; task; to begin.
   usage:
     - { passage: zhouyi-002, lemma: 德載物 }
-    - { passage: zuo-098, lemma: 載在 }
     - { passage: shijing-204, lemma: 水載清 }
 - head: 載
   reading: zǎi
@@ -3329,7 +3327,6 @@
   en: Flower; to blossom (same as 花).
   usage:
     - { passage: shijing-006, lemma: 其華 }
-    - { passage: zuo-113, lemma: 且華而 }
 - head: 萬
   reading: wàn
   zh: 一萬；極多，一切；一種大型的舞。
@@ -4106,7 +4103,6 @@
   en: Peaceful, to calm; to visit one’s parents, of a wife; rather; how could.
   usage:
     - { passage: shujing-008, lemma: 邦寧 }
-    - { passage: shujing-003, lemma: 辜寧失 }
     - { passage: shijing-258, lemma: 卒寧莫 }
 - head: 寧
   reading: nìng

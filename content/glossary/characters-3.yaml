@@ -364,7 +364,6 @@
   en: To oversee; to look at one’s reflection.
   usage:
     - { passage: liji-006, lemma: 酋監之 }
-    - { passage: shujing-038, lemma: 水監當 }
 - head: 監
   reading: jiàn
   zh: 監管的官；通「鑑」，照，借鑑。
@@ -958,7 +957,6 @@
   en: An enemy; doubled, disdainful; a personal name.
   usage:
     - { passage: liji-003, lemma: 之仇如 }
-    - { passage: shijing-192, lemma: 我仇仇 }
     - { passage: zuo-305, lemma: 巳叔孫州仇仲孫何忌 }
 - head: 仇
   reading: qiú
@@ -1975,7 +1973,6 @@
   en: Mount Xiao; meat on the bone.
   usage:
     - { passage: zuo-107, lemma: 于殽 }
-    - { passage: liji-001, lemma: 殽之 }
 - head: 殽
   reading: yáo
   zh: 通「肴」，菜肴；食用。
@@ -2030,7 +2027,6 @@
   en: A sacrificial animal of one color; in xizun, a wine vessel.
   usage:
     - { passage: shujing-027, lemma: 犧牲 }
-    - { passage: shijing-300, lemma: 剛犧尊 }
 - head: 攝
   reading: shè
   zh: 代理；輔助；整飭。
@@ -2452,7 +2448,6 @@
   usage:
     - { passage: shijing-009, lemma: 翹翹錯薪言刈其蔞 }
     - { passage: shujing-006, lemma: 磬錯 }
-    - { passage: liji-025, lemma: 命錯諸 }
 - head: 錯
   reading: cù
   zh: 通「措」，放置，施行。
@@ -2982,7 +2977,6 @@
   en: To cover, entirely; suddenly; a eunuch; an ancient state.
   usage:
     - { passage: shujing-047, lemma: 命奄甸 }
-    - { passage: liji-006, lemma: 命奄尹 }
     - { passage: shujing-059, lemma: 自奄在 }
 - head: 僚
   reading: liáo
@@ -3567,13 +3561,6 @@
     - { passage: liji-032, lemma: 並育而 }
     - { passage: zhouyi-025, lemma: 時育萬 }
 - head: 禰
-  reading: mí
-  zh: 亡父的廟，廟中的亡父。
-  en: A late father, or his shrine.
-  usage:
-    - { passage: zuo-193, lemma: 於禰廟 }
-    - { passage: liji-017, lemma: 于禰名 }
-- head: 禰
   reading: nǐ
   zh: 地名。
   en: Ni, a place name.
@@ -3618,7 +3605,6 @@
   zh: 人名，如欒鍼；「鍼尹」，楚官名。
   en: A name, as of Luan Zhen; in zhenyin, an officer of Chu.
   usage:
-    - { passage: zuo-168, lemma: 欒鍼為 }
     - { passage: zuo-291, lemma: 鍼尹 }
 - head: 枝
   reading: zhī

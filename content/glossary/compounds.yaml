@@ -882,7 +882,6 @@
   en: The great learning, of governing self and others; higher education.
   usage:
     - { passage: liji-043, lemma: 大學之 }
-    - { passage: liji-019, lemma: 大學之教 }
 - head: 明德
   reading: míng dé
   zh: 光明的德行；彰明德行。

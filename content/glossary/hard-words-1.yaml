@@ -432,7 +432,6 @@
   en: A moment; a posthumous name.
   usage:
     - { passage: liji-039, lemma: 之頃焉 }
-    - { passage: zuo-163, lemma: 齊頃公 }
 - head: 頃
   reading: kuǐ
   zh: 通「跬」，半步。
@@ -868,11 +867,10 @@
     - { passage: shijing-047, lemma: 副笄六 }
     - { passage: liji-022, lemma: 而笄禮 }
 - head: 咺
-  reading: xuān
+  reading: xuǎn
   zh: 人名；威儀顯著。
   en: A personal name; imposing.
   usage:
-    - { passage: zuo-100, lemma: 元咺自 }
     - { passage: shijing-055, lemma: 兮咺兮 }
 - head: 綿
   reading: mián
@@ -1361,7 +1359,6 @@
   zh: 切割，治骨器；迫近。
   en: To cut, to work bone; close.
   usage:
-    - { passage: liji-043, lemma: 如切如 }
     - { passage: zhouyi-023, lemma: 膚切近 }
 - head: 切
   reading: qiē
@@ -2135,7 +2132,6 @@
   en: To plaster; to rest.
   usage:
     - { passage: shujing-039, lemma: 塗塈茨 }
-    - { passage: zuo-269, lemma: 攸塈 }
 - head: 渚
   reading: zhǔ
   zh: 水中小洲。
@@ -2171,12 +2167,6 @@
   en: To pour out, be relieved.
   usage:
     - { passage: shijing-039, lemma: 以寫我 }
-- head: 寫
-  reading: xiě
-  zh: 倒入別的器皿。
-  en: To transfer to another vessel.
-  usage:
-    - { passage: liji-001, lemma: 不寫其 }
 - head: 洒
   reading: sǎ
   zh: 灑水，撒。
@@ -2459,7 +2449,6 @@
   en: To roost, rest; in 棲棲, bustling.
   usage:
     - { passage: shijing-066, lemma: 雞棲于 }
-    - { passage: shijing-177, lemma: 月棲棲 }
 - head: 簧
   reading: huáng
   zh: 笙中發聲的薄片，也指笙。
@@ -2898,7 +2887,6 @@
   en: In 芋尹, an office in Chu and Chen; to dwell, or to be grand.
   usage:
     - { passage: zuo-256, lemma: 于芋尹 }
-    - { passage: shijing-189, lemma: 攸芋 }
 - head: 喤
   reading: huáng
   zh: 「喤喤」，聲音洪亮。
@@ -3044,7 +3032,6 @@
   en: Plain, unworked; trees in a thicket.
   usage:
     - { passage: liji-012, lemma: 其樸也 }
-    - { passage: shijing-238, lemma: 棫樸薪 }
 - head: 樸
   reading: pú
   zh: 「樸樕」，小樹。
@@ -3495,7 +3482,6 @@
   en: An islet; in 坻伏, to lie hidden.
   usage:
     - { passage: shijing-129, lemma: 中坻 }
-    - { passage: zuo-282, lemma: 乃坻伏 }
 - head: 紵
   reading: zhù
   zh: 苧麻，苧麻布。
@@ -4118,7 +4104,6 @@
   en: Hoof; in 蹢躅, to pace about.
   usage:
     - { passage: shijing-232, lemma: 白蹢烝 }
-    - { passage: zhouyi-044, lemma: 孚蹢躅 }
 - head: 蹢
   reading: zhí
   zh: 「蹢躅」，徘徊不前。
@@ -5843,7 +5828,7 @@
   usage:
     - { passage: shijing-300, lemma: 而楅衡 }
 - head: 糦
-  reading: xī
+  reading: chì
   zh: 祭祀用的黍稷。
   en: Sacrificial grain.
   usage:
@@ -5855,7 +5840,7 @@
   usage:
     - { passage: shijing-304, lemma: 不戁不 }
 - head: 罙
-  reading: shēn
+  reading: mí
   zh: 深入。
   en: Deeply.
   usage:
