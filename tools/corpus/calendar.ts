@@ -3,8 +3,8 @@ import { LunarDay, type SolarDay, SolarTerm } from 'tyme4ts';
 import type { Occasion } from './content-schema';
 import { ContentError } from './findings';
 
-export const FIRST_YEAR = 2020;
-export const LAST_YEAR = 2100;
+const FIRST_YEAR = 2020;
+const LAST_YEAR = 2100;
 
 function getSolarDay(date: Occasion['date'], year: number): SolarDay {
   if ('lunarMonth' in date) {

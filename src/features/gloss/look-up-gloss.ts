@@ -29,7 +29,7 @@ function listCandidateRuns(cells: LineCell[], characterIndex: number): LineCell[
 }
 
 /** Returns the entries at a character: the longest headword first, then the sense read as in this line. */
-export async function findGlossMatches(
+async function findGlossMatches(
   corpus: Corpus,
   line: Line,
   characterIndex: number,

@@ -22,7 +22,7 @@ function countWords(text: string): number {
 }
 
 /** Returns the share of the Han characters of `text` that lie in a run that `original` also has. */
-export function computeCopiedShare(text: string, original: string): number {
+function computeCopiedShare(text: string, original: string): number {
   const characters = getHanCharacters(text);
   const originalText = getHanCharacters(original).join('');
   const isCopied = characters.map(() => false);
