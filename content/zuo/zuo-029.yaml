@@ -25,6 +25,13 @@ paragraphs:
         note:
           zh: 《穀梁》作「蒿」。艾與蒿是同類的草，這個地名因而有兩種寫法。
           en: The Guliang has Hao for Ai. Both words name kinds of artemisia, which may explain the two forms of the place name.
+      - lemma: 宋公
+        kind: textual
+        text: 齊侯宋公
+        witness: gongyang
+        note:
+          zh: 《公羊》經文在宋公之前多出「齊侯」，與會的多了一國。
+          en: The Gongyang’s Annals adds the Marquis of Qi at the head of the lords whom the duke met.
       - lemma: 袲
         kind: textual
         text: 侈

@@ -16,6 +16,14 @@ paragraphs:
     kind: annals
     vernacular: 十八年春季，周曆正月，桓公在濼地會見齊侯。桓公隨即和夫人姜氏到齊國去。夏季四月丙子日，桓公在齊國去世。丁酉日，桓公的靈柩從齊國運回。秋季七月。冬季十二月己丑日，安葬我國國君桓公。
     english: In the eighteenth year, in spring, in the king’s first month, the duke met the Marquis of Qi at Luo. He then went on to Qi with his consort Lady Jiang. In summer, in the fourth month, on the day bingzi, the duke expired in Qi. On the day dingyou, his coffin arrived from Qi. Autumn, the seventh month. In winter, in the twelfth month, on the day jichou, we buried our ruler, Duke Huan.
+    variants:
+      - lemma: 公與
+        kind: textual
+        text: 公
+        witness: gongyang
+        note:
+          zh: 《公羊》經文沒有「與」字，傳文還特地解釋為什麼不說「及夫人」。
+          en: The Gongyang’s Annals lacks “with,” and its commentary asks why no word joins the duke and his consort.
   - first: 002-272a.2
     last: 002-276a.1
     opening: 十八年春

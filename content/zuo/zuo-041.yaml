@@ -22,6 +22,14 @@ paragraphs:
         note:
           zh: 《穀梁》的結盟地點作「暨」，與「蔇」同音。
           en: The Guliang writes the covenant site with the homophone 暨.
+      - lemma: 子糾
+        context: 子糾齊
+        kind: textual
+        text: 糾
+        witness: gongyang
+        note:
+          zh: 《公羊》《穀梁》的經文都只作「納糾」，不稱「子」。
+          en: The Gongyang and Guliang Annals both call the claimant simply Jiu, without the title 子.
   - first: 003-100a.2
     last: 003-104a.1
     opening: 九年春雍

@@ -19,6 +19,14 @@ paragraphs:
     english: In the twelfth year, in spring, in the king’s third month, Shu Ji of Ji went home to Xi. Summer, the fourth month. In autumn, in the eighth month, on the day jiawu, Wan of Song assassinated his ruler Jie and the grandee Qiu Mu. In winter, in the tenth month, Wan of Song fled to Chen.
     readings:
       - {lemma: 仇, pinyin: qiú, reason: {zh: 姓氏, en: A surname}}
+    variants:
+      - lemma: 捷
+        kind: textual
+        text: 接
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把宋閔公的名字寫作「接」，與「捷」音近。
+          en: The Gongyang’s Annals writes the name of Duke Min of Song with the near homophone 接.
   - first: 003-137a.2
     last: 003-140a.1
     opening: 十二年秋

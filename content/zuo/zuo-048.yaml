@@ -14,6 +14,14 @@ paragraphs:
     kind: annals
     vernacular: 十六年春季，周曆正月。夏季，宋國人、齊國人、衛國人攻打鄭國。秋季，楚國攻打鄭國。冬季十二月，魯國會同齊侯、宋公、陳侯、衛侯、鄭伯、許男、滑伯、滕子在幽地共同結盟。邾子克去世。
     english: The sixteenth year, spring, the king’s first month. In summer, the men of Song, Qi and Wey attacked Zheng. In autumn, Jing attacked Zheng. In winter, in the twelfth month, we met the Marquis of Qi, the Duke of Song, the Marquises of Chen and Wey, the Earl of Zheng, the Baron of Xu, the Earl of Hua and the Viscount of Teng and made a joint covenant at You. Ke, Viscount of Zhu, died.
+    variants:
+      - lemma: 滑伯
+        kind: textual
+        text: 曹伯滑伯
+        witness: guliang
+        note:
+          zh: 《公羊》《穀梁》的經文在滑伯之前都有「曹伯」，同盟的多了曹國。
+          en: The Gongyang and Guliang Annals both list the Earl of Cao before the Earl of Hua among those who covenanted.
   - first: 003-178a.2
     last: 003-180a.1
     opening: 十六年夏

@@ -14,6 +14,14 @@ paragraphs:
     kind: annals
     vernacular: 二十六年春季，莊公攻打戎人。夏季，莊公伐戎歸來。曹國殺了它的大夫。秋季，莊公會同宋國人、齊國人攻打徐國。冬季十二月癸亥日，初一，發生日食。
     english: In the twenty-sixth year, in spring, the duke attacked the Rong. In summer, he returned from attacking the Rong. Cao put its grandee to death. In autumn, the duke joined the men of Song and Qi in attacking Xú. In winter, in the twelfth month, on the day guihai, the first of the month, there was an eclipse of the sun.
+    variants:
+      - lemma: 年春
+        kind: textual
+        text: 年
+        witness: gongyang
+        note:
+          zh: 《公羊》經文沒有「春」字，伐戎一事便沒有標明季節。
+          en: The Gongyang’s Annals lacks “spring,” leaving the attack on the Rong without a season.
   - first: 003-300a.2
     last: 003-303a.1
     opening: 二十六年

@@ -16,6 +16,14 @@ paragraphs:
     kind: annals
     vernacular: 二十八年春季，周曆三月甲寅日，齊國人攻打衛國。衛國人和齊國人交戰，衛國人大敗。夏季四月丁未日，邾子瑣去世。秋季，楚國攻打鄭國，莊公會同齊國人、宋國人救援鄭國。冬季，修築郿邑。麥子和穀子嚴重歉收，臧孫辰向齊國請求買糧。
     english: In the twenty-eighth year, in spring, in the king’s third month, on the day jiayin, the men of Qi attacked Wey. The men of Wey fought them and were routed. In summer, in the fourth month, on the day dingwei, Suo, Viscount of Zhu, died. In autumn, Jing attacked Zheng, and the duke joined the men of Qi and Song in relieving it. In winter, we built Mei. There was a great dearth of wheat and millet, and Zangsun Chen asked to buy grain from Qi.
+    variants:
+      - lemma: 宋人
+        kind: textual
+        text: 宋人邾婁人
+        witness: gongyang
+        note:
+          zh: 《公羊》經文多出「邾婁人」，救鄭的還有邾國。
+          en: The Gongyang’s Annals adds the men of Zhulou, that is, Zhu, to those who relieved Zheng.
   - first: 003-325a.2
     last: 003-326a.1
     opening: 二十八年

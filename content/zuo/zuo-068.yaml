@@ -33,6 +33,13 @@ paragraphs:
         note:
           zh: 《穀梁》作「麗」，不加「邑」旁，是同一戰地。
           en: The Guliang writes the battlefield’s name without the “town” element.
+      - lemma: 酈
+        kind: textual
+        text: 犂
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把公子友打敗莒軍的地方寫作「犂」。
+          en: The Gongyang’s Annals writes 犂 for the place where Prince You defeated Ju.
   - first: 005-13a.2
     last: 005-18a.1
     opening: 元年春不

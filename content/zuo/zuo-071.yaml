@@ -17,6 +17,14 @@ paragraphs:
     kind: annals
     vernacular: 四年春季，周曆正月，僖公會同齊侯、宋公、陳侯、衛侯、鄭伯、許男、曹伯侵襲蔡國。蔡國潰敗，接著攻打楚國，駐紮在陘地。夏季，許男新臣去世。楚國的屈完來到軍中請盟，在召陵結盟。齊國人扣押陳國的轅濤塗。秋季，魯軍和江國人、黃國人攻打陳國。八月，僖公伐楚歸來。安葬許穆公。冬季十二月，公孫茲率軍會同齊國人、宋國人、衛國人、鄭國人、許國人、曹國人侵襲陳國。
     english: In the fourth year, in spring, in the king’s first month, the duke joined the Marquis of Qi, the Duke of Song, the Marquises of Chen and Wey, the Earl of Zheng, the Baron of Xu and the Earl of Cao in invading Cai. Cai collapsed, and they went on to attack Chu, encamping at Xing. In summer, Xinchen, Baron of Xu, died. Qu Wan of Chu came to make a covenant with the armies, and it was made at Shaoling. The men of Qi seized Yuan Taotu of Chen. In autumn, we attacked Chen with the men of Jiang and Huang. In the eighth month, the duke returned from attacking Chu. Duke Mu of Xu was buried. In winter, in the twelfth month, Gongsun Zi led troops to join the men of Qi, Song, Wey, Zheng, Xu and Cao in invading Chen.
+    variants:
+      - lemma: 轅
+        kind: textual
+        text: 袁
+        witness: gongyang
+        note:
+          zh: 《公羊》《穀梁》的經文都作「袁濤塗」；後世袁姓即以他為先祖。
+          en: The Gongyang and Guliang Annals both write Taotu’s surname 袁, as the later Yuan family that claims him does.
   - first: 005-58a.2
     last: 005-59a.1
     opening: 四年春齊

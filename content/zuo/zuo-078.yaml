@@ -27,6 +27,13 @@ paragraphs:
         note:
           zh: 《穀梁》把晉獻公的名字寫作「詭諸」，《史記》也用這個字。
           en: The Guliang writes Duke Xian’s name with 詭, as does the Shiji.
+      - lemma: 殺
+        kind: textual
+        text: 弑
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「弒」，把奚齊當作國君；作「殺」則因為他還沒有正式即位。
+          en: The Gongyang’s Annals has “assassinated,” treating Xiqi as a ruler; “killed” reflects that he had not formally acceded.
   - first: 005-142a.2
     last: 005-143a.1
     opening: 九年春宋

@@ -16,6 +16,14 @@ paragraphs:
     kind: annals
     vernacular: 十年春季，周曆正月，僖公到齊國去。狄人滅了溫國，溫子逃到衛國。晉國的里克殺了他的國君卓和大夫荀息。夏季，齊侯、許男攻打北戎。晉國殺了它的大夫里克。秋季七月。冬季，下大雪。
     english: In the tenth year, in spring, in the king’s first month, the duke went to Qi. The Di extinguished Wen, and its viscount fled to Wey. Li Ke of Jin assassinated his ruler Zhuo and the grandee Xun Xi. In summer, the Marquis of Qi and the Baron of Xu attacked the Northern Rong. Jin put to death its grandee Li Ke. Autumn, the seventh month. In winter, there was a heavy fall of snow.
+    variants:
+      - lemma: 卓
+        kind: textual
+        text: 卓子
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「卓子」，與《左傳》傳文對這位幼君的稱呼相同。
+          en: The Gongyang’s Annals calls the boy ruler Zhuozi, as the Zuo’s own narrative does.
   - first: 005-166a.2
     last: 005-167a.1
     opening: 十年春狄

@@ -15,6 +15,13 @@ paragraphs:
     vernacular: 十六年春季，周曆正月戊申日，初一，有石頭墜落在宋國，共五塊。這個月，六隻鷁鳥倒退著飛，經過宋國都城。三月壬申日，公子季友去世。夏季四月丙申日，鄫國的季姬去世。秋季七月甲子日，公孫茲去世。冬季十二月，僖公在淮地會見齊侯、宋公、陳侯、衛侯、鄭伯、許男、邢侯、曹伯。
     english: In the sixteenth year, in spring, in the king’s first month, on the day wushen, the first of the month, stones fell in Song, five of them. In the same month, six herons flew backward past the Song capital. In the third month, on the day renshen, Prince Jiyou died. In summer, in the fourth month, on the day bingshen, Ji Ji of Zeng died. In autumn, in the seventh month, on the day jiazi, Gongsun Zi died. In winter, in the twelfth month, the duke met the Marquis of Qi, the Duke of Song, the Marquises of Chen and Wey, the Earl of Zheng, the Baron of Xu, the Marquis of Xing and the Earl of Cao at Huai.
     variants:
+      - lemma: 隕
+        kind: textual
+        text: 霣
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「霣石」，字從雨，同是從天墜落的意思。
+          en: The Gongyang’s Annals has 霣, with the rain radical, for the stones’ fall from the sky.
       - lemma: 鷁
         kind: textual
         text: 鶂

@@ -18,6 +18,13 @@ paragraphs:
     vernacular: 十九年春季，周曆三月，宋國人捉住滕子嬰齊。夏季六月，宋公、曹國人、邾國人在曹國南部結盟。鄫子趕到邾國參加盟會。己酉日，邾國人捉住鄫子，殺了他來祭祀。秋季，宋國人包圍曹國。衛國人攻打邢國。冬季，魯國會同陳國人、蔡國人、楚國人、鄭國人在齊國結盟。梁國滅亡。
     english: In the nineteenth year, in spring, in the king’s third month, the men of Song seized Yingqi, Viscount of Teng. In summer, in the sixth month, the Duke of Song and men of Cao and Zhu made a covenant in the south of Cao. The Viscount of Zeng joined the covenant in Zhu. On the day jiyou, the men of Zhu seized him and used him as a victim. In autumn, the men of Song besieged Cao. The men of Wey attacked Xing. In winter, we met men of Chen, Cai, Chu and Zheng and made a covenant in Qi. Liang perished.
     variants:
+      - lemma: 宋公
+        kind: textual
+        text: 宋人
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「宋人」，不稱宋襄公的爵位。
+          en: The Gongyang’s Annals says “the men of Song,” withholding Duke Xiang’s title.
       - lemma: 鄫
         context: 南鄫
         kind: textual

@@ -29,6 +29,20 @@ paragraphs:
         note:
           zh: 《穀梁》作「巂」，不加「邑」旁，是同一個齊國地名。
           en: The Guliang writes this place in Qi without the “town” element.
+      - lemma: 酅
+        kind: textual
+        text: 嶲
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把僖公追擊齊軍所到的地方寫作「嶲」。
+          en: The Gongyang’s Annals writes 嶲 for the place to which the duke pursued the Qi army.
+      - lemma: 滅夔
+        kind: textual
+        text: 滅隗
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把楚國所滅的夔國寫作「隗」。
+          en: The Gongyang’s Annals writes 隗 for Kui, the state that Chu extinguished.
   - first: 005-430a.2
     last: 005-432a.1
     opening: 二十六年

@@ -27,6 +27,13 @@ paragraphs:
     vernacular: 僖公到周王的駐地朝見。六月，衛侯鄭從楚國重新回到衛國。衛國的元咺逃到晉國。陳侯款去世。秋季，杞伯姬回來。公子遂到齊國去。冬季，僖公在溫地會見晉侯、齊侯、宋公、蔡侯、鄭伯、陳子、莒子、邾子、秦國人。周天子在河陽打獵。壬申日，僖公到周王的駐地朝見。晉國人捉住衛侯，把他送到京師。衛國的元咺從晉國重新回到衛國。諸侯接著包圍許國。曹伯襄重新回到曹國，隨即會同諸侯包圍許國。
     english: The duke attended court where the king was. In the sixth month, Zheng, Marquis of Wey, returned from Chu to Wey. Yuan Xuan of Wey fled to Jin. Kuan, Marquis of Chen, died. In autumn, Bo Ji of Qǐ came. Prince Sui went to Qi. In winter, the duke met the Marquises of Jin and Qi, the Duke of Song, the Marquis of Cai, the Earl of Zheng, the son of Chen, the Viscounts of Ju and Zhu and men of Qin at Wen. The Heavenly King hunted at Heyang. On the day renshen, the duke attended court where the king was. The men of Jin seized the Marquis of Wey and sent him to the capital. Yuan Xuan of Wey returned from Jin to Wey. The lords went on to besiege Xu. Xiang, Earl of Cao, returned to Cao, and then joined the lords in besieging Xu.
     variants:
+      - lemma: 晉侯齊侯
+        kind: textual
+        text: 晉侯
+        witness: guliang
+        note:
+          zh: 《穀梁》經文所記溫地之會沒有齊侯。
+          en: The Guliang’s Annals omits the Marquis of Qi from the meeting at Wen.
       - lemma: 狩
         kind: textual
         text: 守

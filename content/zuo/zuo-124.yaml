@@ -33,6 +33,13 @@ paragraphs:
         note:
           zh: 《穀梁》經文作「師丘」，三傳對這個會盟地點各有一種寫法。
           en: The Guliang’s Annals has 師丘, Shiqiu, so each of the three traditions spells the site differently.
+      - lemma: 杵
+        kind: textual
+        text: 處
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把宋昭公的名字寫作「處臼」。
+          en: The Gongyang’s Annals spells Duke Zhao of Song’s name Chujiu with 處.
   - first: 006-333a.2
     last: 006-336a.1
     opening: 十六年春

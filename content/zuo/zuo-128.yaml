@@ -19,6 +19,13 @@ paragraphs:
     readings:
       - {lemma: 行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
     variants:
+      - lemma: 棐
+        kind: textual
+        text: 斐
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把諸侯與晉軍會合的棐林寫作「斐林」。
+          en: The Gongyang’s Annals writes 斐林 for Feilin, where the lords joined the Jin army.
       - lemma: 崇
         kind: textual
         text: 柳

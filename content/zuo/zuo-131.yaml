@@ -17,6 +17,14 @@ paragraphs:
     kind: annals
     vernacular: 三年春天，周曆正月，準備用於郊祭的牛傷了口，另外占卜選牛。那頭牛又死了，於是不舉行郊祭。仍然舉行了三處望祭。安葬周匡王。楚王攻打陸渾的戎人。夏天，楚國人侵襲鄭國。秋天，赤狄侵襲齊國。宋軍包圍曹國。冬天十月丙戌日，鄭伯蘭去世。安葬鄭穆公。
     english: In the third year, in spring, in the royal first month, the bull for the suburban sacrifice injured its mouth, and another was chosen by divination. That bull died, so the suburban sacrifice was not held. The three distant sacrifices were still performed. King Kuang was buried. The Viscount of Chu attacked the Rong of Luhun. In summer, the men of Chu invaded Zheng. In autumn, the Red Di invaded Qi. A Song army besieged Cao. In winter, in the tenth month, on the day bingxu, Lan, Earl of Zheng, died. Duke Mu of Zheng was buried.
+    variants:
+      - lemma: 之戎
+        kind: textual
+        text: 戎
+        witness: guliang
+        note:
+          zh: 《穀梁》經文作「陸渾戎」，沒有「之」字，直接連成部族的名稱。
+          en: The Guliang’s Annals lacks 之, making “Luhun Rong” a single name.
   - first: 007-58a.2
     last: 007-60a.1
     opening: 三年春不

@@ -14,6 +14,15 @@ paragraphs:
     kind: annals
     vernacular: 五年春天，宣公前往齊國。夏天，宣公從齊國回來。秋天九月，齊國的高固前來迎娶叔姬。叔孫得臣去世。冬天，齊國的高固和子叔姬前來。楚國人攻打鄭國。
     english: In the fifth year, in spring, the duke went to Qi. In summer, the duke arrived from Qi. In autumn, in the ninth month, Gao Gu of Qi came to meet his bride Shu Ji. Shusun Dechen died. In winter, Gao Gu of Qi came with Zi Shu Ji. The men of Chu attacked Zheng.
+    variants:
+      - lemma: 叔姬
+        context: 叔姬叔
+        kind: textual
+        text: 子叔姬
+        witness: gongyang
+        note:
+          zh: 《公羊》《穀梁》的經文在迎娶時已稱「子叔姬」，《左傳》的經文到冬天才加「子」字。
+          en: The Gongyang and Guliang Annals already call the bride Zi Shu Ji here; the Zuo’s text adds 子 only in winter.
   - first: 007-94a.2
     last: 007-99a.1
     opening: 五年春公

@@ -31,6 +31,13 @@ paragraphs:
         note:
           zh: 《公羊》經文作「將咎如」，是這支赤狄名稱的另一種音譯。
           en: The Gongyang’s Annals has 將, another transcription of this Red Di tribe’s name.
+      - lemma: 廧
+        kind: textual
+        text: 牆
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把這支赤狄寫作「牆咎如」。
+          en: The Guliang’s Annals writes the name of this Red Di people with 牆.
   - first: 008-74a.2
     last: 008-77a.1
     opening: 三年春諸

@@ -42,7 +42,7 @@ paragraphs:
     vernacular: 冬十一月，鄭國的公孫申率領軍隊去劃定所佔許國田地的疆界。許國人在展陂打敗了他。鄭伯攻打許國，奪取了鉏任、泠敦的田地。晉國的欒書統率中軍，荀首輔佐他，士燮輔佐上軍，去救援許國，攻打鄭國，奪取了氾地和祭地。楚國的子反救援鄭國，鄭伯與許男在他面前爭訟，皇戌代替鄭伯申辯。子反不能判決，說：「兩位如果肯屈尊去見我們國君，我們國君和幾位大臣一起聽取兩位的要求，是非大概就可以弄清了。不然的話，我公子側沒有能力判斷兩國的是非。」
     english: In winter, in the eleventh month, Gongsun Shen of Zheng led an army to mark out the fields taken from Xu, and the men of Xu defeated him at Zhanbei. The Earl of Zheng attacked Xu and took the fields of Churen and Lingdun. Luan Shu of Jin, commanding the central army with Xun Shou as his second and Shi Xie as second in the upper army, attacked Zheng to rescue Xu and took Fan and Zhai. Zifan of Chu came to rescue Zheng, and the Earl of Zheng and the Baron of Xu argued their cases before him, with Huang Xu speaking for the earl. Zifan could not decide, and said, “If you will deign to visit our ruler, he and some of his ministers will hear together what you both want, and a settlement may be found. Otherwise, I am not competent to judge between your two states.”
     readings:
-      - {lemma: 任, pinyin: rén}
+      - {lemma: 任, pinyin: rén, reason: {zh: 地名, en: A place name}}
       - {lemma: 氾, pinyin: fán, reason: {zh: 地名, en: A place name}}
       - {lemma: 祭, pinyin: zhài, reason: {zh: 地名, en: A place name}}
       - {lemma: 共, pinyin: gòng}

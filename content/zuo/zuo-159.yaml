@@ -16,6 +16,14 @@ paragraphs:
     kind: annals
     vernacular: 五年春天，周曆正月，杞叔姬被休回魯國。仲孫蔑前往宋國。夏天，叔孫僑如在穀地會見晉國的荀首。梁山崩塌。秋天，發大水。冬十一月己酉日，周天王去世。十二月己丑日，成公會合晉侯、齊侯、宋公、衛侯、鄭伯、曹伯、邾子、杞伯，在蟲牢共同結盟。
     english: In the fifth year, in spring, in the king’s first month, Shu Ji of Qǐ came home. Zhongsun Mie went to Song. In summer Shusun Qiaoru met Xun Shou of Jin at Gu. Mount Liang collapsed. In autumn there was a great flood. In winter, in the eleventh month, on the day jiyou, the Heavenly King passed away. In the twelfth month, on the day jichou, the duke met the Marquis of Jin, the Marquis of Qi, the Duke of Song, the Marquis of Wey, the Earl of Zheng, the Earl of Cao, the Viscount of Zhu and the Earl of Qǐ, and they made a covenant together at Chonglao.
+    variants:
+      - lemma: 首
+        kind: textual
+        text: 秀
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把晉國的荀首寫作「荀秀」。
+          en: The Gongyang’s Annals calls Xun Shou of Jin Xun Xiu.
   - first: 008-113a.2
     last: 008-115a.1
     opening: 五年春原

@@ -16,6 +16,8 @@ paragraphs:
     kind: annals
     vernacular: 六年春天，周曆正月，成公從盟會回國。二月辛巳日，建立武宮。佔取鄟國。衛國的孫良夫率領軍隊侵襲宋國。夏六月，邾子來朝見。公孫嬰齊前往晉國。壬申日，鄭伯費去世。秋天，仲孫蔑、叔孫僑如率領軍隊侵襲宋國。楚國的公子嬰齊率領軍隊攻打鄭國。冬天，季孫行父前往晉國。晉國的欒書率領軍隊救援鄭國。
     english: In the sixth year, in spring, in the king’s first month, the duke returned from the meeting. In the second month, on the day xinsi, the Martial Temple was set up. We took Zhuan. Sun Liangfu of Wey led an army and invaded Song. In summer, in the sixth month, the Viscount of Zhu paid a court visit. Gongsun Yingqi went to Jin. On the day renshen, Bi, Earl of Zheng, died. In autumn Zhongsun Mie and Shusun Qiaoru led an army and invaded Song. Prince Yingqi of Chu led an army and attacked Zheng. In winter Jisun Xingfu went to Jin. Luan Shu of Jin led an army to rescue Zheng.
+    readings:
+      - {lemma: 費, pinyin: bì, reason: {zh: 人名, en: A personal name}}
     variants:
       - lemma: 帥
         context: 夫帥

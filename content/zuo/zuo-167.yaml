@@ -18,6 +18,13 @@ paragraphs:
     vernacular: 十三年春天，晉侯派郤錡來請求出兵。三月，成公前往京師。夏五月，成公從京師出發，接著會合晉侯、齊侯、宋公、衛侯、鄭伯、曹伯、邾國人、滕國人攻打秦國。曹伯盧在軍中去世。秋七月，成公從攻打秦國的戰役回國。冬天，安葬曹宣公。
     english: In the thirteenth year, in spring, the Marquis of Jin sent Xi Qi to ask for troops. In the third month the duke went to the royal capital. In summer, in the fifth month, he went on from the capital to join the Marquis of Jin, the Marquis of Qi, the Duke of Song, the Marquis of Wey, the Earl of Zheng, the Earl of Cao and men of Zhu and Teng in attacking Qin. Lu, Earl of Cao, died with the army. In autumn, in the seventh month, the duke returned from the attack on Qin. In winter Duke Xuan of Cao was buried.
     variants:
+      - lemma: 公自
+        kind: textual
+        text: 公至自
+        witness: guliang
+        note:
+          zh: 《穀梁》經文多一個「至」字，像是成公已從京師回國，與下文「遂會」伐秦不大相合。
+          en: The Guliang’s Annals adds “arrived,” as if the duke had come home from the capital, which sits badly with his going straight on against Qin.
       - lemma: 盧
         kind: textual
         text: 廬

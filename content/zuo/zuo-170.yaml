@@ -18,6 +18,14 @@ paragraphs:
     kind: annals
     vernacular: 十五年春天，周曆二月，安葬衛定公。三月乙巳日，仲嬰齊去世。癸丑日，成公會合晉侯、衛侯、鄭伯、曹伯、宋國世子成、齊國的國佐、邾國人，在戚地共同結盟。晉侯逮捕曹伯，送到京師。成公從盟會回國。夏六月，宋公固去世。楚子攻打鄭國。
     english: In the fifteenth year, in spring, in the king’s second month, Duke Ding of Wey was buried. In the third month, on the day yisi, Zhong Yingqi died. On the day guichou the duke met the Marquis of Jin, the Marquis of Wey, the Earl of Zheng, the Earl of Cao, Cheng the heir of Song, Guo Zuo of Qi and men of Zhu, and they made a covenant together at Qi. The Marquis of Jin seized the Earl of Cao and sent him to the royal capital. The duke returned from the meeting. In summer, in the sixth month, Gu, Duke of Song, died. The Viscount of Chu attacked Zheng.
+    variants:
+      - lemma: 歸于
+        kind: textual
+        text: 歸之于
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「歸之于京師」，多一個「之」字，指被捕的曹伯。
+          en: 'The Gongyang’s Annals adds the object 之: Jin sent “him,” the captured Earl of Cao, to the capital.'
   - first: 008-311a.2
     last: 008-317a.2
     opening: 秋八月庚

@@ -46,6 +46,14 @@ paragraphs:
     kind: annals
     vernacular: 成公從盟會回國。成公會合尹子、晉侯、齊國的國佐、邾國人攻打鄭國。曹伯從京師回國。九月，晉國人逮捕季孫行父，把他安置在苕丘。冬十月乙亥日，叔孫僑如逃奔齊國。十二月乙丑日，季孫行父與晉國的郤犨在扈地結盟。成公從盟會回國。乙酉日，處死公子偃。
     english: The duke returned from the meeting. The duke joined the Viscount of Yin, the Marquis of Jin, Guo Zuo of Qi and men of Zhu in attacking Zheng. The Earl of Cao went home from the royal capital. In the ninth month the men of Jin seized Jisun Xingfu and lodged him at Tiaoqiu. In winter, in the tenth month, on the day yihai, Shusun Qiaoru fled to Qi. In the twelfth month, on the day yichou, Jisun Xingfu made a covenant with Xi Chou of Jin at Hu. The duke returned from the meeting. On the day yiyou, Prince Yan was executed.
+    variants:
+      - lemma: 苕
+        kind: textual
+        text: 招
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把季孫行父被拘留的地方寫作「招丘」。
+          en: The Gongyang’s Annals names the place of Jisun Hangfu’s detention Zhaoqiu rather than Tiaoqiu.
   - first: 008-350a.2
     last: 008-354a.1
     opening: 十六年春

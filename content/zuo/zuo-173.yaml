@@ -22,8 +22,8 @@ paragraphs:
         text: 結
         witness: gongyang
         note:
-          zh: 《公羊》經文作「北宮結」，「結」「括」古音相近，是同一個人。
-          en: The Gongyang’s Annals calls him Beigong Jie. The two names were close in ancient sound.
+          zh: 《公羊》經文把衛國的北宮括寫作「北宮結」。
+          en: The Gongyang’s Annals names the Wey commander Beigong Jie instead of Beigong Kuo.
   - first: 008-387a.2
     last: 008-393a.2
     opening: 冬公會單

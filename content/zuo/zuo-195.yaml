@@ -33,6 +33,14 @@ paragraphs:
     kind: annals
     vernacular: 夏四月，叔孫豹會合晉國荀偃、齊國人、宋國人、衛國北宮括、鄭國公孫蠆、曹國人、莒國人、邾國人、滕國人、薛國人、杞國人、小邾國人攻打秦國。己未日，衛侯逃奔齊國。莒國人侵襲我國東部邊境。秋，楚國公子貞率軍攻打吳國。冬，季孫宿在戚地與晉國士匄、宋國華閱、衛國孫林父、鄭國公孫蠆、莒國人、邾國人會見。
     english: In summer, in the fourth month, Shusun Bao joined Xun Yan of Jin, men of Qi and Song, Beigong Kuo of Wey, Gongsun Chai of Zheng, and men of Cao, Ju, Zhu, Teng, Xue, Qǐ and Little Zhu in attacking Qin. On the day jiwei the Marquis of Wey fled to Qi. Men of Ju raided our eastern border. In autumn Gongzi Zhen of Chu led an army and attacked Wu. In winter Jisun Su met Shi Gai of Jin, Hua Yue of Song, Sun Linfu of Wey, Gongsun Chai of Zheng, and men of Ju and Zhu at Qi.
+    variants:
+      - lemma: 衛侯
+        kind: textual
+        text: 衛侯衎
+        witness: gongyang
+        note:
+          zh: 《公羊》經文寫出衛獻公的名字「衎」；《左傳》的經文不記名。
+          en: The Gongyang’s Annals gives the fleeing marquis’s name, Kan, which the Zuo’s text withholds.
   - first: 009-309a.2
     last: 009-311a.19
     opening: 十四年春

@@ -22,6 +22,14 @@ paragraphs:
     kind: annals
     vernacular: 二十二年春季，周曆正月，襄公從盟會回國。夏季四月。秋季七月辛酉日，叔老去世。冬季，襄公在沙隨會見晉侯、齊侯、宋公、衛侯、鄭伯、曹伯、莒子、邾子、薛伯、杞伯、小邾子。襄公從盟會回國。楚國殺了它的大夫公子追舒。
     english: In the twenty-second year, in spring, in the king’s first month, the duke returned from the meeting. Summer, the fourth month. In autumn, in the seventh month, on the day xinyou, Shu Lao died. In winter the duke met the Marquis of Jin, the Marquis of Qi, the Duke of Song, the Marquis of Wey, the Earl of Zheng, the Earl of Cao, the Viscount of Ju, the Viscount of Zhu, the Earl of Xue, the Earl of Qǐ and the Viscount of Lesser Zhu at Shasui. The duke returned from the meeting. Chu put to death its grandee Prince Zhuishu.
+    variants:
+      - lemma: 薛伯
+        kind: textual
+        text: 滕子薛伯
+        witness: guliang
+        note:
+          zh: 《公羊》《穀梁》的經文所記沙隨之會都多出滕子。
+          en: The Gongyang and Guliang Annals both add the Viscount of Teng to the meeting at Shasui.
   - first: 009-507a.2
     last: 009-508a.1
     opening: 二十二年

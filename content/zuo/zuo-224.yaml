@@ -27,6 +27,13 @@ paragraphs:
     readings:
       - {lemma: 祭, pinyin: zhài, reason: {zh: 人名, en: A personal name}}
     variants:
+      - lemma: 莒人
+        kind: textual
+        text: 莒人邾人
+        witness: guliang
+        note:
+          zh: 《穀梁》經文多出「邾人」，為杞國築城的還有邾國。
+          en: The Guliang’s Annals adds the men of Zhu to those who walled Qǐ.
       - lemma: 九
         context: 九月
         kind: textual

@@ -34,6 +34,13 @@ paragraphs:
         note:
           zh: 會盟的地點，《穀梁》經文作「郭」，「虢」「郭」古音相近。
           en: The Guliang names the meeting place 郭, close in ancient sound to 虢.
+      - lemma: 大鹵
+        kind: textual
+        text: 大原
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「大原」，傳文說這就是大鹵，地名依中原的叫法。
+          en: The Gongyang’s Annals has Taiyuan; its commentary says that this is Dalu, called by its name in the central states.
       - lemma: 鹵
         kind: textual
         text: 原

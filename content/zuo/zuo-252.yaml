@@ -29,6 +29,13 @@ paragraphs:
         note:
           zh: 《公羊》經文把季孫意如的名字寫作「隱如」，「意」「隱」古音相近。
           en: The Gongyang’s Annals writes Jisun’s name as Yinru; 意 and 隱 were close in ancient sound.
+      - lemma: 婼
+        kind: textual
+        text: 舎
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把叔孫婼寫作「叔孫舍」。
+          en: The Gongyang’s Annals calls Shusun Chuo Shusun She.
       - lemma: 成
         kind: textual
         text: 戍

@@ -26,6 +26,13 @@ paragraphs:
         note:
           zh: 《公羊》經文作「王正月」，叔弓赴宋的時間比本書早一個月。
           en: The Gongyang has “the king’s first month,” dating Shu Gong’s journey a month earlier.
+      - lemma: 意
+        kind: textual
+        text: 隱
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把季孫意如寫作「季孫隱如」，即季平子。
+          en: The Gongyang’s Annals calls Jisun Yiru, Ji Pingzi, Jisun Yinru.
       - lemma: 弱
         kind: textual
         text: 酌
@@ -33,6 +40,13 @@ paragraphs:
         note:
           zh: 《公羊》經文把齊國大夫國弱的名字寫作「酌」。
           en: The Gongyang’s Annals writes the Qi grandee Guo Ruo’s name as 酌.
+      - lemma: 子有
+        kind: textual
+        text: 子友
+        witness: guliang
+        note:
+          zh: 《穀梁》經文把被用作祭品的蔡國太子的名字寫作「友」。
+          en: The Guliang’s Annals writes 友 for the name of the Cai heir whom Chu sacrificed.
   - first: 010-274a.2
     last: 010-275a.1
     opening: 十一年春

@@ -18,6 +18,14 @@ paragraphs:
     kind: annals
     vernacular: 十七年春季，小邾子前來朝見。夏季六月初一甲戌日，發生日食。秋季，郯子前來朝見。八月，晉國的荀吳率軍滅了陸渾之戎。冬季，有彗星出現在大火星旁。楚國人和吳國在長岸交戰。
     english: In the seventeenth year, in spring, the Viscount of Lesser Zhu paid a court visit. In summer, in the sixth month, on jiaxu, the first day, there was an eclipse of the sun. In autumn the Viscount of Tan paid a court visit. In the eighth month Xun Wu of Jin led an army and extinguished the Rong of Luhun. In winter a comet appeared in the Great Chen. The men of Chu fought Wu at Chang’an.
+    variants:
+      - lemma: 陸渾之戎
+        kind: textual
+        text: 賁渾戎
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把晉國所滅的陸渾之戎寫作「賁渾戎」。
+          en: The Gongyang’s Annals writes 賁渾戎 for the Luhun Rong whom Jin extinguished.
   - first: 010-425a.2
     last: 010-426a.1
     opening: 十七年春

@@ -26,6 +26,20 @@ paragraphs:
         note:
           zh: 戰場的地名，《穀梁》經文作「雞甫」，可知「父」在這裡與「甫」同音。
           en: The Guliang spells the battlefield 雞甫, confirming that 父 is read fǔ here.
+      - lemma: 逞
+        kind: textual
+        text: 楹
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把戰死的沈國國君的名字寫作「楹」。
+          en: The Gongyang’s Annals gives the fallen Viscount of Shen’s name as Ying rather than Cheng.
+      - lemma: 有疾
+        kind: textual
+        text: 公有疾
+        witness: gongyang
+        note:
+          zh: 《公羊》《穀梁》的經文都作「公有疾」，再次點明生病的是昭公。
+          en: The Gongyang and Guliang Annals both repeat “the duke,” stating who fell ill at the river.
   - first: 010-551a.2
     last: 010-552a.1
     opening: 二十三年

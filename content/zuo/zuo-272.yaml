@@ -25,6 +25,14 @@ paragraphs:
     english: In the twenty-fourth year, in spring, in the king’s second month, on the day bingxu, Zhongsun Jue died. Chuo returned from Jin. In summer, in the fifth month, on yiwei, the first day, there was an eclipse of the sun. In autumn, in the eighth month, there was a great rain sacrifice. On the day dingyou, Yuli, Earl of Qǐ, died. In winter Wu extinguished Chao. Duke Ping of Qǐ was buried.
     readings:
       - {lemma: 釐, pinyin: lí, reason: {zh: 人名, en: A personal name}}
+    variants:
+      - lemma: 郁
+        kind: textual
+        text: 鬱
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把杞平公的名字寫作「鬱釐」。
+          en: The Gongyang’s Annals spells the name of Duke Ping of Qǐ with 鬱.
   - first: 010-573a.2
     last: 010-574a.1
     opening: 二十四年

@@ -16,6 +16,14 @@ paragraphs:
     kind: annals
     vernacular: 三十二年春，周曆正月，昭公住在乾侯。佔取闞地。夏，吳國攻打越國。秋七月。冬，仲孫何忌會合晉國韓不信、齊國高張、宋國仲幾、衛國世叔申、鄭國國參、曹國人、莒國人、薛國人、杞國人、小邾國人修築成周的城牆。十二月己未日，昭公在乾侯去世。
     english: In the thirty-second year, in spring, in the king’s first month, the duke was at Ganhou. Kan was taken. In summer Wu attacked Yue. Autumn, the seventh month. In winter Zhongsun Heji joined Han Buxin of Jin, Gao Zhang of Qi, Zhong Ji of Song, Shishu Shen of Wey, Guo Can of Zheng, and men of Cao, Ju, Xue, Qǐ and Little Zhu in walling Chengzhou. In the twelfth month, on the day jiwei, the duke died at Ganhou.
+    variants:
+      - lemma: 世叔
+        kind: textual
+        text: 大叔
+        witness: guliang
+        note:
+          zh: 《穀梁》經文作「大叔申」；「世」「大」古時相通，正如世子又稱太子。
+          en: The Guliang’s Annals has Taishu for Shishu; the two words alternate, as in the two terms for an heir, 世子 and 太子.
   - first: 010-732a.2
     last: 010-734a.1
     opening: 三十二年

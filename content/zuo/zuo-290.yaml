@@ -20,6 +20,14 @@ paragraphs:
     english: In the fourth year, in spring, in the king’s second month, on the day guisi, Wu, Marquis of Chen, died. In the third month the duke met the Viscount of Liu, the Marquis of Jin, the Duke of Song, the Marquis of Cai, the Marquis of Wey, the heir of Chen, the Earl of Zheng, the Baron of Xu, the Earl of Cao, the viscounts of Ju, Zhu, Dun, Hu and Teng, the Earl of Xue, the Earl of Qǐ, the Viscount of Little Zhu and Guo Xia of Qi at Shaoling, and they raided Chu. In summer, in the fourth month, on the day gengchen, Gongsun Sheng of Cai led an army and destroyed Shen, took Jia, Viscount of Shen, home with him, and killed him. In the fifth month the duke made a covenant with the lords at Gaoyou.
     readings:
       - {lemma: 姓, pinyin: shēng, reason: {zh: 人名, en: A personal name}}
+    variants:
+      - lemma: 公孫姓
+        kind: textual
+        text: 公孫歸姓
+        witness: gongyang
+        note:
+          zh: 《公羊》經文把滅沈的蔡國將領寫作「公孫歸姓」。
+          en: The Gongyang’s Annals names the Cai commander who extinguished Shen Gongsun Guisheng.
   - first: 011-45a.2
     last: 011-54a.7
     opening: 杞伯成卒

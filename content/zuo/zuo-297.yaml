@@ -30,6 +30,13 @@ paragraphs:
         note:
           zh: 《公羊》經文把齊國歸還的「鄆」寫作同音的「運」。
           en: The Gongyang’s Annals writes Yun, one of the places Qi returned, with the homophone 運.
+      - lemma: 仲佗
+        kind: textual
+        text: 宋仲佗
+        witness: guliang
+        note:
+          zh: 《公羊》《穀梁》的經文在仲佗之前都再標一個「宋」字。
+          en: The Gongyang and Guliang Annals both repeat “of Song” before Zhong Tuo’s name.
   - first: 011-187a.2
     last: 011-188a.1
     opening: 十年春及

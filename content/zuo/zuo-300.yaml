@@ -16,6 +16,14 @@ paragraphs:
     english: In the twelfth year, in spring, Ding, Earl of Xue, died. In summer Duke Xiang of Xue was buried. Shusun Zhouchou led an army to raze the walls of Hou. Gongmeng Kou of Wey led an army to attack Cao. Jisun Si and Zhongsun Heji led an army to raze the walls of Bi. In autumn there was a great rain sacrifice. In winter, in the tenth month, on the day guihai, the duke met the Marquis of Qi and made a covenant at Huang. In the eleventh month, on the day bingyin, the first of the month, there was an eclipse of the sun. The duke returned from Huang. In the twelfth month the duke besieged Cheng. The duke returned from the siege of Cheng.
     readings:
       - {lemma: 費, pinyin: bì, reason: {zh: 地名, en: A place name}}
+    variants:
+      - lemma: 齊
+        kind: textual
+        text: 晉
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「晉侯」，黃地結盟的對象就由齊國變成了晉國。
+          en: In the Gongyang’s Annals the covenant at Huang is with the Marquis of Jin, not Qi.
   - first: 011-220a.2
     last: 011-221a.1
     opening: 十二年夏

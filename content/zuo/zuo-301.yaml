@@ -22,6 +22,13 @@ paragraphs:
       - {lemma: 比, context: 比蒲, pinyin: pí, reason: {zh: 地名, en: A place name}}
       - {lemma: 射, pinyin: yì, reason: {zh: 人名, en: A personal name}}
     variants:
+      - lemma: 齊侯衛侯
+        kind: textual
+        text: 齊侯
+        witness: guliang
+        note:
+          zh: 《穀梁》經文沒有「衛侯」，駐軍垂葭的只有齊侯。
+          en: The Guliang’s Annals omits the Marquis of Wey, leaving the Marquis of Qi alone at Chuijia.
       - lemma: 葭
         kind: textual
         text: 瑕
@@ -29,6 +36,13 @@ paragraphs:
         note:
           zh: 《公羊》經文作「垂瑕」，「瑕」「葭」同從叚聲，指同一地點。
           en: The Gongyang’s Annals has 垂瑕 for the same place; the two characters share a phonetic element.
+      - lemma: 荀寅
+        kind: textual
+        text: 荀寅及
+        witness: gongyang
+        note:
+          zh: 《公羊》經文在荀寅與士吉射之間多一個「及」字，使兩人有了主從之別。
+          en: The Gongyang’s Annals joins Xun Yin to Shi Jishe with 及, which ranks the first as the principal.
   - first: 011-234a.2
     last: 011-237a.1
     opening: 十三年春

@@ -16,6 +16,14 @@ paragraphs:
     kind: annals
     vernacular: 魯哀公元年春季，周曆正月，哀公即位。楚王、陳侯、隨侯、許男包圍蔡國。鼷鼠咬了準備用於郊祭的牛，另行占卜選牛。夏季四月辛巳日，舉行郊祭。秋季，齊侯、衛侯攻打晉國。冬季，仲孫何忌率軍攻打邾國。
     english: In the first year, in spring, in the king’s first month, the duke acceded. The Viscount of Chu, the Marquis of Chen, the Marquis of Sui and the Baron of Xu besieged Cai. Mice gnawed the bull for the suburban sacrifice, and we divined for another. In summer, in the fourth month, on the day xinsi, we held the suburban sacrifice. In autumn the Marquis of Qi and the Marquis of Wey attacked Jin. In winter Zhongsun Heji led an army to attack Zhu.
+    variants:
+      - lemma: 郊牛
+        kind: textual
+        text: 郊牛角
+        witness: guliang
+        note:
+          zh: 《穀梁》經文多一個「角」字，說明鼷鼠咬的是牛角。
+          en: The Guliang’s Annals adds “horns,” specifying where the mice gnawed the sacrificial ox.
   - first: 012-8a.2
     last: 012-9a.1
     opening: 元年春楚
