@@ -16,6 +16,14 @@ paragraphs:
     kind: annals
     vernacular: 十一年春季，滕侯、薛侯來朝見。夏季，隱公在時來會見鄭伯。秋季七月壬午日，隱公和齊侯、鄭伯攻入許國。冬季十一月壬辰日，隱公去世。
     english: In the eleventh year, in spring, the Marquises of Teng and Xue came on a court visit. In summer, the duke met the Earl of Zheng at Shilai. In autumn, in the seventh month, on the day renwu, the duke, the Marquis of Qi and the Earl of Zheng entered Xu. In winter, in the eleventh month, on the day renchen, the duke expired.
+    variants:
+      - lemma: 夏
+        kind: textual
+        text: 夏五月
+        witness: guliang
+        note:
+          zh: 《穀梁》經文作「夏五月」，記明了會見的月份。
+          en: The Guliang’s Annals dates the meeting more closely, to the fifth month.
   - first: 001-197a.2
     last: 001-199a.1
     opening: 十一年春

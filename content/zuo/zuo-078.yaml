@@ -34,6 +34,13 @@ paragraphs:
         note:
           zh: 《公羊》經文作「弒」，把奚齊當作國君；作「殺」則因為他還沒有正式即位。
           en: The Gongyang’s Annals has “assassinated,” treating Xiqi as a ruler; “killed” reflects that he had not formally acceded.
+      - lemma: 殺
+        kind: textual
+        text: 弒
+        witness: gongyang
+        note:
+          zh: 《公羊》經文作「弒」，把奚齊當作國君；作「殺」則因為他還沒有正式即位。
+          en: The Gongyang’s Annals has “assassinated,” treating Xiqi as a ruler; “killed” reflects that he had not formally acceded.
   - first: 005-142a.2
     last: 005-143a.1
     opening: 九年春宋

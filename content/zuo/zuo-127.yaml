@@ -78,7 +78,7 @@ paragraphs:
     last: 006-388a.11
     opening: 宋武氏之
     vernacular: 宋國武氏的族人引導昭公的兒子，打算擁戴司城須發動叛亂。十二月，宋公殺了同母弟須和昭公的兒子，派戴公、莊公、桓公的族人在司馬子伯的館舍攻打武氏，於是趕走了武公、穆公的族人。他讓公孫師擔任司城。公子朝去世，又讓樂呂擔任司寇，來安定國人。
-    english: The Wu lineage of Song led on the son of Duke Zhao, intending to rebel in support of Xu, the minister of fortifications. In the twelfth month, the Duke of Song killed his full brother Xu and Duke Zhao’s son. He had the lineages of Dai, Zhuang and Huan attack the Wu at the lodge of Marshal Zibo, and then expelled the lineages of Wu and Mu. He made Gongsun Shi minister of fortifications. When Gongzi Zhao died, he made Yue Lü minister of justice, to calm the people.
+    english: The Wu lineage of Song led on the son of Duke Zhao, intending to rebel in support of Xu, the minister of works. In the twelfth month, the Duke of Song killed his full brother Xu and Duke Zhao’s son. He had the lineages of Dai, Zhuang and Huan attack the Wu at the lodge of Marshal Zibo, and then expelled the lineages of Wu and Mu. He made Gongsun Shi minister of works. When Gongzi Zhao died, he made Yue Lü minister of justice, to calm the people.
     readings:
       - {lemma: 道, pinyin: dǎo, reason: {zh: 通「導」, en: 'For 導: lead'}}
       - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
