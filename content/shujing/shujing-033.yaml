@@ -39,15 +39,6 @@ paragraphs:
     readings:
       - {lemma: 喪, context: 喪德, pinyin: sàng}
       - {lemma: 喪, context: 喪志, pinyin: sàng}
-    variants:
-      - lemma: 不
-        context: 不役
-        kind: textual
-        text: 無
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所據古本把這一篇的幾個「不」都寫成別的否定詞。
-          en: placeholder
     famousLines:
       - {lemma: 玩人喪德玩物喪志, english: Toying with people destroys virtue; toying with things destroys purpose.}
   - first: 033-2a.42
