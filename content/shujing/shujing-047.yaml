@@ -47,6 +47,7 @@ paragraphs:
     vernacular: 到了成湯登上王位，很好地執行上帝的光明命令。他任用的三類長官，都能勝任職位；所說的三類傑出人才，都確實傑出。他嚴格地以此為法則，所以能用好這三類長官和三類人才。他們在商都，使都城和諧；他們在四方，使四方以他們為榜樣，見到成湯的德行。啊！到了受，他性情強橫，只進用好用刑罰、德行暴虐的人，同他一起治國；只進用眾多親近而放縱失德的人，同他一起理政。上帝重重地懲罰他，於是讓我們擁有華夏，代替商承受天命，統治萬民。
     english: Then Tang the Victorious rose and fully carried out the bright mandate of the Lord on High. Those he placed in the three positions were fit for them, and those he called outstanding in the three fields were truly so. He strictly made this his rule and could use both the officers and the outstanding men. In the city of Shang they brought harmony to the city; in the four quarters they were a model in which his virtue was seen. Ah! Shou was violent by nature. He shared his state only with men of punishments and cruelty, and his government only with a crowd of dissolute intimates. The Lord punished him heavily and caused us to possess the central lands, receive the mandate in place of Shang, and govern all the people.
     readings:
+      - {lemma: 釐, pinyin: lí}
       - {lemma: 見, pinyin: xiàn}
   - first: 047-2a.51
     last: 047-2a.64

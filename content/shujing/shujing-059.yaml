@@ -124,7 +124,7 @@ paragraphs:
     last: 009-3a.5
     opening: 自契至于成
     vernacular: 從契到成湯，共遷都八次，湯才定居在亳，這是追隨先王住過的地方，因此作《帝告》、《釐沃》。
-    english: From Xie to Tang the Accomplished, the capital moved eight times. Tang first settled at Bo, following a former king who had lived there. “Di Gao” and “Li Wo” were composed.
+    english: From Xie to Tang the Victorious, the capital moved eight times. Tang first settled at Bo, following a former king who had lived there. “Di Gao” and “Li Wo” were composed.
     readings:
       - {lemma: 釐, pinyin: lí}
   - first: 009-4a.2
@@ -173,7 +173,7 @@ paragraphs:
     last: 013-1a.6
     opening: 成湯既沒太
     vernacular: 成湯去世以後，太甲元年，伊尹作《伊訓》、《肆命》、《徂后》。
-    english: After Tang the Accomplished had died, in the first year of Tai Jia, Yi Yin composed the “Instructions of Yi,” “Si Ming” and “Cu Hou.”
+    english: After Tang the Victorious had died, in the first year of Tai Jia, Yi Yin composed the “Instructions of Yi,” “Si Ming” and “Cu Hou.”
   - first: 014-1a.3
     last: 014-1a.8
     opening: 太甲既立不
@@ -250,7 +250,7 @@ paragraphs:
     last: 024-1a.6
     opening: 高宗祭成湯
     vernacular: 高宗祭祀成湯，有一隻野雞飛到鼎耳上鳴叫，祖己借此訓誡君王，因此作《高宗肜日》、《高宗之訓》。
-    english: When Gaozong was sacrificing to Tang the Accomplished, a pheasant flew up onto the handle of a cauldron and crowed, and Zu Ji admonished the king. The “Day of Gaozong’s Second Sacrifice” and the “Instructions to Gaozong” were composed.
+    english: When Gaozong was sacrificing to Tang the Victorious, a pheasant flew up onto the handle of a cauldron and crowed, and Zu Ji admonished the king. The “Day of Gaozong’s Second Sacrifice” and the “Instructions to Gaozong” were composed.
   - first: 025-1a.3
     last: 025-1a.7
     opening: 殷始咎周周
