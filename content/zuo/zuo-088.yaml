@@ -14,14 +14,6 @@ paragraphs:
     kind: annals
     vernacular: 十八年春季，周曆正月，宋公、曹伯、衛國人、邾國人攻打齊國。夏季，魯軍救援齊國。五月戊寅日，宋軍和齊軍在甗地交戰。齊軍大敗。狄人救援齊國。秋季八月丁亥日，安葬齊桓公。冬季，邢國人、狄人攻打衛國。
     english: In the eighteenth year, in spring, in the king’s first month, the Duke of Song, the Earl of Cao and the men of Wey and Zhu attacked Qi. In summer, our army went to Qi’s aid. In the fifth month, on the day wuyin, the Song army fought the Qi army at Yan. The Qi army was routed. The Di went to Qi’s aid. In autumn, in the eighth month, on the day dinghai, Duke Huan of Qi was buried. In winter, the men of Xing and the Di attacked Wey.
-    variants:
-      - lemma: 宋公
-        kind: textual
-        text: 宋公㑹
-        witness: gongyang
-        note:
-          zh: 《公羊》經文在「宋公」下多一個「會」字，顯出是宋襄公會合各國伐齊。
-          en: The Gongyang’s Annals adds “joined” after the Duke of Song, marking him as the one who gathered the others against Qi.
   - first: 005-285a.2
     last: 005-290a.1
     opening: 十八年春
