@@ -88,7 +88,7 @@
     - { passage: zuo-079, lemma: 罪其無 }
 - head: 其
   reading: jì
-  zh: 助詞，用於「彼其之子」，無實義；通「基」時讀 jī。
+  zh: 助詞，用於「彼其之子」，無實義。
   en: A particle in 彼其之子, “that person there.”
   usage:
     - { passage: shijing-068, lemma: 彼其之 }
