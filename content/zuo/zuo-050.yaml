@@ -24,13 +24,6 @@ paragraphs:
     vernacular: 十八年春季，虢公、晉侯朝見周王。周王用甜酒款待，准許他們向自己敬酒。給兩人都賜了五對玉、三匹馬，這是不合禮的。周王策命諸侯，名號爵位不同，禮數也就不同，不能把禮隨便借給別人。虢公、晉侯、鄭伯派原莊公到陳國迎接王后。陳媯嫁到京師，就是惠后。夏季，莊公在濟水以西追擊戎人。經文不說戎人來犯，是為魯國隱諱。秋季，出現蜮蟲，記下來是因為造成了災害。
     english: In the eighteenth year, in spring, the Duke of Guo and the Marquis of Jin visited the king’s court. He feasted them with sweet wine and bade them toast him. He gave each five pairs of jades and three horses. This was contrary to ritual. When the king appoints lords, their titles and ranks differ, and the ritual numbers differ accordingly. Ritual is not to be lent to others. The Duke of Guo, the Marquis of Jin and the Earl of Zheng sent Duke Zhuang of Yuan to fetch the queen from Chen. Chen Gui went in marriage to the capital; she was Queen Hui. In summer, our duke pursued the Rong west of the Ji River. Their coming is not mentioned, to conceal it. In autumn, there were yu insects, which caused a disaster.
     variants:
-      - lemma: 饗
-        kind: textual
-        text: 享
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所據足利本作「享醴」；「饗」「享」都可以指隆重的宴禮。
-          en: The Ashikaga text in the Kaowen has 享; both characters can denote the king’s formal banquet.
       - lemma: 瑴
         kind: graphic
         text: 珏

@@ -29,13 +29,6 @@ paragraphs:
           en: The Guliang writes Duke Xian’s name with 詭, as does the Shiji.
       - lemma: 殺
         kind: textual
-        text: 弑
-        witness: gongyang
-        note:
-          zh: 《公羊》經文作「弒」，把奚齊當作國君；作「殺」則因為他還沒有正式即位。
-          en: The Gongyang’s Annals has “assassinated,” treating Xiqi as a ruler; “killed” reflects that he had not formally acceded.
-      - lemma: 殺
-        kind: textual
         text: 弒
         witness: gongyang
         note:

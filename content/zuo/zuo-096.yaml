@@ -47,14 +47,6 @@ paragraphs:
       - {lemma: 衰, pinyin: shuāi}
       - {lemma: 召, context: 召以, pinyin: shào}
     variants:
-      - lemma: 則
-        context: 則德
-        kind: textual
-        text: 測
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》記有本作「測」，是測度的意思；今本「則」是效法。
-          en: The Kaowen records 測, “fathom,” where the received 則 means “take as a model.”
       - lemma: 桃
         kind: textual
         text: 姚

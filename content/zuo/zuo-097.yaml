@@ -55,8 +55,8 @@ paragraphs:
         text: 享
         witness: qijing-kaowen
         note:
-          zh: 《考文》記足利本作「享醴」，「享」「饗」都指設宴。
-          en: The Kaowen’s Ashikaga copy has 享; both characters mean to give a feast.
+          zh: 《考文》所據足利本作「享醴」；「饗」「享」都可以指隆重的宴禮。
+          en: The Ashikaga text in the Kaowen has 享; both characters can denote the king’s formal banquet.
       - lemma: 倉
         kind: textual
         text: 蒼

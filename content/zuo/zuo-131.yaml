@@ -52,7 +52,7 @@ paragraphs:
         text: 蜽
         witness: jingdian-shiwen
         note:
-          zh: 《釋文》記別本作「蜽」，加上虫旁表明是精怪。「罔兩」後來多寫作「魍魎」。
+          zh: 《釋文》記別本作「蜽」，加上偏旁表明是精怪。「罔兩」後來多寫作「魍魎」。
           en: The Shiwen records 蜽 in another copy, with a radical marking it as a creature. The word was later usually written 魍魎.
   - first: 007-61a.2
     last: 007-63a.1

@@ -43,14 +43,6 @@ paragraphs:
         note:
           zh: 《四庫》本引詩作「樂旨君子」，「旨」「只」在這裡都是語助詞。
           en: The Siku edition quotes the line with 旨; like 只, it serves here as a particle.
-      - lemma: 只
-        context: 邦樂只
-        kind: textual
-        text: 㫖
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所據永懷堂本引詩作「樂旨君子」；今本的「只」是語助詞。
-          en: The Yonghuaitang edition in the Kaowen quotes the Song with 旨, “excellent”; the received 只 is a particle.
       - lemma: 福
         context: 子福
         kind: textual

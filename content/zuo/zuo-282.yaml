@@ -42,8 +42,8 @@ paragraphs:
         text: 運
         witness: gongyang
         note:
-          zh: 《公羊》經文把鄆邑寫作「運」。
-          en: The Gongyang’s Annals spells the town 運.
+          zh: 《公羊》經文作「運潰」，民眾潰散的正是昭公流亡時寄居的鄆邑。
+          en: The Gongyang’s Annals writes 運 for Yun, the exiled duke’s refuge, whose people now scattered.
   - first: 010-687a.2
     last: 010-688a.1
     opening: 二十九年

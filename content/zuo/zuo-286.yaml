@@ -96,8 +96,8 @@ paragraphs:
         text: 縱
         witness: jingdian-shiwen
         note:
-          zh: 《釋文》記別本作「縱」，直接寫出「放縱」的意思。
-          en: The Shiwen records 縱 in another copy, spelling out the sense “indulge.”
+          zh: 《釋文》記別本作「縱」，可見這裡的「從」是放任，不是跟從。
+          en: Another copy in the Shiwen has 縱, showing that 從 here means “give free rein” and not “follow.”
   - first: 010-739a.39
     last: 010-739a.66
     opening: 昔成季友
