@@ -245,6 +245,14 @@ paragraphs:
     kind: commentary
     translation: '74'
     vernacular: 九五說「龍高飛在天上，利於見到大人」，是什麼意思呢？孔子說：「相同的聲音彼此應和，相同的氣息彼此吸引。水往潮濕處流，火向乾燥處燒，雲隨著龍湧起，風跟著虎生出，聖人興起，萬物都來瞻仰。根源在天的親近上方，根源在地的親近下方，都是各自依從同類。」
+    variants:
+      - lemma: 作
+        kind: textual
+        text: 起
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記馬融本作「起」；鄭玄本仍作「作」，也解為興起。
+          en: The Shiwen reports Ma Rong’s 起, “to arise,” which is also how Zheng Xuan glosses the received 作.
     famousLines:
       - {lemma: 同聲相應同氣相求, english: Like sounds answer each other; like natures seek each other.}
   - first: 001-18a.2
@@ -279,6 +287,14 @@ paragraphs:
     kind: commentary
     translation: {lines: '104', startsAt: How great is (what is emblemed, endsBefore: In the superior man his conduct}
     vernacular: 偉大啊，乾！剛強勁健，居中守正，純粹到了極致。六爻展開變化，廣泛地貫通萬物的情理。「按時乘著六條龍」，是用來駕御天的運行。「雲氣流動，雨水降下」，是說天下太平。
+    variants:
+      - lemma: 揮
+        kind: textual
+        text: 輝
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「輝」，取光輝之義；王肅解「揮」為散布。
+          en: The Shiwen records 輝, “radiance,” in another copy; Wang Su glosses 揮 as “to spread out.”
   - first: 001-22a.13
     last: 001-23a.7
     opening: 君子以成德為

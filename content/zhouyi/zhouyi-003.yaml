@@ -57,6 +57,14 @@ paragraphs:
     opening: 六二屯如邅如
     translation: '18'
     vernacular: 六二：艱難啊，遲疑啊，騎著馬原地打轉。來的不是強盜，而是求婚的人；女子守正不肯許嫁，十年以後才許嫁。
+    variants:
+      - lemma: 班
+        kind: textual
+        text: 般
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄本作「般」，有盤旋之意；《子夏傳》解「班如」為相牽不進。
+          en: The Shiwen reports Zheng Xuan’s 般, “circling”; the Zixia commentary explains 班 as horses holding one another back.
   - first: 003-8a.2
     last: 003-8a.6
     opening: 象曰六二之難

@@ -65,6 +65,14 @@ paragraphs:
     opening: 九二包蒙吉納
     translation: '18'
     vernacular: 九二：包容蒙昧的人，吉祥。娶妻也吉祥，兒子能夠擔起家事。
+    variants:
+      - lemma: 包
+        kind: textual
+        text: 彪
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》引鄭玄說，此字當作「彪」，意為文飾；通行的解釋是包容。
+          en: The Shiwen cites Zheng Xuan’s emendation to 彪, “to adorn”; the usual sense is “to bear with.”
   - first: 004-8a.2
     last: 004-8a.4
     opening: 象曰子克家剛

@@ -30,6 +30,14 @@ paragraphs:
     opening: 訟有孚窒惕中
     translation: '4'
     vernacular: 訟卦：心有誠信卻受到阻塞，須要警惕，中途罷手就吉祥，爭到底就凶險。利於見到大人，不利於渡過大河。
+    variants:
+      - lemma: 窒
+        kind: textual
+        text: 咥
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記馬融本作「咥」，讀為「躓」，意為止；鄭玄解為覺悟後悔的樣子。
+          en: The Shiwen reports Ma Rong’s 咥, read as “to be checked”; Zheng Xuan explains it as a look of dawning regret.
   - first: 006-3a.2
     last: 006-3a.16
     opening: 彖曰訟上剛下

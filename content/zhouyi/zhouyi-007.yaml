@@ -69,6 +69,14 @@ paragraphs:
     kind: commentary
     translation: '22'
     vernacular: 《象傳》說：「身在軍中而吉祥」，是因為承受了上天的恩寵。「君王三次頒令嘉獎」，是為了安撫萬國。
+    variants:
+      - lemma: 寵
+        kind: textual
+        text: 龍
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記王肅本作「龍」，仍解為恩寵；鄭玄解「寵」為光耀。
+          en: The Shiwen reports Wang Su’s 龍, still understood as “favor”; Zheng Xuan glosses 寵 as “glory.”
   - first: 007-9a.2
     last: 007-9a.4
     opening: 六三師或輿尸

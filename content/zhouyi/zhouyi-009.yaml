@@ -99,6 +99,14 @@ paragraphs:
     opening: 九五有孚攣如
     translation: '37'
     vernacular: 九五：懷著誠信與人緊密相連，和鄰人一同富裕。
+    variants:
+      - lemma: 攣
+        kind: textual
+        text: 戀
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記《子夏傳》作「戀」，解為思念；馬融解「攣」為相連。
+          en: The Shiwen reports 戀, “longing,” from the Zixia commentary; Ma Rong glosses 攣 as “linked.”
   - first: 009-14a.2
     last: 009-14a.4
     opening: 象曰有孚攣如
@@ -110,6 +118,14 @@ paragraphs:
     opening: 上九既雨既處
     translation: '43'
     vernacular: 上九：雨已經下了，也已經停了，所崇尚的德已經積滿。婦人固守不變會有危險。月亮快要圓了，君子再往前進就有凶險。
+    variants:
+      - lemma: 幾
+        kind: textual
+        text: 近
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記《子夏傳》作「近」，明說月亮接近圓滿。
+          en: The Shiwen reports 近 from the Zixia commentary, saying plainly that the moon is near the full.
   - first: 009-16a.2
     last: 009-16a.9
     opening: 象曰既雨既處

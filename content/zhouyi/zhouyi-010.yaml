@@ -30,6 +30,14 @@ paragraphs:
     kind: commentary
     translation: '7'
     vernacular: 《彖傳》說：履，是陰柔跟在陽剛後面行走。以和悅的態度應和剛健的乾，所以「踩到老虎尾巴，老虎不咬人，亨通」。九五剛健中正，登上帝位而問心無愧，德行是光明的。
+    variants:
+      - lemma: 疚
+        kind: textual
+        text: 疾
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記陸績本作「疾」；馬融解「疚」為病，兩字義近。
+          en: The Shiwen reports Lu Ji’s 疾, “ailment,” close to Ma Rong’s gloss of 疚 as “ill.”
   - first: 010-4a.2
     last: 010-4a.6
     opening: 象曰上天下澤

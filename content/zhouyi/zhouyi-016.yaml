@@ -38,6 +38,14 @@ paragraphs:
     kind: commentary
     translation: '10'
     vernacular: 《象傳》說：雷從地下發出，大地為之振奮，這就是豫卦。先王因此制作音樂，尊崇功德，隆重地進獻給上帝，並讓祖先配享。
+    variants:
+      - lemma: 殷
+        kind: textual
+        text: 隱
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記京房本作「隱」；馬融解「殷」為盛，指隆重地進獻。
+          en: The Shiwen reports Jing Fang’s 隱; Ma Rong glosses 殷 as “abundant,” of a lavish offering.
   - first: 016-5a.2
     last: 016-5a.4
     opening: 初六鳴豫凶
@@ -73,6 +81,14 @@ paragraphs:
     opening: 六三盱豫悔遲
     translation: '25'
     vernacular: 六三：仰看別人的臉色來求安樂，會有悔恨；悔悟得遲，又會有悔恨。
+    variants:
+      - lemma: 盱
+        kind: textual
+        text: 紆
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記《子夏傳》作「紆」，京房作「汙」；向秀解「盱」為小人喜悅的樣子。
+          en: The Shiwen reports 紆 from the Zixia commentary and 汙 from Jing Fang; Xiang Xiu explains 盱 as a petty man’s look of delight.
   - first: 016-10a.2
     last: 016-10a.4
     opening: 象曰盱豫有悔

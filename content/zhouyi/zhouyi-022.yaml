@@ -91,6 +91,14 @@ paragraphs:
     opening: 六四賁如皤如
     translation: '31'
     vernacular: 六四：文飾得一片素白，白馬飛一般奔來，來的不是強盜，而是求婚的人。
+    variants:
+      - lemma: 皤
+        kind: textual
+        text: 燔
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄、陸績本作「燔」，荀爽作「波」；「皤」通常解為白色。
+          en: The Shiwen reports 燔 from Zheng Xuan and Lu Ji, and 波 from Xun Shuang; 皤 is usually understood as “white.”
   - first: 022-12a.2
     last: 022-12a.6
     opening: 象曰六四當位

@@ -51,6 +51,14 @@ paragraphs:
     opening: 六二剝床以辨
     translation: '19'
     vernacular: 六二：床剝落到了床身與床腳相接的地方，正道被侵蝕，凶險。
+    variants:
+      - lemma: 蔑
+        kind: textual
+        text: 滅
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記荀爽本作「滅」，是毀滅；鄭玄解「蔑」為輕慢，馬融解為無。
+          en: The Shiwen reports Xun Shuang’s 滅, “to destroy”; Zheng Xuan glosses 蔑 as “to slight,” Ma Rong as “without.”
   - first: 023-8a.2
     last: 023-8a.4
     opening: 象曰剝床以辨

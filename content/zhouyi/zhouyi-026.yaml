@@ -86,6 +86,14 @@ paragraphs:
     opening: 九三良馬逐利
     translation: '25'
     vernacular: 九三：良馬奔馳追逐，利於在艱難中守正；說是要熟練駕車和防衛，才利於有所前往。
+    variants:
+      - lemma: 逐
+        kind: textual
+        text: 逐逐
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄本疊作「逐逐」，解為兩匹馬一起奔跑。
+          en: The Shiwen reports that Zheng Xuan’s text doubled the word, explained as two horses running together.
   - first: 026-10a.2
     last: 026-10a.4
     opening: 象曰利有攸往

@@ -41,6 +41,14 @@ paragraphs:
     kind: commentary
     translation: '10'
     vernacular: 《象傳》說：水接連不斷地流來，這就是習坎卦。君子因此恆久地保持德行，反覆熟習教化的事。
+    variants:
+      - lemma: 洊
+        kind: textual
+        text: 臻
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記京房本作「臻」，是到達；「洊」則是一再，說水接連而來。
+          en: The Shiwen reports Jing Fang’s 臻, “to arrive”; 洊 means “again,” of water that keeps coming.
   - first: 029-5a.2
     last: 029-5a.5
     opening: 初六習坎入于
@@ -87,6 +95,14 @@ paragraphs:
     opening: 六四樽酒簋貳
     translation: '31'
     vernacular: 六四：一樽酒，兩簋飯，用瓦器盛著，從窗口送進這簡約的禮物，最終沒有過錯。
+    variants:
+      - lemma: 牖
+        kind: textual
+        text: 誘
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記陸績本作「誘」，是引導，不再指窗戶。
+          en: The Shiwen reports Lu Ji’s 誘, “to guide,” which removes the window from the scene.
   - first: 029-12a.2
     last: 029-12a.4
     opening: 象曰樽酒簋貳

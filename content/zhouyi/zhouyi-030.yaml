@@ -70,6 +70,13 @@ paragraphs:
     translation: '25'
     vernacular: 九三：太陽西斜，掛在天邊，這時不敲著瓦盆歌唱，就只有老邁的哀歎，凶險。
     variants:
+      - lemma: 鼓
+        kind: textual
+        text: 擊
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄本作「擊」，可見「鼓」在這裡是敲打的動作。
+          en: The Shiwen reports Zheng Xuan’s 擊, “to strike,” showing that 鼓 here is a verb.
       - lemma: 凶
         kind: textual
         text: ''
@@ -105,6 +112,14 @@ paragraphs:
     kind: commentary
     translation: '40'
     vernacular: 《象傳》說：六五的吉祥，是因為附著在王公的位置上。
+    variants:
+      - lemma: 離
+        kind: textual
+        text: 麗
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄本作「麗」，正合《彖傳》以「麗」釋「離」，即附著。
+          en: The Shiwen reports Zheng Xuan’s 麗, “to cling,” the word with which the Judgment Commentary explains the hexagram’s name.
   - first: 030-15a.2
     last: 030-15a.6
     opening: 上九王用出征

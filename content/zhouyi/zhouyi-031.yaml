@@ -65,6 +65,14 @@ paragraphs:
     opening: 六二咸其腓凶
     translation: '19'
     vernacular: 六二：感應在小腿肚上，躁動就凶險，安居就吉祥。
+    variants:
+      - lemma: 腓
+        kind: textual
+        text: 肥
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記荀爽本作「肥」，說是指尊盛的第五爻；鄭玄解「腓」為小腿肚。
+          en: The Shiwen reports Xun Shuang’s 肥, “ample,” applied to the exalted fifth line; Zheng Xuan explains 腓 as the calf.
   - first: 031-9a.2
     last: 031-9a.5
     opening: 象曰雖凶居吉

@@ -115,6 +115,14 @@ paragraphs:
     opening: 上六振恆凶
     translation: '43'
     vernacular: 上六：把動盪不安當作常態，凶險。
+    variants:
+      - lemma: 振
+        kind: textual
+        text: 震
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記張璠本作「震」；馬融解「振」為動，鄭玄解為搖落。
+          en: The Shiwen reports Zhang Fan’s 震, “to quake”; Ma Rong glosses 振 as “to move,” Zheng Xuan as “to shake down.”
   - first: 032-16a.2
     last: 032-16a.5
     opening: 象曰振恆在上

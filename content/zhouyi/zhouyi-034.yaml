@@ -58,6 +58,14 @@ paragraphs:
     opening: 九三小人用壯
     translation: '25'
     vernacular: 九三：小人仗恃強壯，君子卻不這樣，固執逞強就有危險。好比公羊頂撞籬笆，角被纏住了。
+    variants:
+      - lemma: 羸
+        kind: textual
+        text: 纍
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄、虞翻本作「纍」，王肅作「縲」，都指被繩索纏住，不是瘦弱。
+          en: 'The Shiwen reports 纍 from Zheng Xuan and Yu Fan and 縲 from Wang Su: the horns are entangled, not weakened.'
   - first: 034-10a.2
     last: 034-10a.5
     opening: 象曰小人用壯

@@ -39,6 +39,15 @@ paragraphs:
     readings:
       - {lemma: 難, context: 難文, pinyin: nàn}
       - {lemma: 難, context: 難而, pinyin: nàn}
+    variants:
+      - lemma: 以之
+        context: 以之利
+        kind: textual
+        text: 似之
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄、荀爽、向秀本作「似之」，是說文王的處境與此卦相似；王肅則說唯有文王能用此道。
+          en: 'The Shiwen reports 似 from Zheng Xuan, Xun Shuang and Xiang Xiu: King Wen was like this. Wang Su says that only he could use this way.'
   - first: 036-4a.2
     last: 036-4a.5
     opening: 象曰明入地中
@@ -69,6 +78,13 @@ paragraphs:
         note:
           zh: 《子夏易傳》及鄭玄、陸績本作「睇」，是斜眼看左股，不是左股受傷。
           en: 'The Zixia commentary, Zheng Xuan and Lu Ji have 睇: he glances at the left thigh rather than being wounded in it.'
+      - lemma: 股
+        kind: textual
+        text: 般
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記馬融、王肅本作「般」，解為旋轉，說太陽隨天向左運行。
+          en: 'The Shiwen reports 般, “to turn,” from Ma Rong and Wang Su: the sun wheels leftward with the sky, and no thigh is meant.'
   - first: 036-8a.2
     last: 036-8a.6
     opening: 象曰六二之吉

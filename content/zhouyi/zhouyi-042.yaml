@@ -71,6 +71,14 @@ paragraphs:
     opening: 六三益之用凶
     translation: '25'
     vernacular: 六三：把所得的增益用來救助凶災，沒有過錯。要心懷誠信，持守中道，手執玉圭向王公報告。
+    variants:
+      - lemma: 用圭
+        kind: textual
+        text: 用桓圭
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記王肅本作「用桓圭」，點明是公爵所執的那一種圭。
+          en: The Shiwen reports that Wang Su’s text specifies the huan tablet, the one held by a duke.
   - first: 042-10a.2
     last: 042-10a.4
     opening: 象曰益用凶事

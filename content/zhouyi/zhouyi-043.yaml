@@ -114,6 +114,14 @@ paragraphs:
     opening: 九五莧陸夬夬
     translation: '37'
     vernacular: 九五：像拔除柔脆的莧陸草那樣果決，持守中道，就沒有過錯。
+    variants:
+      - lemma: 陸
+        kind: textual
+        text: 睦
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記蜀才本作「睦」，解為親近；馬融、鄭玄則以「莧陸」為草名商陸。
+          en: The Shiwen reports Shu Cai’s 睦, “friendly”; Ma Rong and Zheng Xuan take 莧陸 as pokeweed.
   - first: 043-14a.2
     last: 043-14a.4
     opening: 象曰中行无咎

@@ -33,6 +33,14 @@ paragraphs:
     kind: commentary
     translation: '10'
     vernacular: 《象傳》說：天的下面有風，這就是姤卦。君主因此發布命令，傳告四方。
+    variants:
+      - lemma: 誥
+        kind: textual
+        text: 詰
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄、王肅本作「詰」，解為禁止，不是布告四方。
+          en: The Shiwen reports 詰, “to restrain,” from Zheng Xuan and Wang Su, in place of proclaiming to the four quarters.
   - first: 044-5a.2
     last: 044-5a.7
     opening: 初六繫于金柅

@@ -23,6 +23,14 @@ paragraphs:
     opening: 升元亨用見大
     translation: '4'
     vernacular: 升卦：大為亨通，可以去見大人，不必憂慮，向南方進發吉祥。
+    variants:
+      - lemma: 用
+        kind: textual
+        text: 利
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「利見大人」，與其他各卦常見的說法相同。
+          en: The Shiwen records 利 in another copy, giving the usual formula, “it is beneficial to see the great man.”
   - first: 046-3a.2
     last: 046-3a.11
     opening: 彖曰柔以時升
@@ -36,6 +44,13 @@ paragraphs:
     translation: '10'
     vernacular: 《象傳》說：地中生長出樹木，這就是升卦。君子因此順著德性修養，從微小處積累，成就高大。
     variants:
+      - lemma: 順
+        kind: textual
+        text: 愼
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「慎德」，是謹慎地修德，而不是順著德行。
+          en: 'The Shiwen records 慎 in another copy: the gentleman is careful of his virtue, rather than compliant with it.'
       - lemma: 德
         kind: textual
         text: 得

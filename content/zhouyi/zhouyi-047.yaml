@@ -90,6 +90,14 @@ paragraphs:
     opening: 九四來徐徐困
     translation: '31'
     vernacular: 九四：慢慢地前來，被銅飾的車子困住，有憾惜，卻有好的結局。
+    variants:
+      - lemma: 車
+        kind: textual
+        text: 輿
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「金輿」，同指以銅裝飾的車。
+          en: The Shiwen records 輿 in another copy, another word for the metal-fitted carriage.
   - first: 047-12a.2
     last: 047-12a.6
     opening: 象曰來徐徐志

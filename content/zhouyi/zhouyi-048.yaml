@@ -120,6 +120,13 @@ paragraphs:
         note:
           zh: 荀爽本作「井甃」，指井壁。今本的「收」，馬融解作汲水，陸績解作井欄。
           en: Xun Shuang has 甃, the well’s lining. Ma Rong takes the received 收 as drawing water, Lu Ji as the curb.
+      - lemma: 勿
+        kind: textual
+        text: 网
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記干寶本作「网」，即「罔」，同樣是不加覆蓋的意思。
+          en: 'The Shiwen reports Gan Bao’s 网, that is 罔, another negative: the well is left uncovered.'
   - first: 048-16a.2
     last: 048-16a.6
     opening: 象曰元吉在上

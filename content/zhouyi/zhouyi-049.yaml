@@ -122,3 +122,11 @@ paragraphs:
     kind: commentary
     translation: '46'
     vernacular: 《象傳》說：「君子的變化像豹子換毛」，是說他的文采細密華美。「小民改變了面貌」，是說他們順從了君主。
+    variants:
+      - lemma: 蔚
+        kind: textual
+        text: 斐
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記《說文》引作「斐」，指文彩分明；「蔚」是茂盛。
+          en: The Shiwen notes that the Shuowen quotes 斐, “distinctly patterned”; 蔚 means luxuriant.

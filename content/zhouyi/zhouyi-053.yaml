@@ -46,6 +46,14 @@ paragraphs:
     kind: commentary
     translation: '10'
     vernacular: 《象傳》說：山上有樹木，這就是漸卦。君子因此積累賢德，改善風俗。
+    variants:
+      - lemma: 善俗
+        kind: textual
+        text: 善風俗
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記王肅本作「善風俗」，與上文「居賢德」同為三字，句式整齊。
+          en: The Shiwen reports Wang Su’s 善風俗, which balances the three characters of the preceding phrase.
   - first: 053-5a.2
     last: 053-5a.5
     opening: 初六鴻漸于干

@@ -88,6 +88,14 @@ paragraphs:
     kind: commentary
     translation: '34'
     vernacular: 《象傳》說：延誤婚期的用意，是有所等待然後才出嫁。
+    variants:
+      - lemma: 待
+        kind: textual
+        text: 時
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記一本作「有時而行」，是到了時候才出嫁，與爻辭「遲歸有時」相應。
+          en: 'The Shiwen records 時 in one copy: she goes when the time comes, echoing the line statement.'
   - first: 054-13a.2
     last: 054-13a.6
     opening: 六五帝乙歸妹

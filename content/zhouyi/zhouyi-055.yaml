@@ -47,6 +47,14 @@ paragraphs:
     opening: 初九遇其配主
     translation: '13'
     vernacular: 初九：遇到與自己相配的主人，雖然彼此均等，卻沒有過錯，前往會受到崇尚。
+    variants:
+      - lemma: 配
+        kind: textual
+        text: 妃
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄本作「妃」，解為美好的配偶。
+          en: The Shiwen reports Zheng Xuan’s 妃, which he explains as a good match.
   - first: 055-6a.2
     last: 055-6a.4
     opening: 象曰雖旬无咎
@@ -118,6 +126,13 @@ paragraphs:
     translation: '46'
     vernacular: 《象傳》說：「房屋蓋得高大」，像是飛到了天邊。「從門縫往裡看，寂靜無人」，是他把自己藏了起來。
     variants:
+      - lemma: 翔
+        kind: textual
+        text: 祥
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄、王肅本作「祥」，指吉凶的徵兆，不是飛翔。
+          en: The Shiwen reports 祥, “portent,” from Zheng Xuan and Wang Su, in place of “soaring.”
       - lemma: 藏
         kind: textual
         text: 戕

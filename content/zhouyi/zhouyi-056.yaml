@@ -112,3 +112,11 @@ paragraphs:
     kind: commentary
     translation: '46'
     vernacular: 《象傳》說：身為旅人卻高居上位，按道理是要被燒的。「在邊界上丟失了牛」，終究沒有人過問。
+    variants:
+      - lemma: 其義
+        kind: textual
+        text: 冝其
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記一本作「宜其焚也」，馬融也把「義」解為宜，即理應被燒。
+          en: The Shiwen records “fitting that it burns” in one copy; Ma Rong likewise glosses 義 as “fitting.”

@@ -97,6 +97,14 @@ paragraphs:
     opening: 六四月幾望馬
     translation: '31'
     vernacular: 六四：月亮將要圓了，馬失去了同駕的夥伴，沒有過錯。
+    variants:
+      - lemma: 幾
+        kind: textual
+        text: 旣
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記荀爽本作「既望」，是已過十五；京房本作「近望」，是將到十五。
+          en: The Shiwen reports Xun Shuang’s “already full” and Jing Fang’s “nearly full,” on opposite sides of the full moon.
   - first: 061-12a.2
     last: 061-12a.4
     opening: 象曰馬匹亡絕

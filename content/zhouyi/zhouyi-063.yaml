@@ -85,6 +85,14 @@ paragraphs:
     vernacular: 六四：船會滲水，備有破衣敗絮來堵塞，整天戒備著。
     readings:
       - {lemma: 繻, pinyin: rú}
+    variants:
+      - lemma: 袽
+        kind: textual
+        text: 絮
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記《說文》和京房本作「絮」，指可以堵塞漏洞的舊絲綿。
+          en: The Shiwen reports 絮 from the Shuowen and Jing Fang, old floss that can stop a leak.
   - first: 063-12a.2
     last: 063-12a.4
     opening: 象曰終日戒有

@@ -152,6 +152,13 @@ paragraphs:
         note:
           zh: 鄭玄、虞翻本作「及終」，是由開始推到終結；今本「反終」多一層回返的意思。
           en: Zheng Xuan and Yu Fan have “reach the end.” The received 反 adds the idea of turning back.
+      - lemma: 範圍
+        kind: textual
+        text: 犯違
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記馬融、王肅、張璠本作「犯違」，張璠解為裁成；鄭玄解「範」為法。
+          en: The Shiwen reports 犯違 from Ma Rong, Wang Su and Zhang Fan, who explains it as shaping; Zheng Xuan glosses 範 as “to model on.”
     famousLines:
       - {lemma: 樂天知命故不憂, english: 'He delights in Heaven and knows its decree, so he does not worry.'}
   - first: 065-4a.26
@@ -236,6 +243,15 @@ paragraphs:
     opening: 勞謙君子有終
     vernacular: 「有功勞而謙虛，君子能有好的結局，吉祥。」孔子說：「勞苦而不誇耀，有功而不自認為有恩德，這是厚道到了極點。說的是有功勞卻能甘居人下的人。德行講究盛大，禮節講究恭敬。所謂謙，就是盡力恭敬來保持自己地位的。」
     english: “Toiling and modest, the gentleman has a good end; good fortune.” The Master said, “To toil without boasting, and to have merit without claiming credit, is the height of generosity. This speaks of one who, for all his merit, puts himself below others. In virtue what counts is fullness, and in ritual, respect. Modesty is keeping one’s place by showing the utmost respect.”
+    variants:
+      - lemma: 德
+        context: 德厚
+        kind: textual
+        text: 置
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄、陸績、蜀才本作「置」，但鄭玄認為應當作「德」。
+          en: The Shiwen reports 置 in the texts of Zheng Xuan, Lu Ji and Shu Cai, though Zheng held that it should be 德.
   - first: 065-7a.26
     last: 065-7a.31
     opening: 亢龍有悔子曰
@@ -328,6 +344,13 @@ paragraphs:
       - {lemma: 夫, context: 夫是, pinyin: fú}
       - {lemma: 夫, context: 德夫, pinyin: fú}
     variants:
+      - lemma: 貢
+        kind: textual
+        text: 工
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記京房、陸績、虞翻本作「工」，荀爽作「功」；「貢」解為告知。
+          en: The Shiwen reports 工 from Jing Fang, Lu Ji and Yu Fan, and 功 from Xun Shuang; 貢 is glossed as “to inform.”
       - lemma: 洗
         kind: textual
         text: 先

@@ -139,6 +139,13 @@ paragraphs:
       - {lemma: 見, context: 業見, pinyin: xiàn}
       - {lemma: 見, context: 情見, pinyin: xiàn}
     variants:
+      - lemma: 隤
+        kind: textual
+        text: 退
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記孟喜本作「退」，陸績等作「妥」；馬融解「隤」為柔順的樣子。
+          en: The Shiwen reports Meng Xi’s 退, “retiring,” and 妥 from Lu Ji and others; Ma Rong glosses 隤 as “yielding.”
       - lemma: 寶
         kind: textual
         text: 保
@@ -341,6 +348,14 @@ paragraphs:
       - {lemma: 要, context: 要終, pinyin: yāo}
       - {lemma: 要, context: 要存, pinyin: yāo}
       - {lemma: 知, context: 知者, pinyin: zhì}
+    variants:
+      - lemma: 撰
+        kind: textual
+        text: 算
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記鄭玄本作「算」，解為計數，即逐一列舉各爻的德性。
+          en: The Shiwen reports Zheng Xuan’s 算, “to count,” that is, to enumerate the qualities of the lines.
   - first: 066-8a.2
     last: 066-8a.15
     opening: 二與四同功而
