@@ -17,6 +17,13 @@ paragraphs:
       - {last: 005-10a.1, translation: 9-10}
     vernacular: 在山澗邊自得其樂，那高大的人心胸寬廣。獨自睡，獨自醒，獨自說話，發誓永遠不忘這種樂趣。
     variants:
+      - lemma: 澗
+        kind: textual
+        text: 干
+        witness: sbck-shijing
+        note:
+          zh: 此本所附《釋文》記韓詩作「干」，解為貧瘠的地方，隱士便不是住在山澗邊。
+          en: The Shiwen note in this edition gives 干, barren ground, for the Han school, so the recluse no longer lives by a stream.
       - lemma: 矢
         kind: loan
         text: 誓

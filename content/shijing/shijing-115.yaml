@@ -20,6 +20,13 @@ paragraphs:
       - {lemma: 樞, pinyin: ōu, reason: {zh: 通「蓲」, en: 'For 蓲: thorn elm'}}
       - {lemma: 婁, pinyin: lǘ, reason: {zh: 通「摟」, en: 'For 摟: to trail'}}
     variants:
+      - lemma: 樞
+        kind: textual
+        text: 蓲
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「蓲」，指刺榆；漢石經的魯詩也作此字。
+          en: The Shiwen records 蓲, the thorny elm, in another copy; the Han stone text of the Lu school has the same word.
       - lemma: 愉
         kind: textual
         text: 偷

@@ -25,6 +25,14 @@ paragraphs:
       - {last: 018-4a.5, translation: 18-19}
       - {last: 018-5a.1, translation: 20-21}
     vernacular: 鴻雁在飛翔，落在沼澤之中。這些人去築牆，上百堵牆一齊築起。雖然辛苦勞累，終究有了安身的住處。
+    variants:
+      - lemma: 于中
+        kind: textual
+        text: 乎中
+        witness: qijing-kaowen
+        note:
+          zh: 《考文》所據古本作「集乎中澤」，介詞不同，句意不變。
+          en: The Kaowen’s old copy has the preposition 乎 for 于; the geese still settle in the marsh.
   - first: 018-5a.2
     last: 018-6a.1
     opening: 鴻雁于飛

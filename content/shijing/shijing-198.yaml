@@ -41,6 +41,14 @@ paragraphs:
     vernacular: 禍亂起初發生，是因為讒言一開始就被容納。禍亂再次發生，是因為君子相信讒言。君子如果怒斥讒人，禍亂也許很快就會止住。君子如果喜用賢人，禍亂也許很快就會平息。
     readings:
       - {lemma: 僭, pinyin: zèn, reason: {zh: 通「譖」, en: 'For 譖: slander'}}
+    variants:
+      - lemma: 涵
+        kind: textual
+        text: 減
+        witness: siku-shijing
+        note:
+          zh: 此本所附《釋文》記韓詩作「減」，解為少；毛傳解「涵」為容納。
+          en: The Shiwen note in this edition gives 減, “slight,” for the Han school; Mao glosses 涵 as “to admit.”
   - first: 019-83a.2
     last: 019-84a.1
     opening: 君子屢盟

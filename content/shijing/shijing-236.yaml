@@ -67,6 +67,14 @@ paragraphs:
     readings:
       - {lemma: 迎, pinyin: yìng}
       - {lemma: 不, pinyin: pī, reason: {zh: 通「丕」, en: 'For 丕: greatly'}}
+    variants:
+      - lemma: 俔
+        kind: textual
+        text: 磬
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記韓詩作「磬」，解為譬如，說她好比天帝的妹妹。
+          en: 'The Shiwen gives 磬, glossed “like,” for the Han school: she is like Heaven’s younger sister.'
   - first: 023-18a.2
     last: 023-18a.9
     opening: 有命自天

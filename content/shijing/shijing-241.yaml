@@ -115,6 +115,14 @@ paragraphs:
       - {last: 023-65a.11, translation: 85-87}
       - {last: 023-65a.13, translation: 88-89}
     vernacular: 上帝對文王說：「不要這樣專橫跋扈，不要這樣貪求羨慕，要先登上高岸。」密國人不恭順，竟敢抗拒大國，侵犯阮國，直到共地。文王勃然大怒，於是整頓他的軍隊，去阻止前來的敵軍。以此增厚周的福祉，以此回應天下的期望。
+    variants:
+      - lemma: 按
+        kind: textual
+        text: 遏
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「遏」，並說兩字都是阻止的意思；《孟子》所引也作「遏」。
+          en: The Shiwen records 遏 in another copy and says that both words mean “to halt”; the Mencius quotes it with 遏.
   - first: 023-66a.2
     last: 023-67a.1
     opening: 依其在京

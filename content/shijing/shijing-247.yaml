@@ -67,6 +67,14 @@ paragraphs:
       - {last: 024-26a.3, translation: 42-43}
       - {last: 024-26a.5, translation: 44-45}
     vernacular: 那族類怎麼樣？家室和睦而興旺。願君子長壽萬年，永遠賜給你福祿和後代。
+    variants:
+      - lemma: 祚
+        kind: textual
+        text: 胙
+        witness: sbck-shijing
+        note:
+          zh: 此本所附《釋文》記別本作「胙」，本指祭肉，引申為神賜的福。
+          en: The Shiwen note in this edition records 胙 in another copy, sacrificial meat and hence the blessing it conveys.
   - first: 024-27a.2
     last: 024-27a.5
     opening: 其胤維何

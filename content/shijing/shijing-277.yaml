@@ -35,3 +35,10 @@ paragraphs:
         note:
           zh: 《詩攷》記韓詩作「帥時農夫」，同是率領的意思。
           en: The Shikao gives 帥 for the Han school, likewise “to lead” the farmers.
+      - lemma: 駿
+        kind: textual
+        text: 浚
+        witness: sbck-shijing
+        note:
+          zh: 此本所附《釋文》記別本作「浚」。毛傳解此字為大，鄭玄解為迅速。
+          en: The Shiwen note in this edition records 浚 in another copy. Mao understands “greatly,” Zheng Xuan “quickly.”

@@ -20,6 +20,13 @@ paragraphs:
       - {last: 027-16a.1, translation: 13-14}
     vernacular: 豐收的年頭，黍子多，稻子多，又有高大的糧倉，糧食成萬成億，多得數不清。釀成清酒，釀成甜酒，進獻給先祖先妣。用來配合各種禮儀，神降下的福十分普遍。
     variants:
+      - lemma: 洽
+        kind: textual
+        text: 祫
+        witness: sbck-shijing
+        note:
+          zh: 此本所附《釋文》記別本作「祫」，本是合祭的名稱，與「洽」同取會合之義。
+          en: The Shiwen note in this edition records 祫, the name of a joint sacrifice, which shares with 洽 the sense of bringing together.
       - lemma: 皆
         kind: loan
         text: 偕
