@@ -43,6 +43,7 @@ translationCorrections:
   - {line: 210, old: 'she, was my', new: she was my, reason: Transcription error.}
   - {line: 201, old: 'death, of Yi-bo', new: death of Yi-bo, reason: Transcription error.}
   - {line: 273, old: It is(smooth), new: It is (smooth), reason: Transcription error.}
+  - {line: 243, old: The officers of Ju replied, new: The officers of Zhu replied, reason: Transcription error.}
 paragraphs:
   - first: 004-1a.3
     last: 004-2a.1
@@ -664,6 +665,7 @@ paragraphs:
     vernacular: 齊國發生大饑荒，黔敖在路邊備好飯食，等飢餓的人來了給他們吃。有個飢餓的人用袖子蒙著臉，拖著鞋子，昏昏沉沉地走來。黔敖左手端著飯，右手拿著湯，說：「喂！來吃吧。」那人抬起眼睛看著他，說：「我正因為不吃這種吆喝著施捨的飯，才落到這個地步。」黔敖跟上去道歉，他終究不肯吃，餓死了。曾子聽到後說：「不必這樣吧？人家吆喝的時候，可以走開；人家道了歉，就可以吃了。」
     readings:
       - {lemma: 食, context: 食之, pinyin: sì}
+      - {lemma: 奉, pinyin: pěng}
       - {lemma: 與, pinyin: yú}
     famousLines:
       - {lemma: 予唯不食嗟來之食以至於斯也, english: 'It is because I will not eat food offered with a “Hey, you!” that I have come to this.'}

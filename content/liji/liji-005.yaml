@@ -298,7 +298,6 @@ paragraphs:
     readings:
       - {lemma: 度, context: 度地, pinyin: duó}
       - {lemma: 沮, pinyin: jù}
-      - {lemma: 量, pinyin: liàng}
       - {lemma: 食, context: 食壯, pinyin: sì}
   - first: 005-40a.2
     last: 005-40a.14

@@ -27,6 +27,7 @@ translationCorrections:
   - {line: 67, old: which fawn's fur, new: with fawn's fur, reason: Transcription error.}
   - {line: 31, old: eat himself After, new: eat himself. After, reason: Transcription error.}
   - {line: 124, old: done When a, new: done when a, reason: Transcription error.}
+  - {line: 139, old: obeisance. In interchanges between), new: obeisance. (In interchanges between), reason: Transcription error.}
 paragraphs:
   - first: 013-1a.3
     last: 013-2a.1

@@ -21,6 +21,7 @@ retained:
 translationCorrections:
   - {line: 130, old: when at. her, new: when at her, reason: Transcription error.}
   - {line: 103, old: the grave. if, new: the grave. If, reason: Transcription error.}
+  - {line: 91, old: be received it after, new: he received it after, reason: Transcription error.}
 paragraphs:
   - first: 021-1a.3
     last: 021-2a.1

@@ -23,6 +23,7 @@ translationCorrections:
   - {line: 112, old: who received. the, new: who received the, reason: Transcription error.}
   - {line: 208, old: with their. backs, new: with their backs, reason: Transcription error.}
   - {line: 208, old: a drum. in, new: a drum in, reason: Transcription error.}
+  - {line: 55, old: and wag a man, new: and was a man, reason: Transcription error.}
 paragraphs:
   - first: 022-1a.3
     last: 022-3a.1

@@ -71,7 +71,6 @@ paragraphs:
       - {lemma: 夫, context: 夫患, pinyin: fú}
       - {lemma: 與, context: 人與, pinyin: yú}
       - {lemma: 朝, pinyin: zhāo}
-      - {lemma: 曾, pinyin: céng}
       - {lemma: 夫, context: 夫焉, pinyin: fú}
       - {lemma: 夫, context: 夫脩, pinyin: fú}
       - {lemma: 與, context: 子與, pinyin: yú}
