@@ -217,6 +217,14 @@ paragraphs:
     readings:
       - {lemma: 奉, pinyin: pěng}
       - {lemma: 唯, pinyin: wěi}
+    variants:
+      - lemma: 趨
+        kind: textual
+        text: 走
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「走隅」，同是走向席角；陸德明解此字為「向」。
+          en: The Shiwen records 走 in another copy. Lu Deming glosses the word as “to head for” the corner of the mat.
   - first: 001-16a.32
     last: 001-17a.1
     opening: 大夫士出
@@ -323,6 +331,15 @@ paragraphs:
     vernacular: 男女不混雜著坐。不共用衣竿和衣架。不共用面巾和梳篦，不親手遞交東西。嫂子和小叔不互相問候，不讓庶母洗自己的下裳。外面的事不傳進內室的門檻，內室的事不傳出門檻。
     readings:
       - {lemma: 枷, pinyin: jià, reason: {zh: 通「架」, en: 'For 架: rack'}}
+    variants:
+      - lemma: 梱
+        context: 梱內
+        kind: textual
+        text: 閫
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「閫」，即門檻；後世稱婦女居處為「閫內」，用的是這個字。
+          en: The Shiwen records 閫, “threshold,” the form that later became the usual word for the women’s quarters.
   - first: 001-24a.10
     last: 001-24a.19
     opening: 女子許嫁
@@ -545,6 +562,15 @@ paragraphs:
       - {lemma: 綏, pinyin: ruí}
       - {lemma: 騎, pinyin: jì}
       - {lemma: 繕, pinyin: jìng, reason: {zh: 鄭玄讀為「勁」，使堅強, en: 'Zheng Xuan reads it as 勁, “to strengthen”'}}
+    variants:
+      - lemma: 載
+        context: 載青
+        kind: textual
+        text: 戴
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「戴」，是把旗幟高舉在上，不是用車裝載。
+          en: 'The Shiwen records 戴 in another copy: the banner is held aloft, not loaded on a cart.'
   - first: 001-38a.2
     last: 001-39a.1
     opening: 父之讎弗

@@ -29,6 +29,14 @@ paragraphs:
     readings:
       - {lemma: 奉, pinyin: pěng}
       - {lemma: 綏, pinyin: tuǒ, reason: {zh: 通「妥」, en: 'For 妥: to lower'}}
+    variants:
+      - lemma: 奉
+        kind: textual
+        text: 捧
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「捧」，可見這裡是雙手托物，與下句的「提」相對。
+          en: The Shiwen records 捧, showing that the verb means holding in both hands, as against carrying in one.
   - first: 002-1a.9
     last: 002-1a.15
     opening: 凡執主器
@@ -51,6 +59,14 @@ paragraphs:
     opening: 君使士射
     translation: '16'
     vernacular: 國君叫士射箭，士如果不會，就以有病推辭，說：「我背柴累出了病。」
+    variants:
+      - lemma: 以疾
+        kind: textual
+        text: 有疾
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「辭有疾」，是推說自己有病。
+          en: 'The Shiwen records 有 in another copy: he pleads that he has an illness.'
   - first: 002-3a.7
     last: 002-4a.1
     opening: 侍於君子
@@ -324,6 +340,14 @@ paragraphs:
       - {lemma: 鮮, pinyin: xiān}
       - {lemma: 萁, pinyin: jī, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
       - {lemma: 量, pinyin: liàng}
+    variants:
+      - lemma: 腯
+        kind: textual
+        text: 豚
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「豚肥」；「腯」是肥壯，作「豚」便與牲名重複。
+          en: The Shiwen records 豚 in another copy, which repeats the animal’s name; 腯 means plump.
   - first: 002-25a.2
     last: 002-25a.16
     opening: 天子死曰

@@ -49,6 +49,14 @@ paragraphs:
       - {lemma: 舍, context: 舍伯, pinyin: shě}
       - {lemma: 舍, context: 微子舍, pinyin: shě}
       - {lemma: 夫, pinyin: fú}
+    variants:
+      - lemma: 腯
+        kind: textual
+        text: 遁
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記徐邈本把微子之孫的名字寫作「遁」。
+          en: The Shiwen reports that Xu Miao’s text writes the name of Weizi’s grandson as 遁.
   - first: 003-2a.2
     last: 003-3a.1
     opening: 事親有隱
@@ -909,6 +917,14 @@ paragraphs:
     vernacular: 天子哭諸侯，戴爵弁，加麻絰，穿黑衣。有人說：是派官員代哭，天子只是為此在進食時不奏樂。
     readings:
       - {lemma: 為, pinyin: wèi}
+    variants:
+      - lemma: 䊷
+        kind: textual
+        text: 緇
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「緇」，又作「純」，都指黑色的衣服。
+          en: The Shiwen records 緇 and 純 in other copies, all meaning a black robe.
   - first: 003-105a.2
     last: 003-106a.1
     opening: 天子之殯

@@ -477,6 +477,14 @@ paragraphs:
     readings:
       - {lemma: 革, pinyin: jí}
       - {lemma: 縣, pinyin: xuán}
+    variants:
+      - lemma: 革
+        kind: textual
+        text: 亟
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「亟」，是危急，可見「革」在這裡應讀如「急」。
+          en: The Shiwen records 亟, “critical,” which shows why 革 is read jí here.
   - first: 004-38a.2
     last: 004-39a.1
     opening: 陳乾昔寢
@@ -561,6 +569,14 @@ paragraphs:
     readings:
       - {lemma: 為, pinyin: wèi}
       - {lemma: 中, pinyin: zhòng}
+    variants:
+      - lemma: 沈
+        kind: textual
+        text: 潘
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「潘」，與「沈」同指汁液，即榆皮泡出的黏汁。
+          en: The Shiwen records 潘 in another copy; both words mean a liquid, here the slippery juice of elm bark.
   - first: 004-49a.2
     last: 004-50a.1
     opening: 悼公之母
@@ -612,6 +628,15 @@ paragraphs:
     readings:
       - {lemma: 重, pinyin: chóng}
       - {lemma: 識, pinyin: zhì}
+    variants:
+      - lemma: 苛
+        context: 無苛
+        kind: textual
+        text: 荷
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「荷政」，借「荷」為苛刻的「苛」。
+          en: The Shiwen records 荷 in another copy, borrowed for 苛, “harsh.”
     famousLines:
       - {lemma: 苛政猛於虎也, english: Harsh government is fiercer than a tiger.}
   - first: 004-57a.2
@@ -676,6 +701,14 @@ paragraphs:
     vernacular: 邾婁定公的時候，有人殺了自己的父親。官員來報告，定公驚得離開了坐席，說：「這是我的罪過。」又說：「我曾學過怎樣判這種案子：臣子殺國君，凡在官府的人都可以殺他，決不寬赦；兒子殺父親，凡在家中的人都可以殺他，決不寬赦。要處死這個人，拆毀他的房屋，把宅基挖成坑，灌上水。國君要過一個月才能舉杯飲酒。」
     readings:
       - {lemma: 婁, pinyin: lǘ, reason: {zh: 國名、族名, en: The name of a state or people}}
+    variants:
+      - lemma: 瞿
+        kind: textual
+        text: 懼
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「懼然」，把定公的吃驚寫成了恐懼。
+          en: The Shiwen records 懼 in another copy, making the duke afraid rather than startled.
   - first: 004-64a.2
     last: 004-65a.1
     opening: 晉獻文子
@@ -738,6 +771,14 @@ paragraphs:
       - {lemma: 女, pinyin: rǔ}
       - {lemma: 卷, pinyin: quán}
       - {lemma: 從, pinyin: zòng}
+    variants:
+      - lemma: 卷
+        kind: textual
+        text: 拳
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「拳」，與「卷」在這裡的讀音相同。
+          en: The Shiwen records 拳 in another copy, which gives the pronunciation of 卷 here, quán.
   - first: 004-70a.2
     last: 004-71a.1
     opening: 趙文子與
@@ -796,6 +837,15 @@ paragraphs:
       - {lemma: 暴, context: 暴巫, pinyin: pù}
       - {lemma: 雨, context: 雨而望, pinyin: yù}
       - {lemma: 為, pinyin: wèi}
+    variants:
+      - lemma: 可
+        context: 可乎
+        kind: textual
+        text: 善
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「不亦善乎」，對遷移集市的辦法由許可變成了稱讚。
+          en: The Shiwen records 善 in another copy, so that moving the market is praised rather than merely allowed.
   - first: 004-75a.2
     last: 004-75a.7
     opening: 孔子曰衛

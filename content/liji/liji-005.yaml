@@ -290,6 +290,15 @@ paragraphs:
     readings:
       - {lemma: 夫, pinyin: fú}
       - {lemma: 粥, pinyin: yù}
+    variants:
+      - lemma: 征
+        context: 征林
+        kind: textual
+        text: 正
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「正」，讀音相同，仍是徵稅的意思。
+          en: The Shiwen records 正 in another copy, read alike and still meaning “to levy tolls.”
   - first: 005-39a.2
     last: 005-40a.1
     opening: 司空執度
@@ -357,6 +366,14 @@ paragraphs:
     readings:
       - {lemma: 屏, pinyin: bǐng}
       - {lemma: 棘, pinyin: bó, reason: {zh: 通「僰」, en: 'For 僰: banishment to the west'}}
+    variants:
+      - lemma: 棘
+        kind: textual
+        text: 僰
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「僰」，鄭玄正讀為此字，解作逼迫。
+          en: The Shiwen records 僰 in another copy, the word that Zheng Xuan reads here and explains as “to drive out.”
   - first: 005-42a.71
     last: 005-42a.74
     opening: 大樂正論

@@ -252,6 +252,21 @@ paragraphs:
       - {lemma: 籧, pinyin: jǔ, reason: {zh: 通「筥」, en: 'For 筥: round basket'}}
       - {lemma: 觀, pinyin: guàn}
       - {lemma: 省, pinyin: shěng}
+    variants:
+      - lemma: 戴
+        kind: textual
+        text: 載
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「載勝」，是同一種鳥；「戴勝」得名於頭上的羽冠。
+          en: The Shiwen records 載 in another copy for the same bird, the hoopoe, named for the crest that it wears.
+      - lemma: 籧
+        kind: textual
+        text: 筥
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「筥」，是圓形的竹器，與方形的「筐」相對。
+          en: The Shiwen records 筥, a round basket, as against the square 筐.
   - first: 006-29a.15
     last: 006-31a.1
     opening: 是月也命
@@ -506,6 +521,15 @@ paragraphs:
     readings:
       - {lemma: 齊, pinyin: zhāi}
       - {lemma: 還, pinyin: xuán}
+    variants:
+      - lemma: 帥
+        context: 帥武
+        kind: textual
+        text: 師
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「軍師」，受賞的便可以是軍隊，不限於將帥。
+          en: The Shiwen records 師 in another copy, so that the reward may go to the troops rather than only their commanders.
   - first: 006-66a.22
     last: 006-66a.38
     opening: 是月也命
@@ -840,6 +864,14 @@ paragraphs:
     readings:
       - {lemma: 監, pinyin: jiàn}
       - {lemma: 燎, pinyin: liào}
+    variants:
+      - lemma: 腹
+        kind: textual
+        text: 複
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「複」，解為厚，是說冰結得又厚又硬。
+          en: 'The Shiwen records 複 in another copy and glosses the word as “thick”: the ice is thick and hard.'
   - first: 006-131a.4
     last: 006-134a.1
     opening: 是月也日

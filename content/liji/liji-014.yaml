@@ -95,6 +95,14 @@ paragraphs:
       - {lemma: 連, pinyin: liàn}
       - {lemma: 衣, context: 衣布, pinyin: yì}
       - {lemma: 觀, pinyin: guàn}
+    variants:
+      - lemma: 屨
+        kind: textual
+        text: 履
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「履」；先秦稱鞋為「屨」，漢代以後多稱「履」。
+          en: The Shiwen records 履 in another copy, the word for shoes that displaced the older 屨 from Han times.
   - first: 013-5a.33
     last: 013-6a.1
     opening: 天子搢珽
@@ -102,6 +110,14 @@ paragraphs:
     vernacular: 天子插的笏叫「珽」，四角方正，表示以方正對待天下。諸侯的叫「荼」，上端圓，下端方，表示對天子退讓。大夫的上端圓，下端也圓，表示處處都要退讓。
     readings:
       - {lemma: 荼, pinyin: shū, reason: {zh: 通「舒」, en: 'For 舒: a rounded tablet'}}
+    variants:
+      - lemma: 珽
+        kind: textual
+        text: 珵
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「珵」，本是美玉的名稱；「珽」是天子所執的玉笏。
+          en: The Shiwen records 珵, the name of a fine jade; 珽 is the jade tablet of the Son of Heaven.
   - first: 013-6a.2
     last: 013-7a.1
     opening: 侍坐則必

@@ -326,6 +326,14 @@ paragraphs:
     vernacular: 所以君子回復本來的性情來調和心志，推廣樂來完成教化。樂通行了，人民歸向正道，就可以由此看到君子的德行了。德，是本性的發端。樂，是德開出的花朵。金、石、絲、竹，是樂的器具。詩表達人的心志，歌詠唱人的聲音，舞展現人的姿容。這三樣都發自內心，然後樂器才隨著配合。所以感情深厚，文采就鮮明；氣勢充沛，感化就神妙。和順積聚在心中，光彩就顯露在外面，只有樂是不可以作假的。
     readings:
       - {lemma: 鄉, pinyin: xiàng}
+    variants:
+      - lemma: 詩言其
+        kind: textual
+        text: 詩其
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記一本沒有「言」字，句子便成了「詩就是人的志」。
+          en: The Shiwen records a copy without 言, so that poetry is the intent, rather than speaks it.
   - first: 019-16a.2
     last: 019-17a.3
     opening: 樂者心之
@@ -403,6 +411,14 @@ paragraphs:
     vernacular: 「那新樂，舞蹈的人進也彎著身子，退也彎著身子，聲音奸邪而放蕩，使人沉溺而不能自止；還有俳優、侏儒，像獼猴一樣，男女混雜，不知道父子尊卑。樂曲終了，沒有什麼可以議論，也不能藉以稱道古事。這就是新樂所引發的。如今您問的是樂，所喜好的卻是音！樂和音，是相近而不相同的。」
     readings:
       - {lemma: 夫, context: 夫樂, pinyin: fú}
+    variants:
+      - lemma: 獶
+        kind: textual
+        text: 猱
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記此字也作「猱」，即獼猴，是說舞者像猴群一樣男女混雜。
+          en: 'The Shiwen gives 猱, “macaque,” as another form: the dancers mix men and women like a troop of monkeys.'
   - first: 019-25a.16
     last: 019-25a.47
     opening: 文侯曰敢
@@ -445,6 +461,14 @@ paragraphs:
         note:
           zh: 別本作「驕」，可見「喬志」是使心志驕縱。
           en: Another copy has 驕, confirming that the music of Qi makes the mind arrogant.
+      - lemma: 雍
+        context: 肅雍
+        kind: textual
+        text: 雝
+        witness: shijing-280
+        note:
+          zh: 《周頌·有瞽》作「肅雝」；子夏下文把兩字拆開，分別解作敬與和。
+          en: The hymn itself has 雝. Zixia goes on to separate the two words and explain them as reverence and harmony.
   - first: 019-25a.67
     last: 019-25a.84
     opening: 為人君者

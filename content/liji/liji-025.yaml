@@ -71,6 +71,14 @@ paragraphs:
     vernacular: 君子在父母活著時恭敬地奉養，父母死後恭敬地祭享，想的是一輩子不使父母受辱。所謂君子有終身的喪事，說的就是父母的忌日。忌日不做別的事，並不是因為這天不吉利。而是說到了這一天，心思全在親人身上，不敢再盡心去辦自己的私事。
     readings:
       - {lemma: 夫, pinyin: fú}
+    variants:
+      - lemma: 夫日
+        kind: textual
+        text: 夫忌日
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「言夫忌日」，明說「那一天」就是父母的忌日。
+          en: The Shiwen records a copy that spells out “that day” as the anniversary of a parent’s death.
   - first: 025-6a.2
     last: 025-7a.1
     opening: 唯聖人為

@@ -79,6 +79,14 @@ paragraphs:
     opening: 子曰中庸
     translation: '10'
     vernacular: 孔子說：「中庸大概是最高的德行了吧！很少有人能做到，已經很久了！」
+    variants:
+      - lemma: 中庸其
+        kind: textual
+        text: 中庸之爲德其
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記一本作「中庸之為德，其至矣乎」，與《論語·雍也》的文字相近。
+          en: The Shiwen records a copy with “the Mean as a virtue,” close to the wording of the Analects.
   - first: 032-2a.12
     last: 032-2a.22
     opening: 子曰道之
@@ -156,6 +164,13 @@ paragraphs:
         note:
           zh: 《釋文》記別本作「拂」，鄭玄解作世道乖違則隱居；朱熹照「費」字解作用途廣大。
           en: 'The Shiwen records 拂: for Zheng Xuan, the gentleman hides when the times go awry. Zhu Xi took 費 as “wide in use.”'
+      - lemma: 憾
+        kind: textual
+        text: 感
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「感」，仍讀如「憾」，解為怨恨不滿。
+          en: The Shiwen records 感 in another copy, still read hàn and understood as dissatisfaction.
   - first: 032-8a.2
     last: 032-8a.38
     opening: 子曰道不
@@ -208,6 +223,14 @@ paragraphs:
       - {lemma: 樂, pinyin: lè}
       - {lemma: 憲, context: 子憲, pinyin: xiǎn, reason: {zh: 通「顯」, en: 'For 顯: illustrious'}}
       - {lemma: 憲, context: 憲令, pinyin: xiǎn, reason: {zh: 通「顯」, en: 'For 顯: illustrious'}}
+    variants:
+      - lemma: 佑
+        kind: textual
+        text: 右
+        witness: shijing-249
+        note:
+          zh: 《大雅·假樂》作「保右」，「右」就是佑助的「佑」的古字。
+          en: The ode itself has 右, the older way of writing 佑, “to aid.”
   - first: 032-12a.2
     last: 032-13a.1
     opening: 子曰無憂
@@ -318,6 +341,21 @@ paragraphs:
     vernacular: 偉大啊，聖人的道！浩浩蕩蕩，生養萬物，崇高得上達於天。多麼充裕廣大啊！大的禮儀有三百條，細的儀節有三千條，要等到合適的人才能實行。所以說：如果沒有最高的德行，最高的道就不能實現。因此君子尊崇天賦的德性，又從事請教和學習；達到廣大的境界，又窮盡精微的道理；極其高明，又遵循中庸；溫習舊的知識，從而得到新的體會；為人敦厚，而崇尚禮儀。所以身居上位不驕傲，身在下位不背叛。國家政治清明，他的言論足以使國家興盛；國家政治黑暗，他的沉默足以使自己容身。《詩》說：「既明達又有智慧，因而保全自身。」說的就是這個吧！
     readings:
       - {lemma: 與, pinyin: yú}
+    variants:
+      - lemma: 凝
+        kind: textual
+        text: 疑
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「疑」，仍讀如「凝」，解為成就，不是懷疑。
+          en: The Shiwen records 疑 in another copy, still read níng and glossed “to be realized,” not “to doubt.”
+      - lemma: 哲
+        kind: textual
+        text: 知
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記徐邈本作「知」，讀為「智」，與「哲」同義。
+          en: The Shiwen reports Xu Miao’s 知, read zhì, a synonym of 哲, “wise.”
   - first: 032-28a.2
     last: 032-29a.1
     opening: 子曰愚而

@@ -288,6 +288,13 @@ paragraphs:
     translation: '121'
     vernacular: 孔子說：「事奉君主，要勸諫他，卻不要向外宣揚他的過失。《詩》說：『心裡敬愛他，為什麼不告訴他；把他藏在心中，哪一天能忘記。』」
     variants:
+      - lemma: 瑕
+        kind: textual
+        text: 遐
+        witness: shijing-228
+        note:
+          zh: 《小雅·隰桑》作「遐」。鄭玄注《禮記》解為「何」，箋《詩》卻解為遠。
+          en: The ode itself has 遐. Zheng Xuan glosses the word as “why” here, but as “far” in his commentary on the Songs.
       - lemma: 藏
         kind: textual
         text: 臧
@@ -342,6 +349,14 @@ paragraphs:
     vernacular: 孔子說：「君子不憑言辭就斷定一個人。所以天下有道，人們的行為就像枝葉一樣茂盛；天下無道，人們的言辭就像枝葉一樣繁多。因此君子在有喪事的人身旁，不能資助他，就不問他花費多少；在病人身旁，不能送他東西，就不問他想要什麼；有客人來，不能留他住宿，就不問他住在哪裡。所以君子的交往像清水；小人的交往像甜酒。君子的交往清淡，卻能互相成全；小人的交往甘甜，卻會互相敗壞。《小雅》說：『壞人的話非常甜，禍亂因此增多。』」
     readings:
       - {lemma: 餤, pinyin: tán}
+    variants:
+      - lemma: 餤
+        kind: textual
+        text: 鹽
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記徐邈本作「鹽」，音近借用；「餤」是進的意思，說禍亂因此加深。
+          en: The Shiwen reports Xu Miao’s 鹽, a near homophone; 餤 means “to advance,” of disorder that grows.
     famousLines:
       - {lemma: 君子之接如水小人之接如醴, english: The gentleman’s friendship is like water; the petty man’s is like sweet wine.}
   - first: 033-24a.2

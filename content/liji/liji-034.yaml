@@ -106,6 +106,14 @@ paragraphs:
     vernacular: 孔子說：「在上的人，一望就可以知道他的心意；在下的人，他的言行可以稱述而記住；這樣，君主就不會懷疑他的臣子，臣子也不會對君主感到困惑。《尹誥》說：『我伊尹自己和湯，都有純一的德行。』《詩》說：『那善良的君子，他的儀容沒有差錯。』」
     readings:
       - {lemma: 吉, pinyin: gào, reason: {zh: 通「誥」, en: 'For 誥: announcement'}}
+    variants:
+      - lemma: 忒
+        kind: textual
+        text: 貳
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「不貳」，是儀態始終如一；「不忒」則是沒有差錯。
+          en: 'The Shiwen records 貳 in another copy: his bearing is never double, rather than never at fault.'
   - first: 034-11a.2
     last: 034-12a.1
     opening: 子曰有國
@@ -129,6 +137,14 @@ paragraphs:
     readings:
       - {lemma: 好, pinyin: hào}
       - {lemma: 惡, pinyin: wù}
+    variants:
+      - lemma: 共
+        kind: textual
+        text: 躬
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記皇侃本作「躬」，仍解為恭敬。
+          en: The Shiwen reports Huang Kan’s 躬, which he still understands as “respectful.”
   - first: 034-13a.2
     last: 034-14a.1
     opening: 子曰政之
@@ -163,6 +179,13 @@ paragraphs:
       - {lemma: 天, context: 天見, pinyin: xiān, reason: {zh: 通「先」, en: 'For 先: forebears'}}
       - {lemma: 相, pinyin: xiàng}
     variants:
+      - lemma: 兵
+        kind: textual
+        text: 戎
+        witness: shujing-022
+        note:
+          zh: 今本《尚書·說命》作「起戎」，與「起兵」同指引起戰事。
+          en: The received Documents has 戎; both words mean that armor gives rise to war.
       - lemma: 天
         context: 天見
         kind: textual
@@ -180,6 +203,13 @@ paragraphs:
       - {lemma: 勞, pinyin: lào}
       - {lemma: 雅, pinyin: yá, reason: {zh: 人名, en: A personal name}}
     variants:
+      - lemma: 雅
+        kind: textual
+        text: 牙
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》指出《尚書》作「君牙」，「雅」在這裡就讀作「牙」。
+          en: The Shiwen notes that the Documents writes the name as 君牙, and 雅 is read yá accordingly.
       - lemma: 資
         kind: textual
         text: 咨
@@ -235,6 +265,14 @@ paragraphs:
     opening: 子曰言從
     translation: '73'
     vernacular: 孔子說：「說了隨即就去做，說的話就不能虛飾；做了隨即就要說，做的事就不能虛飾。所以君子少說而多做，來成就他的信用，這樣百姓就不能誇大自己的好處，縮小自己的壞處。《詩》說：『白玉圭上的斑點，還可以磨掉；這話語中的污點，就沒有辦法了。』《小雅》說：『真是誠信的君子，確實有大的成就。』《君奭》說：『從前上帝一再勉勵文王的德行，把大命降在他的身上。』」
+    variants:
+      - lemma: 允也
+        kind: textual
+        text: 允矣
+        witness: shijing-179
+        note:
+          zh: 《小雅·車攻》作「允矣君子」；這裡作「也」，與下句「展也」一律。
+          en: The ode itself has 矣; the 也 of this quotation matches the particle in the next phrase.
   - first: 034-23a.2
     last: 034-23a.25
     opening: 子曰南人

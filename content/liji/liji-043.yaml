@@ -51,6 +51,13 @@ paragraphs:
       - {lemma: 樂, context: 樂其, pinyin: lè}
       - {lemma: 樂, context: 樂而, pinyin: lè}
     variants:
+      - lemma: 澳
+        kind: textual
+        text: 隩
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》記別本作「奧」，又作「隩」，都指河岸彎曲的地方。
+          en: The Shiwen records 奧 and 隩 in other copies, all meaning a bend in the riverbank.
       - lemma: 斐
         context: 猗有斐
         kind: textual
