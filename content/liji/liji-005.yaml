@@ -331,7 +331,6 @@ paragraphs:
     translation: '119'
     vernacular: 凡是安置人民，要測量土地來規劃城邑，估算土地來安排居民。土地、城邑、居民，三者一定要相稱。沒有荒廢的土地，沒有游蕩的人民，飲食有節制，勞作合時令，人民都安於所居，樂於做事，努力立功，尊敬國君，親近長上，然後興辦學校。
     readings:
-      - {lemma: 量, pinyin: liàng}
       - {lemma: 度, pinyin: duó}
       - {lemma: 參, pinyin: sān}
       - {lemma: 樂, pinyin: lè}
