@@ -2944,3 +2944,2882 @@
   usage:
     - { passage: shijing-304, lemma: 有截韋 }
     - { passage: shujing-058, lemma: 惟截截 }
+- head: 簫
+  reading: xiāo
+  zh: 排簫；弓的末端；「簫韶」，舜樂。
+  en: Panpipes; a bow tip; in 簫韶, the music of Shun.
+  usage:
+    - { passage: shijing-280, lemma: 奏簫管 }
+    - { passage: liji-001, lemma: 執簫左 }
+    - { passage: shujing-005, lemma: 簫韶 }
+- head: 迹
+  reading: jì
+  zh: 足跡，蹤跡。
+  en: Footprints, traces.
+  usage:
+    - { passage: zuo-181, lemma: 禹迹畫 }
+- head: 刈
+  reading: yì
+  zh: 割。
+  en: To cut, reap.
+  usage:
+    - { passage: shijing-009, lemma: 薪言刈其蔞 }
+- head: 忡
+  reading: chōng
+  zh: 憂慮不安。
+  en: Anxious.
+  usage:
+    - { passage: shijing-014, lemma: 心忡忡 }
+- head: 鑒
+  reading: jiàn
+  zh: 鏡子；借鑒。
+  en: A mirror; to take warning from.
+  usage:
+    - { passage: shijing-026, lemma: 匪鑒不 }
+    - { passage: zuo-181, lemma: 鑒于 }
+- head: 睆
+  reading: huàn
+  zh: 明亮，光潤美好。
+  en: Bright, glossy.
+  usage:
+    - { passage: shijing-203, lemma: 睆彼 }
+    - { passage: liji-003, lemma: 而睆大 }
+- head: 濁
+  reading: zhuó
+  zh: 渾濁；聲音低沉。
+  en: Muddy; low in pitch.
+  usage:
+    - { passage: shijing-204, lemma: 載濁 }
+    - { passage: liji-020, lemma: 清濁迭 }
+- head: 褎
+  reading: xiù
+  zh: 同「袖」。
+  en: Sleeve (same as 袖).
+  usage:
+    - { passage: shijing-120, lemma: 豹褎自 }
+- head: 褎
+  reading: yòu
+  zh: 禾苗漸長；服飾盛美。
+  en: Growing tall; finely dressed.
+  usage:
+    - { passage: shijing-245, lemma: 實褎 }
+    - { passage: shijing-037, lemma: 兮褎如 }
+- head: 頎
+  reading: qí
+  zh: 身材修長；人名。
+  en: Tall; a personal name.
+  usage:
+    - { passage: shijing-057, lemma: 其頎衣 }
+    - { passage: zuo-300, lemma: 樂頎下 }
+- head: 頎
+  reading: kěn
+  zh: 通「懇」，哀痛懇切。
+  en: Heartfelt (for 懇).
+  usage:
+    - { passage: liji-003, lemma: 拜頎乎 }
+- head: 鮪
+  reading: wěi
+  zh: 鱘魚。
+  en: Sturgeon.
+  usage:
+    - { passage: shijing-281, lemma: 有鮪鰷 }
+- head: 咥
+  reading: dié
+  zh: 咬。
+  en: To bite.
+  usage:
+    - { passage: zhouyi-010, lemma: 不咥人 }
+- head: 咥
+  reading: xì
+  zh: 譏笑貌。
+  en: Jeering.
+  usage:
+    - { passage: shijing-058, lemma: 知咥其 }
+- head: 殳
+  reading: shū
+  zh: 無刃的長杖兵器；人名。
+  en: A long battle staff; a personal name.
+  usage:
+    - { passage: shijing-062, lemma: 執殳為 }
+    - { passage: shujing-002, lemma: 于殳斨 }
+- head: 爛
+  reading: làn
+  zh: 燦爛；潰爛。
+  en: Brilliant; to fester, rot.
+  usage:
+    - { passage: shijing-082, lemma: 有爛 }
+    - { passage: zuo-289, lemma: 炭爛遂 }
+- head: 衿
+  reading: jìn
+  zh: 繫結。
+  en: To tie on.
+  usage:
+    - { passage: liji-013, lemma: 角衿纓 }
+- head: 衿
+  reading: jīn
+  zh: 衣領；穿著不解。
+  en: Collar; to keep fastened on.
+  usage:
+    - { passage: shijing-091, lemma: 子衿悠 }
+    - { passage: zuo-202, lemma: 皆衿甲 }
+- head: 晞
+  reading: xī
+  zh: 乾；破曉。
+  en: To dry; daybreak.
+  usage:
+    - { passage: shijing-174, lemma: 不晞 }
+    - { passage: shijing-100, lemma: 未晞顛 }
+- head: 鑿
+  reading: záo
+  zh: 鑿開；「鑿鑿」，鮮明。
+  en: To chisel, cut; in 鑿鑿, gleaming.
+  usage:
+    - { passage: shijing-154, lemma: 日鑿冰 }
+    - { passage: shijing-116, lemma: 石鑿鑿 }
+- head: 鑿
+  reading: zuò
+  zh: 把米舂精。
+  en: To polish grain.
+  usage:
+    - { passage: zuo-015, lemma: 不鑿昭 }
+- head: 鴥
+  reading: yù
+  zh: 疾飛。
+  en: Swift in flight.
+  usage:
+    - { passage: shijing-183, lemma: 鴥彼 }
+- head: 鯉
+  reading: lǐ
+  zh: 鯉魚；孔子之子名。
+  en: Carp; Li, the son of Confucius.
+  usage:
+    - { passage: shijing-138, lemma: 之鯉 }
+    - { passage: liji-003, lemma: 曰鯉也 }
+- head: 邛
+  reading: qióng
+  zh: 病，憂勞；土丘。
+  en: Affliction; a mound.
+  usage:
+    - { passage: shijing-195, lemma: 之邛 }
+    - { passage: shijing-142, lemma: 巢邛有 }
+- head: 株
+  reading: zhū
+  zh: 陳國邑名；樹樁。
+  en: A town in Chen; a stump.
+  usage:
+    - { passage: shijing-144, lemma: 乎株林 }
+    - { passage: zhouyi-047, lemma: 于株木 }
+- head: 鳲
+  reading: shī
+  zh: 「鳲鳩」，布穀鳥。
+  en: In 鳲鳩, cuckoo.
+  usage:
+    - { passage: shijing-152, lemma: 鳲鳩 }
+- head: 饁
+  reading: yè
+  zh: 送飯到田間。
+  en: To bring food to the fields.
+  usage:
+    - { passage: shijing-154, lemma: 子饁彼 }
+- head: 蒿
+  reading: hāo
+  zh: 青蒿。
+  en: Wormwood.
+  usage:
+    - { passage: shijing-161, lemma: 之蒿 }
+- head: 腓
+  reading: féi
+  zh: 小腿肚；庇護；枯萎。
+  en: The calf of the leg; to shelter; to wither.
+  usage:
+    - { passage: zhouyi-031, lemma: 其腓凶 }
+    - { passage: shijing-245, lemma: 羊腓字 }
+- head: 熾
+  reading: chì
+  zh: 火旺，強盛；燒。
+  en: Blazing, strong; to heat.
+  usage:
+    - { passage: shijing-177, lemma: 孔熾我 }
+    - { passage: zuo-252, lemma: 柳熾炭 }
+- head: 庖
+  reading: páo
+  zh: 廚房。
+  en: Kitchen.
+  usage:
+    - { passage: liji-014, lemma: 遠庖廚 }
+- head: 雌
+  reading: cí
+  zh: 雌性。
+  en: Female.
+  usage:
+    - { passage: shijing-197, lemma: 其雌 }
+- head: 膴
+  reading: wǔ
+  zh: 肥美，豐厚；多。
+  en: Rich, fertile; many.
+  usage:
+    - { passage: shijing-237, lemma: 原膴膴 }
+    - { passage: shijing-195, lemma: 靡膴或 }
+- head: 膴
+  reading: hū
+  zh: 大塊的魚腹肉。
+  en: A large slice of fish belly.
+  usage:
+    - { passage: liji-018, lemma: 祭膴 }
+- head: 項
+  reading: xiàng
+  zh: 頸；肥大；國名。
+  en: Neck; thick; a state name.
+  usage:
+    - { passage: zuo-171, lemma: 中項伏 }
+    - { passage: shijing-191, lemma: 牡項領 }
+    - { passage: zuo-087, lemma: 師滅項 }
+- head: 菀
+  reading: yù
+  zh: 茂盛。
+  en: Luxuriant.
+  usage:
+    - { passage: shijing-224, lemma: 有菀者 }
+- head: 番
+  reading: bō
+  zh: 「番番」，勇武，一說白髮貌。
+  en: In 番番, valiant, or white-haired.
+  usage:
+    - { passage: shijing-259, lemma: 伯番番 }
+    - { passage: shujing-058, lemma: 番番 }
+- head: 番
+  reading: pó
+  zh: 姓氏。
+  en: A surname.
+  usage:
+    - { passage: shijing-193, lemma: 士番維 }
+- head: 淠
+  reading: pì
+  zh: 船行貌；「淠淠」，飄動，又茂盛。
+  en: Gliding; in 淠淠, fluttering, or luxuriant.
+  usage:
+    - { passage: shijing-238, lemma: 淠彼 }
+    - { passage: shijing-222, lemma: 旂淠淠 }
+    - { passage: shijing-197, lemma: 葦淠淠 }
+- head: 盱
+  reading: xū
+  zh: 張目仰視；憂愁；人名。
+  en: To gaze upward; to grieve; a personal name.
+  usage:
+    - { passage: zhouyi-016, lemma: 三盱豫 }
+    - { passage: shijing-199, lemma: 其盱 }
+    - { passage: zuo-307, lemma: 孫盱 }
+- head: 匕
+  reading: bǐ
+  zh: 取食的勺；箭頭。
+  en: A ladle; an arrowhead.
+  usage:
+    - { passage: shijing-203, lemma: 棘匕 }
+    - { passage: zuo-275, lemma: 輈匕入 }
+- head: 罟
+  reading: gǔ
+  zh: 網。
+  en: A net.
+  usage:
+    - { passage: zhouyi-066, lemma: 罔罟以 }
+- head: 倬
+  reading: zhuō
+  zh: 廣大，顯明。
+  en: Vast, bright.
+  usage:
+    - { passage: shijing-258, lemma: 倬彼 }
+- head: 滯
+  reading: zhì
+  zh: 積壓，遺留；久不得進用。
+  en: Left lying; passed over for office.
+  usage:
+    - { passage: shijing-212, lemma: 有滯穗 }
+    - { passage: zuo-258, lemma: 淹滯禮 }
+- head: 冔
+  reading: xǔ
+  zh: 殷人的禮冠。
+  en: The ceremonial cap of the Yin.
+  usage:
+    - { passage: liji-012, lemma: 殷冔夏 }
+- head: 揄
+  reading: yáo
+  zh: 畫有雉紋的，用於禮服或棺飾。
+  en: Painted with pheasants, of robes or coffin drapes.
+  usage:
+    - { passage: liji-014, lemma: 人揄狄 }
+    - { passage: liji-023, lemma: 池揄絞 }
+- head: 揄
+  reading: yóu
+  zh: 從臼中舀出。
+  en: To scoop from a mortar.
+  usage:
+    - { passage: shijing-245, lemma: 或揄或 }
+- head: 鷖
+  reading: yī
+  zh: 鷗。
+  en: Gull.
+  usage:
+    - { passage: shijing-248, lemma: 鳧鷖在 }
+- head: 蕘
+  reading: ráo
+  zh: 柴草；打柴的人。
+  en: Firewood; a fuel gatherer.
+  usage:
+    - { passage: zuo-257, lemma: 芻蕘者 }
+    - { passage: shijing-254, lemma: 芻蕘 }
+- head: 柷
+  reading: zhù
+  zh: 木箱形樂器，擊以起樂。
+  en: A wooden box struck to start the music.
+  usage:
+    - { passage: shujing-005, lemma: 止柷敔 }
+- head: 兒
+  reading: ér
+  zh: 小孩；人名用字。
+  en: A child; used in personal names.
+  usage:
+    - { passage: liji-022, lemma: 嬰兒失 }
+    - { passage: zuo-040, lemma: 諸兒 }
+- head: 兒
+  reading: ní
+  zh: 「兒齒」，老人齒落再生，長壽之徵。
+  en: In 兒齒, new teeth in old age, a sign of long life.
+  usage:
+    - { passage: shijing-300, lemma: 髮兒齒 }
+- head: 撻
+  reading: tà
+  zh: 鞭打；迅猛。
+  en: To flog; swift and bold.
+  usage:
+    - { passage: liji-008, lemma: 則撻伯 }
+    - { passage: shijing-305, lemma: 撻彼 }
+- head: 昃
+  reading: zè
+  zh: 太陽偏西。
+  en: To decline, of the sun.
+  usage:
+    - { passage: zhouyi-055, lemma: 則昃月 }
+- head: 芼
+  reading: mào
+  zh: 擇取；羹中的菜，以菜和羹。
+  en: To pick out; greens in a stew.
+  usage:
+    - { passage: shijing-001, lemma: 右芼之 }
+    - { passage: liji-045, lemma: 魚芼之 }
+- head: 蓁
+  reading: zhēn
+  zh: 「蓁蓁」，葉茂盛。
+  en: In 蓁蓁, thick with leaves.
+  usage:
+    - { passage: shijing-006, lemma: 葉蓁蓁 }
+- head: 泳
+  reading: yǒng
+  zh: 潛水而游。
+  en: To swim.
+  usage:
+    - { passage: shijing-009, lemma: 可泳思 }
+- head: 筥
+  reading: jǔ
+  zh: 圓形竹筐。
+  en: A round basket.
+  usage:
+    - { passage: shijing-015, lemma: 及筥 }
+- head: 釣
+  reading: diào
+  zh: 釣魚。
+  en: To fish with a line.
+  usage:
+    - { passage: shijing-059, lemma: 以釣于 }
+- head: 黽
+  reading: mǐn
+  zh: 「黽勉」，盡力。
+  en: In 黽勉, to strive.
+  usage:
+    - { passage: shijing-035, lemma: 黽勉 }
+- head: 匐
+  reading: fú
+  zh: 「匍匐」，爬行，竭力趕去。
+  en: In 匍匐, to crawl; to hurry with all one’s strength.
+  usage:
+    - { passage: shijing-245, lemma: 匍匐克 }
+    - { passage: shijing-035, lemma: 匍匐救 }
+- head: 紕
+  reading: pí
+  zh: 鑲邊。
+  en: Edging; to trim.
+  usage:
+    - { passage: liji-014, lemma: 素紕既 }
+- head: 紕
+  reading: pī
+  zh: 錯亂。
+  en: In error.
+  usage:
+    - { passage: liji-017, lemma: 物紕繆 }
+- head: 諼
+  reading: xuān
+  zh: 忘記；「諼草」，忘憂草。
+  en: To forget; in 諼草, the herb of forgetting.
+  usage:
+    - { passage: shijing-056, lemma: 弗諼 }
+    - { passage: shijing-062, lemma: 得諼草 }
+- head: 槃
+  reading: pán
+  zh: 同「盤」，承水盤；快樂。
+  en: A basin (same as 盤); joy.
+  usage:
+    - { passage: liji-013, lemma: 奉槃長 }
+    - { passage: shijing-056, lemma: 考槃在 }
+- head: 儺
+  reading: nuó
+  zh: 行步有節；「猗儺」，柔美。
+  en: With measured steps; in 猗儺, supple and graceful.
+  usage:
+    - { passage: shijing-059, lemma: 之儺 }
+    - { passage: shijing-148, lemma: 猗儺其 }
+- head: 滸
+  reading: hǔ
+  zh: 水邊。
+  en: Riverbank.
+  usage:
+    - { passage: shijing-071, lemma: 之滸 }
+- head: 摻
+  reading: shǎn
+  zh: 拉住。
+  en: To grasp.
+  usage:
+    - { passage: shijing-081, lemma: 兮摻執 }
+- head: 摻
+  reading: xiān
+  zh: 「摻摻」，纖細。
+  en: In 摻摻, slender.
+  usage:
+    - { passage: shijing-107, lemma: 摻摻 }
+- head: 逅
+  reading: hòu
+  zh: 「邂逅」，不期而遇。
+  en: In 邂逅, to meet by chance.
+  usage:
+    - { passage: shijing-094, lemma: 邂逅相 }
+- head: 儦
+  reading: biāo
+  zh: 「儦儦」，成群行走。
+  en: In 儦儦, moving in throngs.
+  usage:
+    - { passage: shijing-105, lemma: 人儦儦 }
+- head: 栩
+  reading: xǔ
+  zh: 櫟樹。
+  en: Oak.
+  usage:
+    - { passage: shijing-121, lemma: 苞栩 }
+- head: 輶
+  reading: yóu
+  zh: 輕；輕車。
+  en: Light; a light carriage.
+  usage:
+    - { passage: shijing-260, lemma: 德輶如 }
+    - { passage: shijing-127, lemma: 輶車 }
+- head: 靷
+  reading: yǐn
+  zh: 引車的皮帶。
+  en: Leather chariot traces.
+  usage:
+    - { passage: zuo-305, lemma: 兩靷皆 }
+- head: 漚
+  reading: òu
+  zh: 長時間浸泡。
+  en: To soak, ret.
+  usage:
+    - { passage: shijing-139, lemma: 以漚麻 }
+- head: 煌
+  reading: huáng
+  zh: 「煌煌」，明亮。
+  en: In 煌煌, brilliant.
+  usage:
+    - { passage: shijing-140, lemma: 星煌煌 }
+- head: 儼
+  reading: yǎn
+  zh: 莊重。
+  en: Grave, dignified.
+  usage:
+    - { passage: liji-001, lemma: 敬儼若 }
+- head: 蜩
+  reading: tiáo
+  zh: 蟬。
+  en: Cicada.
+  usage:
+    - { passage: shijing-154, lemma: 鳴蜩 }
+- head: 樗
+  reading: chū
+  zh: 臭椿；地名用字。
+  en: Ailanthus; used in a place name.
+  usage:
+    - { passage: shijing-154, lemma: 薪樗食 }
+    - { passage: zuo-178, lemma: 長樗 }
+- head: 臝
+  reading: luǒ
+  zh: 同「裸」；「果臝」，栝樓。
+  en: Naked (same as 裸); in 果臝, a wild gourd.
+  usage:
+    - { passage: zuo-310, lemma: 身臝以 }
+    - { passage: shijing-156, lemma: 果臝之 }
+- head: 韡
+  reading: wěi
+  zh: 「韡韡」，鮮明。
+  en: In 韡韡, radiant.
+  usage:
+    - { passage: shijing-164, lemma: 不韡韡 }
+- head: 儐
+  reading: bìn
+  zh: 陳列；以賓禮接待。
+  en: To set out; to receive as a guest.
+  usage:
+    - { passage: shijing-164, lemma: 儐爾 }
+    - { passage: liji-010, lemma: 以儐鬼 }
+- head: 罶
+  reading: liǔ
+  zh: 捕魚的竹簍。
+  en: A fish trap.
+  usage:
+    - { passage: shijing-170, lemma: 于罶鱨 }
+- head: 炰
+  reading: páo
+  zh: 燒烤，蒸煮；「炰烋」，咆哮。
+  en: To roast or steam; in 炰烋, to roar.
+  usage:
+    - { passage: shijing-177, lemma: 友炰鱉 }
+    - { passage: shijing-255, lemma: 女炰烋 }
+- head: 饔
+  reading: yōng
+  zh: 熟食，烹調；贈賓客的已殺之牲。
+  en: Cooked food, cooking; slaughtered meat for guests.
+  usage:
+    - { passage: shijing-185, lemma: 尸饔 }
+    - { passage: liji-049, lemma: 致饔餼 }
+- head: 毗
+  reading: pí
+  zh: 輔助；「夸毗」，諂媚；地名。
+  en: To assist; in 夸毗, to fawn; a place name.
+  usage:
+    - { passage: shijing-191, lemma: 是毗俾 }
+    - { passage: shijing-254, lemma: 夸毗 }
+    - { passage: zuo-308, lemma: 城毗 }
+- head: 沓
+  reading: tà
+  zh: 多言附和；地名。
+  en: To chatter; a place name.
+  usage:
+    - { passage: shijing-193, lemma: 噂沓背 }
+    - { passage: zuo-121, lemma: 于沓 }
+- head: 訿
+  reading: zǐ
+  zh: 「訿訿」，詆毀。
+  en: In 訿訿, backbiting.
+  usage:
+    - { passage: shijing-195, lemma: 潝訿訿 }
+- head: 荏
+  reading: rěn
+  zh: 「荏染」，柔韌；「荏菽」，大豆。
+  en: In 荏染, supple; in 荏菽, soybeans.
+  usage:
+    - { passage: shijing-198, lemma: 荏染 }
+    - { passage: shijing-245, lemma: 之荏菽 }
+- head: 捄
+  reading: qiú
+  zh: 長而彎曲。
+  en: Long and curved.
+  usage:
+    - { passage: shijing-203, lemma: 有捄棘 }
+- head: 捄
+  reading: jū
+  zh: 盛土入筐。
+  en: To load earth into baskets.
+  usage:
+    - { passage: shijing-237, lemma: 捄之 }
+- head: 挹
+  reading: yì
+  zh: 舀。
+  en: To ladle.
+  usage:
+    - { passage: shijing-203, lemma: 以挹酒 }
+- head: 鞞
+  reading: bǐng
+  zh: 刀鞘。
+  en: Scabbard.
+  usage:
+    - { passage: shijing-213, lemma: 止鞞琫 }
+- head: 鞞
+  reading: pí
+  zh: 同「鼙」，小鼓。
+  en: A small drum (same as 鼙).
+  usage:
+    - { passage: liji-006, lemma: 鞀鞞鼓 }
+- head: 弈
+  reading: yì
+  zh: 下棋；「弈弈」，心神不定。
+  en: To play weiqi; in 弈弈, unsettled.
+  usage:
+    - { passage: zuo-214, lemma: 弈者 }
+    - { passage: shijing-217, lemma: 心弈弈 }
+- head: 的
+  reading: dì
+  zh: 靶心；鮮明，白。
+  en: Bull’s-eye; conspicuous, white.
+  usage:
+    - { passage: shijing-220, lemma: 有的以 }
+    - { passage: liji-032, lemma: 道的然 }
+- head: 波
+  reading: bō
+  zh: 水波，水流；波及。
+  en: Waves, current; to spill over.
+  usage:
+    - { passage: shijing-232, lemma: 涉波矣 }
+    - { passage: zuo-094, lemma: 其波及 }
+- head: 伉
+  reading: kàng
+  zh: 高大；「伉儷」，配偶。
+  en: Lofty; in 伉儷, a spouse.
+  usage:
+    - { passage: shijing-237, lemma: 有伉 }
+    - { passage: zuo-165, lemma: 其伉儷 }
+- head: 恫
+  reading: tōng
+  zh: 痛苦，哀痛。
+  en: Pain, grief.
+  usage:
+    - { passage: shijing-257, lemma: 哀恫中 }
+- head: 仡
+  reading: yì
+  zh: 「仡仡」，勇壯，高大。
+  en: In 仡仡, stalwart, or towering.
+  usage:
+    - { passage: shujing-058, lemma: 仡仡 }
+    - { passage: shijing-241, lemma: 墉仡仡 }
+- head: 廱
+  reading: yōng
+  zh: 「辟廱」，天子環水的學宮。
+  en: In 辟廱, the king’s moated academy.
+  usage:
+    - { passage: liji-005, lemma: 辟廱諸 }
+- head: 泂
+  reading: jiǒng
+  zh: 遠。
+  en: From afar.
+  usage:
+    - { passage: shijing-251, lemma: 泂酌 }
+- head: 藹
+  reading: ǎi
+  zh: 「藹藹」，眾多。
+  en: In 藹藹, thronging.
+  usage:
+    - { passage: shijing-252, lemma: 藹藹 }
+- head: 虹
+  reading: hóng
+  zh: 彩虹。
+  en: Rainbow.
+  usage:
+    - { passage: liji-006, lemma: 鴽虹始 }
+- head: 虹
+  reading: hòng
+  zh: 通「訌」，擾亂。
+  en: To confound (for 訌).
+  usage:
+    - { passage: shijing-256, lemma: 實虹小 }
+- head: 詈
+  reading: lì
+  zh: 責罵。
+  en: To revile.
+  usage:
+    - { passage: shujing-043, lemma: 汝詈汝 }
+- head: 贏
+  reading: yíng
+  zh: 盈利，有餘；鬆懈；接待。
+  en: Profit, surplus; to slacken; to receive.
+  usage:
+    - { passage: zuo-235, lemma: 欲贏而 }
+    - { passage: liji-006, lemma: 以贏 }
+    - { passage: zuo-230, lemma: 以贏諸 }
+- head: 粻
+  reading: zhāng
+  zh: 糧食。
+  en: Provisions.
+  usage:
+    - { passage: shijing-259, lemma: 其粻式 }
+- head: 壑
+  reading: hè
+  zh: 溝谷；挖護城河。
+  en: A ravine, ditch; to dig a moat.
+  usage:
+    - { passage: liji-012, lemma: 其壑昆 }
+    - { passage: shijing-261, lemma: 實壑實 }
+- head: 斤
+  reading: jīn
+  zh: 斧頭；「斤斤」，明察。
+  en: An axe; in 斤斤, discerning.
+  usage:
+    - { passage: zuo-334, lemma: 執斤 }
+    - { passage: shijing-274, lemma: 方斤斤 }
+- head: 鞉
+  reading: táo
+  zh: 有柄的搖鼓。
+  en: A pellet drum.
+  usage:
+    - { passage: shijing-301, lemma: 我鞉鼓 }
+- head: 畛
+  reading: zhěn
+  zh: 田間小路；疆界；祝告。
+  en: A field path; boundary; to announce to spirits.
+  usage:
+    - { passage: shijing-290, lemma: 徂畛 }
+    - { passage: zuo-326, lemma: 封畛於 }
+    - { passage: liji-002, lemma: 侯畛於 }
+- head: 咽
+  reading: yuān
+  zh: 「咽咽」，有節奏的鼓聲。
+  en: In 咽咽, the beat of drums.
+  usage:
+    - { passage: shijing-298, lemma: 鼓咽咽 }
+- head: 韶
+  reading: sháo
+  zh: 舜的樂舞；「韶濩」，湯的樂舞。
+  en: The Shao, music of Shun; in 韶濩, the music of Tang.
+  usage:
+    - { passage: shujing-005, lemma: 簫韶九 }
+    - { passage: zuo-225, lemma: 舞韶濩 }
+- head: 仞
+  reading: rèn
+  zh: 七尺或八尺；測深；地名。
+  en: Seven or eight feet; to measure depth; a place name.
+  usage:
+    - { passage: shujing-033, lemma: 九仞功 }
+    - { passage: zuo-286, lemma: 薄仞溝 }
+    - { passage: zuo-124, lemma: 自仞以 }
+- head: 瑜
+  reading: yú
+  zh: 美玉；玉的光彩。
+  en: Fine jade; its luster.
+  usage:
+    - { passage: zuo-147, lemma: 瑾瑜匿 }
+    - { passage: liji-049, lemma: 揜瑜瑜 }
+- head: 荇
+  reading: xìng
+  zh: 荇菜，可食的水草。
+  en: Floating heart, an edible water plant.
+  usage:
+    - { passage: shijing-001, lemma: 差荇菜 }
+- head: 赬
+  reading: chēng
+  zh: 紅色。
+  en: Red.
+  usage:
+    - { passage: shijing-010, lemma: 魚赬尾 }
+- head: 裯
+  reading: chóu
+  zh: 單被，一說床帳；魯昭公名。
+  en: A sheet or bed curtain; the name of Duke Zhao of Lu.
+  usage:
+    - { passage: shijing-021, lemma: 與裯 }
+    - { passage: zuo-229, lemma: 子裯 }
+- head: 吠
+  reading: fèi
+  zh: 狗叫。
+  en: To bark.
+  usage:
+    - { passage: shijing-023, lemma: 也吠 }
+- head: 漕
+  reading: cáo
+  zh: 衛邑名。
+  en: A town in Wey.
+  usage:
+    - { passage: shijing-054, lemma: 于漕 }
+- head: 畿
+  reading: jī
+  zh: 王都周圍的土地；門檻。
+  en: The royal domain; threshold.
+  usage:
+    - { passage: shijing-303, lemma: 邦畿千 }
+    - { passage: shijing-035, lemma: 我畿 }
+- head: 苓
+  reading: líng
+  zh: 草名，舊說即甘草。
+  en: An herb, traditionally licorice.
+  usage:
+    - { passage: shijing-038, lemma: 有苓 }
+- head: 搔
+  reading: sāo
+  zh: 抓撓。
+  en: To scratch.
+  usage:
+    - { passage: shijing-042, lemma: 見搔首 }
+- head: 冓
+  reading: gòu
+  zh: 「中冓」，內室。
+  en: In 中冓, the inner chamber.
+  usage:
+    - { passage: shijing-046, lemma: 中冓之 }
+- head: 瑱
+  reading: tiàn
+  zh: 垂在耳旁或塞耳的玉。
+  en: An ear pendant or plug.
+  usage:
+    - { passage: shijing-047, lemma: 之瑱也 }
+- head: 穉
+  reading: zhì
+  zh: 幼稚。
+  en: Young, childish.
+  usage:
+    - { passage: zhouyi-068, lemma: 之穉也 }
+- head: 磋
+  reading: cuō
+  zh: 磨治象牙。
+  en: To file ivory.
+  usage:
+    - { passage: shijing-055, lemma: 如磋如 }
+- head: 姨
+  reading: yí
+  zh: 妻的姊妹；母的姊妹。
+  en: A wife’s sister; a mother’s sister.
+  usage:
+    - { passage: shijing-057, lemma: 之姨譚 }
+- head: 鑣
+  reading: biāo
+  zh: 馬嚼子兩端的部件；「鑣鑣」，盛美。
+  en: Cheekpieces of a bit; in 鑣鑣, splendid.
+  usage:
+    - { passage: shijing-127, lemma: 鸞鑣載 }
+    - { passage: shijing-057, lemma: 幩鑣鑣 }
+- head: 蚩
+  reading: chī
+  zh: 「蚩蚩」，憨厚貌；「蚩尤」，傳說中始作亂者。
+  en: In 蚩蚩, simple-looking; in 蚩尤, Chiyou, the legendary first rebel.
+  usage:
+    - { passage: shijing-058, lemma: 之蚩蚩 }
+    - { passage: shujing-055, lemma: 訓蚩尤 }
+- head: 暵
+  reading: hàn
+  zh: 乾枯。
+  en: Parched.
+  usage:
+    - { passage: shijing-069, lemma: 蓷暵其 }
+- head: 啜
+  reading: chuò
+  zh: 吃，喝；抽泣。
+  en: To sup; to sob.
+  usage:
+    - { passage: liji-004, lemma: 曰啜菽 }
+    - { passage: shijing-069, lemma: 離啜其 }
+- head: 毳
+  reading: cuì
+  zh: 獸的細毛；「毳衣」，大夫的禮服。
+  en: Fine animal hair; in 毳衣, a grandee’s robe.
+  usage:
+    - { passage: liji-013, lemma: 而毳羶 }
+    - { passage: shijing-073, lemma: 檻毳衣 }
+- head: 逍
+  reading: xiāo
+  zh: 「逍遙」，悠閒漫步。
+  en: In 逍遙, to roam at ease.
+  usage:
+    - { passage: shijing-186, lemma: 焉逍遙 }
+- head: 挑
+  reading: tiǎo
+  zh: 挑動。
+  en: To provoke.
+  usage:
+    - { passage: zuo-143, lemma: 請挑戰 }
+- head: 挑
+  reading: tāo
+  zh: 「挑達」，來回走動。
+  en: In 挑達, to pace to and fro.
+  usage:
+    - { passage: shijing-091, lemma: 挑兮 }
+- head: 峱
+  reading: náo
+  zh: 齊國山名。
+  en: A mountain in Qi.
+  usage:
+    - { passage: shijing-097, lemma: 乎峱之 }
+- head: 樞
+  reading: shū
+  zh: 門軸；關鍵。
+  en: A door pivot; the crux.
+  usage:
+    - { passage: zhouyi-065, lemma: 之樞機 }
+- head: 樞
+  reading: ōu
+  zh: 刺榆。
+  en: Thorny elm.
+  usage:
+    - { passage: shijing-115, lemma: 有樞隰 }
+- head: 佽
+  reading: cì
+  zh: 幫助；排比妥當。
+  en: To help; well fitted.
+  usage:
+    - { passage: shijing-119, lemma: 人無兄弟胡不佽焉 }
+    - { passage: shijing-179, lemma: 既佽弓 }
+- head: 鋈
+  reading: wù
+  zh: 鍍上白色金屬。
+  en: Plated with white metal.
+  usage:
+    - { passage: shijing-128, lemma: 合鋈以 }
+- head: 洄
+  reading: huí
+  zh: 「遡洄」，逆流而上。
+  en: In 遡洄, to go upstream.
+  usage:
+    - { passage: shijing-129, lemma: 遡洄從 }
+- head: 晤
+  reading: wù
+  zh: 面對面。
+  en: Face to face.
+  usage:
+    - { passage: shijing-139, lemma: 與晤語 }
+- head: 蜉
+  reading: fú
+  zh: 「蜉蝣」，朝生暮死的小蟲。
+  en: In 蜉蝣, mayfly.
+  usage:
+    - { passage: shijing-150, lemma: 蜉蝣 }
+- head: 鵜
+  reading: tí
+  zh: 鵜鶘。
+  en: Pelican.
+  usage:
+    - { passage: shijing-151, lemma: 維鵜在 }
+- head: 觱
+  reading: bì
+  zh: 「觱沸」，泉湧；「觱發」，寒風凜冽。
+  en: In 觱沸, bubbling up; in 觱發, biting, of wind.
+  usage:
+    - { passage: shijing-222, lemma: 觱沸 }
+    - { passage: shijing-154, lemma: 日觱發 }
+- head: 畯
+  reading: jùn
+  zh: 「田畯」，農官。
+  en: In 田畯, the field overseer.
+  usage:
+    - { passage: shijing-154, lemma: 田畯至 }
+- head: 穹
+  reading: qióng
+  zh: 空隙，一說窮盡；「穹蒼」，天。
+  en: A gap, or thoroughly; in 穹蒼, the vault of heaven.
+  usage:
+    - { passage: shijing-154, lemma: 穹窒 }
+    - { passage: shijing-257, lemma: 念穹蒼 }
+- head: 疐
+  reading: zhì
+  zh: 絆倒。
+  en: To trip.
+  usage:
+    - { passage: shijing-160, lemma: 載疐其 }
+- head: 疐
+  reading: dì
+  zh: 去掉瓜蒂。
+  en: To remove a melon’s stem.
+  usage:
+    - { passage: liji-001, lemma: 士疐之 }
+- head: 鵻
+  reading: zhuī
+  zh: 斑鳩類的鳥。
+  en: A dove.
+  usage:
+    - { passage: shijing-162, lemma: 者鵻載 }
+- head: 嚶
+  reading: yīng
+  zh: 鳥鳴聲。
+  en: Birdsong.
+  usage:
+    - { passage: shijing-165, lemma: 嚶其 }
+- head: 弨
+  reading: chāo
+  zh: 弓弦鬆弛。
+  en: Unstrung.
+  usage:
+    - { passage: shijing-175, lemma: 弓弨兮 }
+- head: 蔥
+  reading: cōng
+  zh: 青綠色；「蔥靈」，有窗的篷車。
+  en: Onion green; in 蔥靈, a covered wagon with windows.
+  usage:
+    - { passage: shijing-178, lemma: 瑲蔥珩 }
+    - { passage: zuo-296, lemma: 載蔥靈 }
+- head: 榖
+  reading: gǔ
+  zh: 楮樹。
+  en: Paper mulberry.
+  usage:
+    - { passage: shijing-187, lemma: 于榖無 }
+- head: 蒸
+  reading: zhēng
+  zh: 細柴。
+  en: Kindling.
+  usage:
+    - { passage: shijing-192, lemma: 侯蒸 }
+- head: 訩
+  reading: xiōng
+  zh: 禍亂；爭訟。
+  en: Turmoil; dispute.
+  usage:
+    - { passage: shijing-191, lemma: 鞠訩 }
+    - { passage: shijing-299, lemma: 于訩在 }
+- head: 惸
+  reading: qióng
+  zh: 孤獨；「惸惸」，憂愁。
+  en: Alone; in 惸惸, sorrowful.
+  usage:
+    - { passage: shijing-192, lemma: 此惸獨 }
+    - { passage: shijing-192, lemma: 心惸惸 }
+- head: 哿
+  reading: gě
+  zh: 可，稱心。
+  en: To be well off.
+  usage:
+    - { passage: shijing-192, lemma: 哿矣 }
+- head: 題
+  reading: tí
+  zh: 額頭；標識。
+  en: Forehead; to mark.
+  usage:
+    - { passage: liji-005, lemma: 雕題交 }
+    - { passage: zuo-189, lemma: 師題以 }
+- head: 題
+  reading: dì
+  zh: 通「睇」，看。
+  en: To look at (for 睇).
+  usage:
+    - { passage: shijing-196, lemma: 題彼 }
+- head: 篪
+  reading: chí
+  zh: 橫吹的竹管樂器。
+  en: A bamboo flute.
+  usage:
+    - { passage: shijing-199, lemma: 吹篪 }
+- head: 萎
+  reading: wěi
+  zh: 枯萎，衰亡。
+  en: To wither.
+  usage:
+    - { passage: shijing-201, lemma: 不萎 }
+- head: 睠
+  reading: juàn
+  zh: 回頭眷戀。
+  en: To look back with longing.
+  usage:
+    - { passage: shijing-203, lemma: 睠言 }
+- head: 叫
+  reading: jiào
+  zh: 呼喊。
+  en: To cry out.
+  usage:
+    - { passage: zuo-226, lemma: 或叫于 }
+- head: 霑
+  reading: zhān
+  zh: 沾濕。
+  en: To soak.
+  usage:
+    - { passage: shijing-210, lemma: 既霑既 }
+- head: 芸
+  reading: yún
+  zh: 花色深黃；香草名。
+  en: Deep yellow; a fragrant herb.
+  usage:
+    - { passage: shijing-233, lemma: 華芸其 }
+    - { passage: liji-006, lemma: 芸始 }
+- head: 鴦
+  reading: yāng
+  zh: 「鴛鴦」，成對而居的水鳥。
+  en: In 鴛鴦, mandarin ducks.
+  usage:
+    - { passage: shijing-216, lemma: 鴛鴦于 }
+- head: 愒
+  reading: qì
+  zh: 休息。
+  en: To rest.
+  usage:
+    - { passage: shijing-253, lemma: 小愒 }
+- head: 愒
+  reading: kài
+  zh: 貪戀，苟且度日。
+  en: To cling idly to the days.
+  usage:
+    - { passage: zuo-236, lemma: 而愒日 }
+- head: 柘
+  reading: zhè
+  zh: 柘樹，葉可飼蠶。
+  en: Silkworm thorn tree.
+  usage:
+    - { passage: liji-006, lemma: 桑柘 }
+- head: 矇
+  reading: méng
+  zh: 盲人，盲樂師。
+  en: A blind man or musician.
+  usage:
+    - { passage: shijing-242, lemma: 逢矇瞍 }
+- head: 坼
+  reading: chè
+  zh: 裂開。
+  en: To split open.
+  usage:
+    - { passage: liji-006, lemma: 始坼 }
+- head: 幪
+  reading: méng
+  zh: 覆蓋；「幪幪」，茂密。
+  en: To cover; in 幪幪, dense.
+  usage:
+    - { passage: liji-013, lemma: 一幪之 }
+    - { passage: shijing-245, lemma: 麥幪幪 }
+- head: 舂
+  reading: chōng
+  zh: 搗穀去殼。
+  en: To pound grain.
+  usage:
+    - { passage: shijing-245, lemma: 或舂或 }
+- head: 鍭
+  reading: hóu
+  zh: 金屬鏃的箭。
+  en: A metal-tipped arrow.
+  usage:
+    - { passage: shijing-246, lemma: 四鍭既 }
+- head: 酋
+  reading: qiú
+  zh: 「大酋」，酒官之長；完成。
+  en: In 大酋, the chief brewer; to complete.
+  usage:
+    - { passage: liji-006, lemma: 大酋秫 }
+    - { passage: shijing-252, lemma: 公酋矣 }
+- head: 腸
+  reading: cháng
+  zh: 腸；心腸。
+  en: Intestines; inner feelings.
+  usage:
+    - { passage: liji-013, lemma: 去腸狗 }
+    - { passage: shijing-257, lemma: 肺腸俾 }
+- head: 郿
+  reading: méi
+  zh: 周地名；魯邑名。
+  en: A place in Zhou; a town in Lu.
+  usage:
+    - { passage: shijing-259, lemma: 于郿 }
+    - { passage: zuo-060, lemma: 築郿 }
+- head: 畬
+  reading: yú
+  zh: 開墾二三年的熟田。
+  en: A field in its second or third year.
+  usage:
+    - { passage: shijing-276, lemma: 新畬 }
+- head: 稌
+  reading: tú
+  zh: 稻。
+  en: Rice.
+  usage:
+    - { passage: shijing-279, lemma: 多稌亦 }
+- head: 拚
+  reading: fèn
+  zh: 掃除席前。
+  en: To sweep before the mats.
+  usage:
+    - { passage: liji-018, lemma: 曰拚拚 }
+- head: 拚
+  reading: fān
+  zh: 通「翻」，飛動。
+  en: To take wing (for 翻).
+  usage:
+    - { passage: shijing-289, lemma: 蟲拚飛 }
+- head: 驛
+  reading: yì
+  zh: 「驛驛」，接連生出；龜兆斷續之象。
+  en: In 驛驛, sprouting in succession; a broken pattern of divination cracks.
+  usage:
+    - { passage: shijing-290, lemma: 驛驛 }
+    - { passage: shujing-032, lemma: 曰驛曰 }
+- head: 胄
+  reading: zhòu
+  zh: 後裔，嫡子；頭盔。
+  en: Descendant, heir; helmet.
+  usage:
+    - { passage: shujing-002, lemma: 教胄子 }
+    - { passage: shijing-300, lemma: 貝胄朱 }
+- head: 勢
+  reading: shì
+  zh: 形勢；權勢。
+  en: Lay of the land; power.
+  usage:
+    - { passage: zhouyi-002, lemma: 地勢坤 }
+    - { passage: shujing-049, lemma: 依勢作 }
+- head: 鉅
+  reading: jù
+  zh: 大；「鉅橋」，紂的糧倉。
+  en: Great; in 鉅橋, the granary of Zhòu.
+  usage:
+    - { passage: liji-039, lemma: 創鉅者 }
+    - { passage: shujing-031, lemma: 發鉅橋 }
+- head: 脣
+  reading: chún
+  zh: 嘴唇。
+  en: Lips.
+  usage:
+    - { passage: zuo-074, lemma: 依脣亡 }
+- head: 輾
+  reading: zhǎn
+  zh: 「輾轉」，翻來覆去。
+  en: In 輾轉, to toss and turn.
+  usage:
+    - { passage: shijing-001, lemma: 哉輾轉 }
+- head: 嵬
+  reading: wéi
+  zh: 「崔嵬」，高峻的山。
+  en: In 崔嵬, a craggy height.
+  usage:
+    - { passage: shijing-003, lemma: 崔嵬我 }
+- head: 痡
+  reading: pū
+  zh: 疲病；使受苦。
+  en: Exhausted; to afflict.
+  usage:
+    - { passage: shijing-003, lemma: 僕痡矣 }
+    - { passage: shujing-029, lemma: 毒痡四 }
+- head: 蕡
+  reading: fén
+  zh: 果實肥大；麻子。
+  en: Plump, of fruit; hemp seed.
+  usage:
+    - { passage: shijing-006, lemma: 有蕡其 }
+    - { passage: liji-013, lemma: 麥蕡稻 }
+- head: 蔞
+  reading: lóu
+  zh: 蔞蒿。
+  en: Water mugwort.
+  usage:
+    - { passage: shijing-009, lemma: 其蔞 }
+- head: 蔞
+  reading: liǔ
+  zh: 通「柳」，柩車的帷飾。
+  en: A hearse canopy (for 柳).
+  usage:
+    - { passage: liji-004, lemma: 設蔞翣 }
+- head: 蕨
+  reading: jué
+  zh: 蕨菜。
+  en: Bracken.
+  usage:
+    - { passage: shijing-014, lemma: 其蕨 }
+- head: 茇
+  reading: bá
+  zh: 在草野中住宿。
+  en: To camp in the open.
+  usage:
+    - { passage: shijing-016, lemma: 所茇 }
+- head: 襛
+  reading: nóng
+  zh: 繁盛豔麗。
+  en: Gorgeous.
+  usage:
+    - { passage: shijing-024, lemma: 彼襛矣 }
+- head: 豝
+  reading: bā
+  zh: 母豬。
+  en: A sow.
+  usage:
+    - { passage: shijing-025, lemma: 五豝 }
+- head: 浪
+  reading: làng
+  zh: 放蕩。
+  en: Wanton.
+  usage:
+    - { passage: shijing-030, lemma: 謔浪笑 }
+- head: 浪
+  reading: láng
+  zh: 「滄浪」，漢水的一段。
+  en: In 滄浪, a stretch of the Han River.
+  usage:
+    - { passage: shujing-006, lemma: 滄浪之 }
+- head: 忮
+  reading: zhì
+  zh: 嫉恨，傷害。
+  en: To be spiteful.
+  usage:
+    - { passage: shijing-033, lemma: 不忮不 }
+- head: 俁
+  reading: yǔ
+  zh: 「俁俁」，魁梧。
+  en: In 俁俁, tall and strong.
+  usage:
+    - { passage: shijing-038, lemma: 人俁俁 }
+- head: 舝
+  reading: xiá
+  zh: 同「轄」，車軸端的鍵。
+  en: Linchpin (same as 轄).
+  usage:
+    - { passage: shijing-218, lemma: 之舝兮 }
+- head: 埤
+  reading: pí
+  zh: 增加。
+  en: To heap on.
+  usage:
+    - { passage: shijing-040, lemma: 一埤益 }
+- head: 躕
+  reading: chú
+  zh: 「踟躕」，徘徊。
+  en: In 踟躕, to pace hesitantly.
+  usage:
+    - { passage: shijing-042, lemma: 踟躕 }
+- head: 篨
+  reading: chú
+  zh: 「籧篨」，不能俯身的人，一說蟾蜍。
+  en: In 籧篨, one who cannot bend, or a toad.
+  usage:
+    - { passage: shijing-043, lemma: 籧篨不 }
+- head: 網
+  reading: wǎng
+  zh: 網。
+  en: A net.
+  usage:
+    - { passage: shijing-043, lemma: 魚網之 }
+- head: 玼
+  reading: cǐ
+  zh: 鮮豔。
+  en: Resplendent.
+  usage:
+    - { passage: shijing-047, lemma: 玼兮 }
+- head: 揥
+  reading: tì
+  zh: 搔頭的簪。
+  en: A hairpin.
+  usage:
+    - { passage: shijing-107, lemma: 象揥 }
+- head: 琇
+  reading: xiù
+  zh: 似玉的美石。
+  en: A jadelike stone.
+  usage:
+    - { passage: shijing-055, lemma: 耳琇瑩 }
+- head: 濊
+  reading: huò
+  zh: 「濊濊」，撒網入水聲。
+  en: In 濊濊, the splash of nets.
+  usage:
+    - { passage: shijing-057, lemma: 罛濊濊 }
+- head: 朅
+  reading: qiè
+  zh: 威武健壯。
+  en: Martial.
+  usage:
+    - { passage: shijing-062, lemma: 兮朅兮 }
+- head: 竿
+  reading: gān
+  zh: 竹竿。
+  en: A bamboo pole.
+  usage:
+    - { passage: shijing-059, lemma: 竹竿以 }
+- head: 檜
+  reading: guì
+  zh: 圓柏；棺上的裝飾。
+  en: Juniper; a coffin ornament.
+  usage:
+    - { passage: shijing-059, lemma: 滺檜楫 }
+    - { passage: zuo-155, lemma: 翰檜 }
+- head: 悸
+  reading: jì
+  zh: 衣帶下垂擺動。
+  en: Swaying, of a sash.
+  usage:
+    - { passage: shijing-060, lemma: 容兮遂兮垂帶悸兮 }
+- head: 杲
+  reading: gǎo
+  zh: 「杲杲」，日光明亮。
+  en: In 杲杲, shining brightly.
+  usage:
+    - { passage: shijing-062, lemma: 雨杲杲 }
+- head: 琚
+  reading: jū
+  zh: 佩玉名。
+  en: A pendant jade.
+  usage:
+    - { passage: shijing-064, lemma: 瓊琚 }
+- head: 穗
+  reading: suì
+  zh: 穀穗。
+  en: An ear of grain.
+  usage:
+    - { passage: shijing-065, lemma: 之穗 }
+- head: 嘅
+  reading: kǎi
+  zh: 嘆息貌。
+  en: Sighing.
+  usage:
+    - { passage: shijing-069, lemma: 離嘅其 }
+- head: 吪
+  reading: é
+  zh: 動；感化。
+  en: To stir; to transform.
+  usage:
+    - { passage: shijing-070, lemma: 無吪 }
+    - { passage: shijing-157, lemma: 是吪 }
+- head: 啍
+  reading: tūn
+  zh: 「啍啍」，車行沉重緩慢。
+  en: In 啍啍, lumbering.
+  usage:
+    - { passage: shijing-073, lemma: 車啍啍 }
+- head: 餐
+  reading: cān
+  zh: 吃飯。
+  en: To eat.
+  usage:
+    - { passage: shijing-112, lemma: 素餐兮 }
+- head: 瀟
+  reading: xiāo
+  zh: 「瀟瀟」，風雨急驟。
+  en: In 瀟瀟, driving, of wind and rain.
+  usage:
+    - { passage: shijing-090, lemma: 雨瀟瀟 }
+- head: 闥
+  reading: tà
+  zh: 門內。
+  en: The space inside a door.
+  usage:
+    - { passage: shijing-099, lemma: 我闥兮 }
+- head: 鞹
+  reading: kuò
+  zh: 去毛的獸皮。
+  en: Hide with the hair removed.
+  usage:
+    - { passage: shijing-105, lemma: 朱鞹 }
+- head: 廛
+  reading: chán
+  zh: 一戶的田宅，一說禾束；市中貨棧。
+  en: A household’s plot, or a sheaf; a market stall.
+  usage:
+    - { passage: shijing-112, lemma: 百廛兮 }
+    - { passage: liji-005, lemma: 市廛而 }
+- head: 栲
+  reading: kǎo
+  zh: 山樗。
+  en: Mountain ailanthus.
+  usage:
+    - { passage: shijing-115, lemma: 有栲隰 }
+- head: 粼
+  reading: lín
+  zh: 「粼粼」，清澈。
+  en: In 粼粼, clear and sparkling.
+  usage:
+    - { passage: shijing-116, lemma: 石粼粼 }
+- head: 踽
+  reading: jǔ
+  zh: 「踽踽」，孤獨行走。
+  en: In 踽踽, walking alone.
+  usage:
+    - { passage: shijing-119, lemma: 行踽踽 }
+- head: 蘞
+  reading: liǎn
+  zh: 蔓生的野草。
+  en: A wild creeper.
+  usage:
+    - { passage: shijing-124, lemma: 楚蘞蔓 }
+- head: 茵
+  reading: yīn
+  zh: 坐墊。
+  en: A cushion.
+  usage:
+    - { passage: shijing-128, lemma: 文茵暢 }
+- head: 值
+  reading: zhí
+  zh: 持。
+  en: To hold.
+  usage:
+    - { passage: shijing-136, lemma: 夏值其 }
+- head: 婆
+  reading: pó
+  zh: 「婆娑」，盤旋起舞。
+  en: In 婆娑, to whirl in dance.
+  usage:
+    - { passage: shijing-137, lemma: 子婆娑 }
+- head: 侜
+  reading: zhōu
+  zh: 欺騙。
+  en: To deceive.
+  usage:
+    - { passage: shijing-142, lemma: 誰侜予 }
+- head: 悁
+  reading: yuān
+  zh: 「悁悁」，憂悶。
+  en: In 悁悁, dejected.
+  usage:
+    - { passage: shijing-145, lemma: 心悁悁 }
+- head: 慱
+  reading: tuán
+  zh: 「慱慱」，憂苦。
+  en: In 慱慱, grieving.
+  usage:
+    - { passage: shijing-147, lemma: 心慱慱 }
+- head: 稂
+  reading: láng
+  zh: 害禾的雜草。
+  en: A weed among grain.
+  usage:
+    - { passage: shijing-212, lemma: 不稂不 }
+- head: 租
+  reading: zū
+  zh: 墊巢的茅草，一說積聚；徵稅。
+  en: Nest straw, or to gather; to tax.
+  usage:
+    - { passage: shijing-155, lemma: 蓄租予 }
+    - { passage: liji-014, lemma: 不租山 }
+- head: 翛
+  reading: xiāo
+  zh: 「翛翛」，羽毛枯敝。
+  en: In 翛翛, bedraggled.
+  usage:
+    - { passage: shijing-155, lemma: 尾翛翛 }
+- head: 蜎
+  reading: yuān
+  zh: 「蜎蜎」，蟲蠕動。
+  en: In 蜎蜎, wriggling.
+  usage:
+    - { passage: shijing-156, lemma: 蜎蜎 }
+- head: 熠
+  reading: yì
+  zh: 「熠燿」，閃光，螢火。
+  en: In 熠燿, glimmering, or fireflies.
+  usage:
+    - { passage: shijing-156, lemma: 飛熠燿 }
+    - { passage: shijing-156, lemma: 場熠燿 }
+- head: 駁
+  reading: bó
+  zh: 馬毛色不純。
+  en: Piebald.
+  usage:
+    - { passage: shijing-156, lemma: 皇駁其 }
+- head: 諗
+  reading: shěn
+  zh: 思念，告知；規諫。
+  en: To think of, tell; to admonish.
+  usage:
+    - { passage: shijing-162, lemma: 來諗 }
+    - { passage: zuo-067, lemma: 伯諗周 }
+- head: 諏
+  reading: zōu
+  zh: 諮詢。
+  en: To consult.
+  usage:
+    - { passage: shijing-163, lemma: 咨諏 }
+- head: 鬩
+  reading: xì
+  zh: 爭吵。
+  en: To quarrel.
+  usage:
+    - { passage: shijing-164, lemma: 弟鬩于 }
+- head: 酤
+  reading: gū
+  zh: 酒，一夜釀成的酒；一說買酒。
+  en: Wine, overnight brew; also read as to buy wine.
+  usage:
+    - { passage: shijing-302, lemma: 清酤賚 }
+    - { passage: shijing-165, lemma: 酒酤我 }
+- head: 騫
+  reading: qiān
+  zh: 虧損。
+  en: To be impaired.
+  usage:
+    - { passage: shijing-166, lemma: 不騫不 }
+- head: 痯
+  reading: guǎn
+  zh: 「痯痯」，疲憊。
+  en: In 痯痯, weary.
+  usage:
+    - { passage: shijing-169, lemma: 牡痯痯 }
+- head: 鰋
+  reading: yǎn
+  zh: 鯰魚。
+  en: Catfish.
+  usage:
+    - { passage: shijing-170, lemma: 罶鰋鯉 }
+- head: 汕
+  reading: shàn
+  zh: 用抄網捕魚；「汕汕」，一說魚游貌。
+  en: To fish with a scoop net; 汕汕 is also read as swimming.
+  usage:
+    - { passage: shijing-171, lemma: 然汕汕 }
+- head: 佶
+  reading: jí
+  zh: 健壯整齊。
+  en: Strong and well matched.
+  usage:
+    - { passage: shijing-177, lemma: 既佶既 }
+- head: 闐
+  reading: tián
+  zh: 「闐闐」，鼓聲，軍勢盛大。
+  en: In 闐闐, thundering.
+  usage:
+    - { passage: shijing-178, lemma: 旅闐闐 }
+- head: 麌
+  reading: yǔ
+  zh: 「麌麌」，鹿成群。
+  en: In 麌麌, thronging, of deer.
+  usage:
+    - { passage: shijing-180, lemma: 鹿麌麌 }
+- head: 晣
+  reading: zhé
+  zh: 「晣晣」，明亮。
+  en: In 晣晣, bright.
+  usage:
+    - { passage: shijing-182, lemma: 燎晣晣 }
+- head: 犉
+  reading: chún
+  zh: 黑唇黃牛，一說七尺大牛。
+  en: A tawny ox with black lips, or a very large ox.
+  usage:
+    - { passage: shijing-190, lemma: 其犉 }
+- head: 犉
+  reading: rún
+  zh: 黑唇黃牛。
+  en: A tawny ox with black lips.
+  usage:
+    - { passage: shijing-291, lemma: 時犉牡 }
+- head: 惔
+  reading: tán
+  zh: 火燒。
+  en: To burn.
+  usage:
+    - { passage: shijing-191, lemma: 如惔不 }
+- head: 痒
+  reading: yǎng
+  zh: 病，受害。
+  en: Sick, blighted.
+  usage:
+    - { passage: shijing-192, lemma: 以痒 }
+    - { passage: shijing-257, lemma: 卒痒 }
+- head: 佌
+  reading: cǐ
+  zh: 「佌佌」，卑小。
+  en: In 佌佌, petty.
+  usage:
+    - { passage: shijing-192, lemma: 佌佌 }
+- head: 羨
+  reading: xiàn
+  zh: 貪慕；富餘。
+  en: To covet; surplus.
+  usage:
+    - { passage: shijing-241, lemma: 歆羨誕 }
+    - { passage: shijing-193, lemma: 有羨我 }
+- head: 蠃
+  reading: luǒ
+  zh: 螺；「蜾蠃」，細腰蜂。
+  en: Snail; in 蜾蠃, potter wasp.
+  usage:
+    - { passage: zhouyi-067, lemma: 為蠃為 }
+    - { passage: shijing-196, lemma: 蜾蠃負 }
+- head: 擣
+  reading: dǎo
+  zh: 捶搗。
+  en: To pound.
+  usage:
+    - { passage: liji-013, lemma: 擣珍 }
+- head: 掎
+  reading: jǐ
+  zh: 從旁或從後拉住。
+  en: To pull from the side or behind.
+  usage:
+    - { passage: zuo-195, lemma: 戎掎之 }
+- head: 餤
+  reading: tán
+  zh: 增進。
+  en: To be fed, grow.
+  usage:
+    - { passage: shijing-198, lemma: 用餤 }
+- head: 鞙
+  reading: xuàn
+  zh: 「鞙鞙」，佩玉長垂貌。
+  en: In 鞙鞙, dangling, of pendants.
+  usage:
+    - { passage: shijing-203, lemma: 鞙鞙 }
+- head: 簸
+  reading: bǒ
+  zh: 揚去穀糠。
+  en: To winnow.
+  usage:
+    - { passage: shijing-203, lemma: 以簸揚 }
+- head: 疧
+  reading: qí
+  zh: 憂病。
+  en: Ill with grief.
+  usage:
+    - { passage: shijing-229, lemma: 我疧兮 }
+- head: 湝
+  reading: jiē
+  zh: 「湝湝」，水流盛。
+  en: In 湝湝, flowing strongly.
+  usage:
+    - { passage: shijing-208, lemma: 水湝湝 }
+- head: 妥
+  reading: tuǒ
+  zh: 使安坐。
+  en: To seat at ease.
+  usage:
+    - { passage: shijing-209, lemma: 以妥以 }
+- head: 畇
+  reading: yún
+  zh: 「畇畇」，田地墾闢平整。
+  en: In 畇畇, cleared and level.
+  usage:
+    - { passage: shijing-210, lemma: 畇畇 }
+- head: 彧
+  reading: yù
+  zh: 「彧彧」，茂盛。
+  en: In 彧彧, luxuriant.
+  usage:
+    - { passage: shijing-210, lemma: 稷彧彧 }
+- head: 薿
+  reading: nǐ
+  zh: 「薿薿」，茂盛。
+  en: In 薿薿, thriving.
+  usage:
+    - { passage: shijing-211, lemma: 稷薿薿 }
+- head: 穧
+  reading: jì
+  zh: 割下未收的禾把。
+  en: Cut sheaves left in the field.
+  usage:
+    - { passage: shijing-212, lemma: 斂穧 }
+- head: 琫
+  reading: běng
+  zh: 刀鞘上端的飾物。
+  en: The upper ornament of a scabbard.
+  usage:
+    - { passage: shijing-213, lemma: 鞞琫有 }
+- head: 蔦
+  reading: niǎo
+  zh: 寄生在樹上的植物。
+  en: Mistletoe.
+  usage:
+    - { passage: shijing-217, lemma: 蔦與 }
+- head: 怲
+  reading: bǐng
+  zh: 「怲怲」，憂愁深重。
+  en: In 怲怲, deeply anxious.
+  usage:
+    - { passage: shijing-217, lemma: 心怲怲 }
+- head: 怭
+  reading: bì
+  zh: 「怭怭」，輕慢。
+  en: In 怭怭, indecorous.
+  usage:
+    - { passage: shijing-220, lemma: 儀怭怭 }
+- head: 傞
+  reading: suō
+  zh: 「傞傞」，醉舞不止。
+  en: In 傞傞, dancing on drunkenly.
+  usage:
+    - { passage: shijing-220, lemma: 舞傞傞 }
+- head: 瀌
+  reading: biāo
+  zh: 「瀌瀌」，雪大。
+  en: In 瀌瀌, falling thickly.
+  usage:
+    - { passage: shijing-223, lemma: 雪瀌瀌 }
+- head: 瘵
+  reading: zhài
+  zh: 病，禍害。
+  en: To suffer; harm.
+  usage:
+    - { passage: shijing-264, lemma: 其瘵 }
+- head: 懆
+  reading: cǎo
+  zh: 「懆懆」，憂愁不安。
+  en: In 懆懆, troubled.
+  usage:
+    - { passage: shijing-229, lemma: 子懆懆 }
+- head: 騵
+  reading: yuán
+  zh: 白腹的紅馬。
+  en: A bay horse with a white belly.
+  usage:
+    - { passage: shijing-236, lemma: 駟騵彭 }
+- head: 版
+  reading: bǎn
+  zh: 築牆的夾板。
+  en: Boards for ramming earth walls.
+  usage:
+    - { passage: shijing-237, lemma: 縮版以 }
+- head: 峨
+  reading: é
+  zh: 「峨峨」，莊嚴盛大。
+  en: In 峨峨, stately.
+  usage:
+    - { passage: shijing-238, lemma: 璋峨峨 }
+- head: 廓
+  reading: kuò
+  zh: 廣大；空虛。
+  en: Wide; empty.
+  usage:
+    - { passage: shijing-241, lemma: 式廓 }
+    - { passage: liji-003, lemma: 而廓然 }
+- head: 剔
+  reading: tī
+  zh: 剪除；剖割。
+  en: To prune away; to cut open.
+  usage:
+    - { passage: shijing-241, lemma: 之剔之 }
+    - { passage: shujing-027, lemma: 刳剔孕 }
+- head: 阮
+  reading: ruǎn
+  zh: 古國名。
+  en: An ancient state.
+  usage:
+    - { passage: shijing-241, lemma: 侵阮徂 }
+- head: 禡
+  reading: mà
+  zh: 軍隊在駐地舉行的祭祀。
+  en: A sacrifice by an army on campaign.
+  usage:
+    - { passage: liji-005, lemma: 禰禡於 }
+- head: 鏞
+  reading: yōng
+  zh: 大鐘。
+  en: A great bell.
+  usage:
+    - { passage: shijing-242, lemma: 維鏞 }
+- head: 穟
+  reading: suì
+  zh: 「穟穟」，禾穗美盛。
+  en: In 穟穟, rich in ears.
+  usage:
+    - { passage: shijing-245, lemma: 役穟穟 }
+- head: 秠
+  reading: pī
+  zh: 一殼二米的黑黍。
+  en: Black millet with two grains to a husk.
+  usage:
+    - { passage: shijing-245, lemma: 維秠維 }
+- head: 鍛
+  reading: duàn
+  zh: 錘打；砧石。
+  en: To forge; an anvil stone.
+  usage:
+    - { passage: shujing-057, lemma: 矢鍛乃 }
+    - { passage: shijing-250, lemma: 取鍛 }
+- head: 繾
+  reading: qiǎn
+  zh: 「繾綣」，緊隨不離，糾纏。
+  en: In 繾綣, clinging closely.
+  usage:
+    - { passage: zuo-274, lemma: 無繾綣 }
+- head: 熇
+  reading: hè
+  zh: 「熇熇」，火勢熾盛。
+  en: In 熇熇, blazing.
+  usage:
+    - { passage: shijing-254, lemma: 將熇熇 }
+- head: 逷
+  reading: tì
+  zh: 遠；驅逐使遠。
+  en: Distant; to drive away.
+  usage:
+    - { passage: zuo-195, lemma: 離逷 }
+    - { passage: shijing-256, lemma: 用逷蠻 }
+- head: 荓
+  reading: píng
+  zh: 使；「荓蜂」，牽引，一說招惹蜂。
+  en: To cause; in 荓蜂, to lead astray, or to provoke wasps.
+  usage:
+    - { passage: shijing-257, lemma: 心荓云 }
+    - { passage: shijing-289, lemma: 予荓蜂 }
+- head: 瘨
+  reading: diān
+  zh: 降災，使病苦。
+  en: To afflict.
+  usage:
+    - { passage: shijing-258, lemma: 寧瘨我 }
+- head: 喉
+  reading: hóu
+  zh: 咽喉。
+  en: Throat.
+  usage:
+    - { passage: shijing-260, lemma: 之喉舌 }
+- head: 到
+  reading: dào
+  zh: 到達；人名。
+  en: To reach; a personal name.
+  usage:
+    - { passage: shijing-261, lemma: 不到 }
+    - { passage: zuo-199, lemma: 屈到為 }
+- head: 貓
+  reading: māo
+  zh: 貓，山貓。
+  en: Cat, wildcat.
+  usage:
+    - { passage: liji-012, lemma: 迎貓為 }
+    - { passage: shijing-261, lemma: 有貓有 }
+- head: 貶
+  reading: biǎn
+  zh: 減損；降黜。
+  en: To reduce; to demote.
+  usage:
+    - { passage: zuo-091, lemma: 郭貶食 }
+    - { passage: shijing-265, lemma: 孔貶 }
+- head: 銍
+  reading: zhì
+  zh: 短鐮；割下的禾穗。
+  en: A sickle; cut ears of grain.
+  usage:
+    - { passage: shijing-276, lemma: 觀銍艾 }
+    - { passage: shujing-006, lemma: 納銍三 }
+- head: 鈴
+  reading: líng
+  zh: 旗上的鈴。
+  en: A small bell on a banner.
+  usage:
+    - { passage: shijing-283, lemma: 和鈴央 }
+- head: 判
+  reading: pàn
+  zh: 分開，分散。
+  en: To divide, scatter.
+  usage:
+    - { passage: zuo-035, lemma: 始判 }
+- head: 挃
+  reading: zhì
+  zh: 「挃挃」，割禾聲。
+  en: In 挃挃, the swish of reaping.
+  usage:
+    - { passage: shijing-291, lemma: 之挃挃 }
+- head: 鑠
+  reading: shuò
+  zh: 輝煌。
+  en: Glorious.
+  usage:
+    - { passage: shijing-293, lemma: 於鑠王 }
+- head: 搜
+  reading: sōu
+  zh: 箭眾多，一說疾飛聲；「渠搜」，西方部族。
+  en: Many or whizzing, of arrows; in 渠搜, a western people.
+  usage:
+    - { passage: shijing-299, lemma: 其搜 }
+    - { passage: shujing-006, lemma: 渠搜西 }
+- head: 蘖
+  reading: niè
+  zh: 樹樁上生的新芽。
+  en: A shoot from a stump.
+  usage:
+    - { passage: shujing-018, lemma: 由蘖天 }
+- head: 曆
+  reading: lì
+  zh: 推算日月運行；曆法。
+  en: To calculate celestial motions; the calendar.
+  usage:
+    - { passage: shujing-001, lemma: 天曆象 }
+    - { passage: shujing-032, lemma: 曰曆數 }
+- head: 逭
+  reading: huàn
+  zh: 逃避。
+  en: To escape.
+  usage:
+    - { passage: shujing-015, lemma: 可逭 }
+- head: 胖
+  reading: pàn
+  zh: 脅側的薄肉。
+  en: Flank meat.
+  usage:
+    - { passage: liji-013, lemma: 鴞胖舒 }
+- head: 胖
+  reading: pán
+  zh: 安舒。
+  en: At ease.
+  usage:
+    - { passage: liji-043, lemma: 體胖故 }
+- head: 掉
+  reading: diào
+  zh: 擺動；整理。
+  en: To wag; to adjust.
+  usage:
+    - { passage: zuo-253, lemma: 不掉君 }
+    - { passage: zuo-143, lemma: 馬掉鞅 }
+- head: 棋
+  reading: qí
+  zh: 棋子。
+  en: A game piece.
+  usage:
+    - { passage: zuo-214, lemma: 舉棋不 }
+- head: 砠
+  reading: jū
+  zh: 有土的石山。
+  en: A rocky hill topped with earth.
+  usage:
+    - { passage: shijing-003, lemma: 彼砠矣 }
+- head: 袺
+  reading: jié
+  zh: 提起衣襟兜物。
+  en: To carry in a held-up skirt.
+  usage:
+    - { passage: shijing-008, lemma: 言袺之 }
+- head: 湘
+  reading: xiāng
+  zh: 烹煮。
+  en: To boil.
+  usage:
+    - { passage: shijing-015, lemma: 以湘之 }
+- head: 浥
+  reading: yì
+  zh: 「厭浥」，濕潤。
+  en: In 厭浥, soaking wet.
+  usage:
+    - { passage: shijing-017, lemma: 厭浥行 }
+- head: 緎
+  reading: yù
+  zh: 皮裘的縫，一說絲數。
+  en: A seam in furs, or a count of threads.
+  usage:
+    - { passage: shijing-018, lemma: 五緎 }
+- head: 麕
+  reading: jūn
+  zh: 獐子。
+  en: Water deer.
+  usage:
+    - { passage: shijing-023, lemma: 死麕白 }
+- head: 訧
+  reading: yóu
+  zh: 過失。
+  en: A fault.
+  usage:
+    - { passage: shijing-027, lemma: 無訧兮 }
+- head: 佇
+  reading: zhù
+  zh: 久立。
+  en: To stand for a long time.
+  usage:
+    - { passage: shijing-028, lemma: 及佇立 }
+- head: 鏜
+  reading: tāng
+  zh: 鼓聲。
+  en: The boom of a drum.
+  usage:
+    - { passage: shijing-031, lemma: 其鏜踊 }
+- head: 鷕
+  reading: yǎo
+  zh: 雌雉的叫聲。
+  en: The call of a hen pheasant.
+  usage:
+    - { passage: shijing-034, lemma: 有鷕雉 }
+- head: 薺
+  reading: jì
+  zh: 薺菜。
+  en: Shepherd’s purse.
+  usage:
+    - { passage: shijing-035, lemma: 如薺 }
+- head: 售
+  reading: shòu
+  zh: 賣出。
+  en: To be sold.
+  usage:
+    - { passage: shijing-035, lemma: 不售 }
+- head: 讁
+  reading: zhé
+  zh: 責備。
+  en: To reproach.
+  usage:
+    - { passage: shijing-040, lemma: 徧讁我 }
+- head: 煒
+  reading: wěi
+  zh: 紅而有光。
+  en: Glowing red.
+  usage:
+    - { passage: shijing-042, lemma: 有煒說 }
+- head: 珈
+  reading: jiā
+  zh: 簪上的玉飾。
+  en: Jade ornaments on a hairpin.
+  usage:
+    - { passage: shijing-047, lemma: 六珈 }
+- head: 紲
+  reading: xiè
+  zh: 「紲袢」，暑天的貼身衣。
+  en: In 紲袢, a summer undergarment.
+  usage:
+    - { passage: shijing-047, lemma: 是紲袢 }
+- head: 媛
+  reading: yuàn
+  zh: 美女。
+  en: A beauty.
+  usage:
+    - { passage: shijing-047, lemma: 之媛也 }
+- head: 騋
+  reading: lái
+  zh: 七尺以上的馬。
+  en: A horse over seven feet tall.
+  usage:
+    - { passage: shijing-050, lemma: 淵騋牝 }
+- head: 蝀
+  reading: dōng
+  zh: 「蝃蝀」，虹。
+  en: In 蝃蝀, rainbow.
+  usage:
+    - { passage: shijing-051, lemma: 蝃蝀在 }
+- head: 較
+  reading: jué
+  zh: 車廂兩旁的扶手。
+  en: The side rails of a chariot.
+  usage:
+    - { passage: shijing-055, lemma: 重較兮 }
+- head: 蝤
+  reading: qiú
+  zh: 「蝤蠐」，白而長的天牛幼蟲。
+  en: In 蝤蠐, a long white tree grub.
+  usage:
+    - { passage: shijing-057, lemma: 如蝤蠐 }
+- head: 螓
+  reading: qín
+  zh: 額頭方廣的小蟬。
+  en: A small cicada with a broad forehead.
+  usage:
+    - { passage: shijing-057, lemma: 犀螓首 }
+- head: 盼
+  reading: pàn
+  zh: 眼睛黑白分明。
+  en: Clear, of eyes with distinct black and white.
+  usage:
+    - { passage: shijing-057, lemma: 目盼兮 }
+- head: 罛
+  reading: gū
+  zh: 大魚網。
+  en: A large fishnet.
+  usage:
+    - { passage: shijing-057, lemma: 施罛濊 }
+- head: 垝
+  reading: guǐ
+  zh: 毀壞。
+  en: Ruined.
+  usage:
+    - { passage: shijing-058, lemma: 彼垝垣 }
+- head: 杭
+  reading: háng
+  zh: 通「航」，渡。
+  en: To cross by water (for 航).
+  usage:
+    - { passage: shijing-061, lemma: 葦杭之 }
+- head: 塒
+  reading: shí
+  zh: 牆上鑿出的雞窩。
+  en: A roost cut in a wall.
+  usage:
+    - { passage: shijing-066, lemma: 于塒 }
+- head: 罦
+  reading: fú
+  zh: 有機關的捕鳥網。
+  en: A spring net for birds.
+  usage:
+    - { passage: shijing-070, lemma: 于罦 }
+- head: 璊
+  reading: mén
+  zh: 紅色的玉。
+  en: Red jade.
+  usage:
+    - { passage: shijing-073, lemma: 如璊 }
+- head: 蓆
+  reading: xí
+  zh: 寬大。
+  en: Ample.
+  usage:
+    - { passage: shijing-075, lemma: 之蓆兮 }
+- head: 魗
+  reading: chǒu
+  zh: 嫌棄。
+  en: To spurn.
+  usage:
+    - { passage: shijing-081, lemma: 我魗兮 }
+- head: 闍
+  reading: dū
+  zh: 城門上的臺。
+  en: A gate tower.
+  usage:
+    - { passage: shijing-093, lemma: 闉闍有 }
+- head: 漙
+  reading: tuán
+  zh: 露水多。
+  en: Heavy, of dew.
+  usage:
+    - { passage: shijing-094, lemma: 露漙兮 }
+- head: 儇
+  reading: xuān
+  zh: 敏捷。
+  en: Nimble.
+  usage:
+    - { passage: shijing-097, lemma: 我儇兮 }
+- head: 鋂
+  reading: méi
+  zh: 一大環套兩小環。
+  en: A large ring holding two small ones.
+  usage:
+    - { passage: shijing-103, lemma: 重鋂其 }
+- head: 襋
+  reading: jí
+  zh: 衣領。
+  en: Collar.
+  usage:
+    - { passage: shijing-107, lemma: 之襋之 }
+- head: 藚
+  reading: xù
+  zh: 澤瀉。
+  en: Water plantain.
+  usage:
+    - { passage: shijing-108, lemma: 其藚 }
+- head: 屺
+  reading: qǐ
+  zh: 無草木的山，一說有草木。
+  en: A bare hill; also read as a wooded one.
+  usage:
+    - { passage: shijing-110, lemma: 彼屺兮 }
+- head: 襮
+  reading: bó
+  zh: 繡花衣領。
+  en: An embroidered collar.
+  usage:
+    - { passage: shijing-116, lemma: 朱襮從 }
+- head: 驖
+  reading: tiě
+  zh: 赤黑色的馬。
+  en: An iron-black horse.
+  usage:
+    - { passage: shijing-127, lemma: 駟驖孔 }
+- head: 楘
+  reading: mù
+  zh: 纏在車轅上的皮飾。
+  en: Leather bands on a chariot pole.
+  usage:
+    - { passage: shijing-128, lemma: 五楘梁 }
+- head: 觼
+  reading: jué
+  zh: 繫韁繩的有舌環。
+  en: A buckle for reins.
+  usage:
+    - { passage: shijing-128, lemma: 以觼軜 }
+- head: 厹
+  reading: qiú
+  zh: 「厹矛」，三棱矛。
+  en: In 厹矛, a three-edged spear.
+  usage:
+    - { passage: shijing-128, lemma: 群厹矛 }
+- head: 緄
+  reading: gǔn
+  zh: 繩。
+  en: Cord.
+  usage:
+    - { passage: shijing-128, lemma: 閉緄縢 }
+- head: 駮
+  reading: bó
+  zh: 樹皮斑駁的梓榆，舊說為猛獸。
+  en: An elm with mottled bark; traditionally a fierce beast.
+  usage:
+    - { passage: shijing-132, lemma: 六駮 }
+- head: 荍
+  reading: qiáo
+  zh: 錦葵。
+  en: Mallow flower.
+  usage:
+    - { passage: shijing-137, lemma: 如荍貽 }
+- head: 甓
+  reading: pì
+  zh: 磚。
+  en: Brick.
+  usage:
+    - { passage: shijing-142, lemma: 有甓邛 }
+- head: 懰
+  reading: liǔ
+  zh: 美好。
+  en: Lovely.
+  usage:
+    - { passage: shijing-143, lemma: 人懰兮 }
+- head: 慅
+  reading: cǎo
+  zh: 憂愁不安。
+  en: Troubled.
+  usage:
+    - { passage: shijing-143, lemma: 心慅兮 }
+- head: 萏
+  reading: dàn
+  zh: 「菡萏」，荷花。
+  en: In 菡萏, lotus flower.
+  usage:
+    - { passage: shijing-145, lemma: 菡萏 }
+- head: 嘌
+  reading: piāo
+  zh: 疾行顛簸。
+  en: Jolting along.
+  usage:
+    - { passage: shijing-149, lemma: 車嘌兮 }
+- head: 祋
+  reading: duì
+  zh: 殳，杖類兵器。
+  en: A battle staff.
+  usage:
+    - { passage: shijing-151, lemma: 與祋 }
+- head: 鵙
+  reading: jú
+  zh: 伯勞鳥。
+  en: Shrike.
+  usage:
+    - { passage: shijing-154, lemma: 鳴鵙八 }
+- head: 豜
+  reading: jiān
+  zh: 三歲的大豬，大獸。
+  en: A three-year-old boar; large game.
+  usage:
+    - { passage: shijing-154, lemma: 獻豜于 }
+- head: 薁
+  reading: yù
+  zh: 野葡萄。
+  en: Wild grape.
+  usage:
+    - { passage: shijing-154, lemma: 及薁七 }
+- head: 凌
+  reading: líng
+  zh: 冰；「凌陰」，冰窖。
+  en: Ice; in 凌陰, an icehouse.
+  usage:
+    - { passage: shijing-154, lemma: 于凌陰 }
+- head: 据
+  reading: jū
+  zh: 「拮据」，手操勞而僵。
+  en: In 拮据, cramped with toil.
+  usage:
+    - { passage: shijing-155, lemma: 拮据予 }
+- head: 蠨
+  reading: xiāo
+  zh: 「蠨蛸」，長腳蜘蛛。
+  en: In 蠨蛸, a long-legged spider.
+  usage:
+    - { passage: shijing-156, lemma: 室蠨蛸 }
+- head: 畽
+  reading: tuǎn
+  zh: 「町畽」，舍旁有獸跡的空地。
+  en: In 町畽, open ground by a house, tracked by deer.
+  usage:
+    - { passage: shijing-156, lemma: 町畽鹿 }
+- head: 縭
+  reading: lí
+  zh: 新娘的佩巾。
+  en: A bride’s sash.
+  usage:
+    - { passage: shijing-156, lemma: 其縭九 }
+- head: 罭
+  reading: yù
+  zh: 「九罭」，細眼魚網。
+  en: In 九罭, a fine-meshed net.
+  usage:
+    - { passage: shijing-159, lemma: 九罭之 }
+- head: 苹
+  reading: píng
+  zh: 藾蒿。
+  en: A kind of artemisia.
+  usage:
+    - { passage: shijing-161, lemma: 之苹 }
+- head: 芩
+  reading: qín
+  zh: 蒿類野草。
+  en: A wild herb grazed by deer.
+  usage:
+    - { passage: shijing-161, lemma: 之芩 }
+- head: 藇
+  reading: xù
+  zh: 酒味美。
+  en: Fine, of wine.
+  usage:
+    - { passage: shijing-165, lemma: 有藇 }
+- head: 戩
+  reading: jiǎn
+  zh: 福。
+  en: Blessing.
+  usage:
+    - { passage: shijing-166, lemma: 爾戩穀 }
+- head: 鱧
+  reading: lǐ
+  zh: 黑魚。
+  en: Snakehead fish.
+  usage:
+    - { passage: shijing-170, lemma: 魴鱧 }
+- head: 楰
+  reading: yú
+  zh: 苦楸。
+  en: A kind of catalpa.
+  usage:
+    - { passage: shijing-172, lemma: 有楰 }
+- head: 珩
+  reading: héng
+  zh: 佩玉頂端的橫玉。
+  en: The top bar of a jade pendant.
+  usage:
+    - { passage: shijing-178, lemma: 蔥珩 }
+- head: 蹟
+  reading: jì
+  zh: 遵循正道。
+  en: To keep to the right path.
+  usage:
+    - { passage: shijing-183, lemma: 不蹟載 }
+- head: 蓫
+  reading: zhú
+  zh: 羊蹄菜。
+  en: Dock, a wild vegetable.
+  usage:
+    - { passage: shijing-188, lemma: 其蓫 }
+- head: 蓑
+  reading: suō
+  zh: 草編的雨衣。
+  en: A straw rain cape.
+  usage:
+    - { passage: shijing-190, lemma: 何蓑何 }
+- head: 酲
+  reading: chéng
+  zh: 酒後的病態。
+  en: A hangover.
+  usage:
+    - { passage: shijing-191, lemma: 如酲誰 }
+- head: 蹐
+  reading: jí
+  zh: 小步輕走。
+  en: To take tiny steps.
+  usage:
+    - { passage: shijing-192, lemma: 不蹐 }
+- head: 扤
+  reading: wù
+  zh: 搖動，摧折。
+  en: To shake.
+  usage:
+    - { passage: shijing-192, lemma: 之扤我 }
+- head: 窘
+  reading: jiǒng
+  zh: 困迫。
+  en: To be beset.
+  usage:
+    - { passage: shijing-192, lemma: 又窘陰 }
+- head: 崒
+  reading: zú
+  zh: 高峻，一說猝然。
+  en: Towering, or suddenly.
+  usage:
+    - { passage: shijing-193, lemma: 冢崒崩 }
+- head: 楀
+  reading: yǔ
+  zh: 姓氏。
+  en: A surname.
+  usage:
+    - { passage: shijing-193, lemma: 楀維 }
+- head: 噂
+  reading: zǔn
+  zh: 「噂沓」，當面聚談附和。
+  en: In 噂沓, to chat agreeably.
+  usage:
+    - { passage: shijing-193, lemma: 噂沓 }
+- head: 暬
+  reading: xiè
+  zh: 「暬御」，近侍。
+  en: In 暬御, a personal attendant.
+  usage:
+    - { passage: shijing-194, lemma: 我暬御 }
+- head: 蜾
+  reading: guǒ
+  zh: 「蜾蠃」，細腰蜂。
+  en: In 蜾蠃, potter wasp.
+  usage:
+    - { passage: shijing-196, lemma: 子蜾蠃 }
+- head: 漼
+  reading: cuǐ
+  zh: 水深。
+  en: Deep.
+  usage:
+    - { passage: shijing-197, lemma: 有漼者 }
+- head: 忖
+  reading: cǔn
+  zh: 揣度。
+  en: To surmise.
+  usage:
+    - { passage: shijing-198, lemma: 予忖度 }
+- head: 尰
+  reading: zhǒng
+  zh: 腳腫。
+  en: With swollen feet.
+  usage:
+    - { passage: shijing-198, lemma: 且尰爾 }
+- head: 靦
+  reading: tiǎn
+  zh: 面目儼然可見。
+  en: Plain to see, of a face.
+  usage:
+    - { passage: shijing-199, lemma: 有靦面 }
+- head: 饛
+  reading: méng
+  zh: 食物盛滿。
+  en: Heaped with food.
+  usage:
+    - { passage: shijing-203, lemma: 有饛簋 }
+- head: 氿
+  reading: guǐ
+  zh: 「氿泉」，側出的泉。
+  en: In 氿泉, a spring issuing sideways.
+  usage:
+    - { passage: shijing-203, lemma: 洌氿泉 }
+- head: 桋
+  reading: yí
+  zh: 赤楝，木堅可作車轂。
+  en: A hardwood tree used for wheel hubs.
+  usage:
+    - { passage: shijing-204, lemma: 杞桋 }
+- head: 譴
+  reading: qiǎn
+  zh: 責備。
+  en: To rebuke.
+  usage:
+    - { passage: shijing-207, lemma: 此譴怒 }
+- head: 霡
+  reading: mài
+  zh: 「霡霂」，小雨。
+  en: In 霡霂, drizzle.
+  usage:
+    - { passage: shijing-210, lemma: 以霡霂 }
+- head: 耔
+  reading: zǐ
+  zh: 給苗根培土。
+  en: To bank earth around roots.
+  usage:
+    - { passage: shijing-211, lemma: 或耔黍 }
+- head: 韐
+  reading: gé
+  zh: 「韎韐」，赤色皮蔽膝。
+  en: In 韎韐, a red leather apron.
+  usage:
+    - { passage: shijing-213, lemma: 韎韐有 }
+- head: 霰
+  reading: xiàn
+  zh: 雪珠。
+  en: Sleet.
+  usage:
+    - { passage: shijing-217, lemma: 維霰 }
+- head: 呶
+  reading: náo
+  zh: 喧嘩。
+  en: To brawl noisily.
+  usage:
+    - { passage: shijing-220, lemma: 載呶 }
+- head: 羖
+  reading: gǔ
+  zh: 公羊。
+  en: A ram.
+  usage:
+    - { passage: shijing-220, lemma: 童羖 }
+- head: 膍
+  reading: pí
+  zh: 厚賜。
+  en: To enrich.
+  usage:
+    - { passage: shijing-222, lemma: 祿膍之 }
+- head: 猱
+  reading: náo
+  zh: 猿猴。
+  en: Monkey.
+  usage:
+    - { passage: shijing-223, lemma: 教猱升 }
+- head: 滮
+  reading: biāo
+  zh: 「滮池」，水名，一說水流貌。
+  en: In 滮池, a stream name, or flowing pools.
+  usage:
+    - { passage: shijing-229, lemma: 滮池 }
+- head: 煁
+  reading: chén
+  zh: 可移動的爐灶。
+  en: A portable stove.
+  usage:
+    - { passage: shijing-229, lemma: 于煁 }
+- head: 扁
+  reading: biǎn
+  zh: 低平。
+  en: Low and flat.
+  usage:
+    - { passage: shijing-229, lemma: 有扁斯 }
+- head: 藎
+  reading: jìn
+  zh: 「藎臣」，進用的忠臣。
+  en: In 藎臣, loyal ministers raised to office.
+  usage:
+    - { passage: shijing-235, lemma: 之藎臣 }
+- head: 混
+  reading: kūn
+  zh: 「混夷」，西方部族。
+  en: In 混夷, the Kunyi, a western people.
+  usage:
+    - { passage: shijing-237, lemma: 混夷 }
+- head: 槱
+  reading: yǒu
+  zh: 堆柴以備焚祭。
+  en: To stack wood for a burnt offering.
+  usage:
+    - { passage: shijing-238, lemma: 之槱之 }
+- head: 椐
+  reading: jū
+  zh: 靈壽木，可作手杖。
+  en: A knotty tree used for staffs.
+  usage:
+    - { passage: shijing-241, lemma: 其椐 }
+- head: 牣
+  reading: rèn
+  zh: 充滿。
+  en: Full.
+  usage:
+    - { passage: shijing-242, lemma: 於牣魚 }
+- head: 淢
+  reading: xù
+  zh: 通「洫」，護城河。
+  en: A moat (for 洫).
+  usage:
+    - { passage: shijing-244, lemma: 伊淢作 }
+- head: 邰
+  reading: tái
+  zh: 后稷的封地。
+  en: Tai, the domain of Hou Ji.
+  usage:
+    - { passage: shijing-245, lemma: 有邰家 }
+- head: 軷
+  reading: bá
+  zh: 祭路神。
+  en: To sacrifice to the spirit of the road.
+  usage:
+    - { passage: shijing-245, lemma: 以軷 }
+- head: 臄
+  reading: jué
+  zh: 牲畜的舌或口邊肉。
+  en: Tongue or cheek meat.
+  usage:
+    - { passage: shijing-246, lemma: 脾臄或 }
+- head: 醹
+  reading: rú
+  zh: 酒味醇厚。
+  en: Rich, of wine.
+  usage:
+    - { passage: shijing-246, lemma: 維醹 }
+- head: 朗
+  reading: lǎng
+  zh: 明亮。
+  en: Bright.
+  usage:
+    - { passage: shijing-247, lemma: 高朗令 }
+- head: 潀
+  reading: cóng
+  zh: 眾水會合處。
+  en: A confluence.
+  usage:
+    - { passage: shijing-248, lemma: 在潀公 }
+- head: 餴
+  reading: fēn
+  zh: 蒸飯。
+  en: To steam grain.
+  usage:
+    - { passage: shijing-251, lemma: 以餴饎 }
+- head: 昄
+  reading: bǎn
+  zh: 廣大。
+  en: Vast.
+  usage:
+    - { passage: shijing-252, lemma: 宇昄章 }
+- head: 怓
+  reading: náo
+  zh: 「惽怓」，喧鬧作亂。
+  en: In 惽怓, rowdy.
+  usage:
+    - { passage: shijing-253, lemma: 惽怓 }
+- head: 夸
+  reading: kuā
+  zh: 「夸毗」，諂媚。
+  en: In 夸毗, to fawn.
+  usage:
+    - { passage: shijing-254, lemma: 為夸毗 }
+- head: 价
+  reading: jiè
+  zh: 善，一說披甲。
+  en: Good; also read as armored.
+  usage:
+    - { passage: shijing-254, lemma: 价人 }
+- head: 烋
+  reading: xiāo
+  zh: 「炰烋」，咆哮。
+  en: In 炰烋, to roar.
+  usage:
+    - { passage: shijing-255, lemma: 炰烋于 }
+- head: 奰
+  reading: bì
+  zh: 憤怒。
+  en: Wrath.
+  usage:
+    - { passage: shijing-255, lemma: 內奰于 }
+- head: 僤
+  reading: dàn
+  zh: 盛大。
+  en: Intense.
+  usage:
+    - { passage: shijing-257, lemma: 天僤怒 }
+- head: 贅
+  reading: zhuì
+  zh: 接連。
+  en: One after another.
+  usage:
+    - { passage: shijing-257, lemma: 具贅卒 }
+- head: 崧
+  reading: sōng
+  zh: 山高大。
+  en: Lofty.
+  usage:
+    - { passage: shijing-259, lemma: 崧高 }
+- head: 幭
+  reading: miè
+  zh: 車軾上的覆皮。
+  en: A hide cover for a chariot rail.
+  usage:
+    - { passage: shijing-261, lemma: 淺幭鞗 }
+- head: 虓
+  reading: xiāo
+  zh: 虎怒吼。
+  en: Roaring, of a tiger.
+  usage:
+    - { passage: shijing-263, lemma: 如虓虎 }
+- head: 梟
+  reading: xiāo
+  zh: 貓頭鷹，古以為惡鳥。
+  en: An owl, held to be an evil bird.
+  usage:
+    - { passage: shijing-264, lemma: 為梟為 }
+- head: 粺
+  reading: bài
+  zh: 精米。
+  en: Polished grain.
+  usage:
+    - { passage: shijing-265, lemma: 斯粺胡 }
+- head: 筦
+  reading: guǎn
+  zh: 同「管」，管樂器。
+  en: Pipes (same as 管).
+  usage:
+    - { passage: shijing-274, lemma: 磬筦將 }
+- head: 庤
+  reading: zhì
+  zh: 備好。
+  en: To make ready.
+  usage:
+    - { passage: shijing-276, lemma: 人庤乃 }
+- head: 鰷
+  reading: tiáo
+  zh: 白鰷魚。
+  en: A slender silvery fish.
+  usage:
+    - { passage: shijing-281, lemma: 鮪鰷鱨 }
+- head: 蜂
+  reading: fēng
+  zh: 蜂；「荓蜂」，一說牽引。
+  en: Wasp; 荓蜂 is also read as to lead astray.
+  usage:
+    - { passage: shijing-289, lemma: 荓蜂自 }
+- head: 嗿
+  reading: tǎn
+  zh: 眾人吃飯的聲音。
+  en: The noise of many people eating.
+  usage:
+    - { passage: shijing-290, lemma: 有嗿其 }
+- head: 飶
+  reading: bì
+  zh: 食物芳香。
+  en: Fragrant, of food.
+  usage:
+    - { passage: shijing-290, lemma: 有飶其 }
+- head: 薅
+  reading: hāo
+  zh: 拔除田草。
+  en: To weed.
+  usage:
+    - { passage: shijing-291, lemma: 以薅荼 }
+- head: 鼐
+  reading: nài
+  zh: 大鼎。
+  en: A great cauldron.
+  usage:
+    - { passage: shijing-292, lemma: 牛鼐鼎 }
+- head: 嶞
+  reading: duò
+  zh: 狹長的小山。
+  en: A long narrow hill.
+  usage:
+    - { passage: shijing-296, lemma: 山嶞山 }
+- head: 駓
+  reading: pī
+  zh: 黃白雜毛的馬。
+  en: A yellow and white horse.
+  usage:
+    - { passage: shijing-297, lemma: 有駓 }
+- head: 騢
+  reading: xiá
+  zh: 赤白雜毛的馬。
+  en: A red roan horse.
+  usage:
+    - { passage: shijing-297, lemma: 有騢 }
+- head: 駽
+  reading: xuān
+  zh: 青黑色的馬。
+  en: An iron-gray horse.
+  usage:
+    - { passage: shijing-298, lemma: 乘駽 }
+- head: 黮
+  reading: shèn
+  zh: 通「葚」，桑葚。
+  en: Mulberries (for 葚).
+  usage:
+    - { passage: shijing-299, lemma: 桑黮懷 }
+- head: 琛
+  reading: chēn
+  zh: 珍寶。
+  en: Treasure.
+  usage:
+    - { passage: shijing-299, lemma: 其琛 }
+- head: 稙
+  reading: zhí
+  zh: 早種的穀。
+  en: Grain sown early.
+  usage:
+    - { passage: shijing-300, lemma: 穋稙稺 }
+- head: 綅
+  reading: qīn
+  zh: 線。
+  en: Thread.
+  usage:
+    - { passage: shijing-300, lemma: 朱綅烝 }
+- head: 娀
+  reading: sōng
+  zh: 「有娀」，契母的母國。
+  en: In 有娀, the home state of Xie’s mother.
+  usage:
+    - { passage: shijing-304, lemma: 有娀方 }
+- head: 竦
+  reading: sǒng
+  zh: 恐懼。
+  en: Fearful.
+  usage:
+    - { passage: shijing-304, lemma: 不竦百 }
+- head: 梴
+  reading: chān
+  zh: 木材長。
+  en: Long, of timber.
+  usage:
+    - { passage: shijing-305, lemma: 有梴旅 }
+- head: 紊
+  reading: wěn
+  zh: 紛亂。
+  en: Tangled.
+  usage:
+    - { passage: shujing-018, lemma: 不紊若 }
+- head: 勒
+  reading: lè
+  zh: 刻。
+  en: To inscribe.
+  usage:
+    - { passage: liji-006, lemma: 物勒工 }
+- head: 輝
+  reading: huī
+  zh: 光輝。
+  en: Radiance.
+  usage:
+    - { passage: zhouyi-026, lemma: 實輝光 }
