@@ -61,6 +61,13 @@ paragraphs:
         note:
           zh: 鄭玄認為「說」當作「襚」，指在近郊更換禮服；毛傳則解為停車休息。
           en: Zheng Xuan emends to 襚, so that she changes into formal dress outside the city. Mao understands that she halts there.
+      - lemma: 茀
+        kind: textual
+        text: 蔽
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《周禮》注引作「翟蔽以朝」，毛傳也以「蔽」釋「茀」，即車子的遮蔽。
+          en: The Shikao records 蔽, “screen,” from the Zhouli commentary, the word with which Mao glosses 茀.
   - first: 005-18a.2
     last: 005-19a.1
     opening: 河水洋洋

@@ -21,6 +21,13 @@ paragraphs:
       - {last: 005-39a.1, translation: 11-12}
     vernacular: 芄蘭的枝上結著莢，那孩子佩上了角錐。雖然佩上了角錐，卻不肯理會我。大模大樣，慢條斯理啊，垂下的衣帶一搖一擺啊。
     variants:
+      - lemma: 支
+        kind: textual
+        text: 枝
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《說文》《說苑》都引作「芄蘭之枝」，與下章的「葉」相對。
+          en: The Shikao records 枝, “branch,” from the Shuowen and the Shuoyuan, parallel to the leaves of the next stanza.
       - lemma: 悸
         kind: textual
         text: 萃

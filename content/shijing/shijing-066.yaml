@@ -21,6 +21,14 @@ paragraphs:
       - {last: 006-9a.7, translation: 11-12}
       - {last: 006-10a.1, translation: 13-14}
     vernacular: 丈夫在外服役，不知道他的期限。什麼時候才回來呢？雞已經進了牆上的窩。太陽落山了，羊和牛從山坡上下來。丈夫在外服役，叫我怎麼能不想他？
+    variants:
+      - lemma: 塒
+        kind: textual
+        text: 時
+        witness: jingdian-shiwen
+        note:
+          zh: 《釋文》的底本作「時」，別本才作「塒」，都指鑿牆做成的雞窩。
+          en: The Shiwen’s own text has 時 and reports 塒 from another copy. Both mean a roost cut into a wall.
     famousLines:
       - {lemma: 君子于役如之何勿思, english: 'My husband is away on service; how can I not think of him?'}
   - first: 006-10a.2

@@ -24,6 +24,13 @@ paragraphs:
         note:
           zh: 《釋文》記別本作「拔」，與「跋」同音，仍解作踩踏。
           en: The Shiwen records the homophone 拔, still meaning “to tread on.”
+      - lemma: 疐
+        kind: textual
+        text: 躓
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《說文》引作「載躓其尾」，「躓」是絆倒，說老狼後退時被尾巴絆住。
+          en: 'The Shikao records the Shuowen’s 躓, “to stumble”: the old wolf trips on its tail as it backs away.'
   - first: 015-47a.2
     last: 015-48a.1
     opening: 狼疐其尾

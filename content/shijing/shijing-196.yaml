@@ -19,6 +19,14 @@ paragraphs:
       - {last: 019-61a.5, translation: 8-9}
       - {last: 019-61a.7, translation: 10-11}
     vernacular: 那小小的斑鳩，高高地飛上天空。我的心裡憂傷，想念從前的先人。直到天亮都睡不著，懷念著父母二人。
+    variants:
+      - lemma: 戾
+        kind: textual
+        text: 厲
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記韓詩作「翰飛厲天」；毛詩的「戾」解為到達。
+          en: The Shikao gives 厲 for the Han school; Mao’s 戾 is glossed as “to reach” the sky.
   - first: 019-62a.2
     last: 019-62a.7
     opening: 人之齊聖

@@ -27,6 +27,14 @@ paragraphs:
     vernacular: 廣大的田裡要種很多莊稼，已經選好種子，修好農具，這些事都已齊備。用我鋒利的犁頭，開始在南邊的田裡耕作。播下各種穀物，長得又直又大，正合曾孫的心意。
     readings:
       - {lemma: 覃, pinyin: yǎn, reason: {zh: 通「剡」, en: 'For 剡: sharp'}}
+    variants:
+      - lemma: 覃
+        kind: textual
+        text: 剡
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《爾雅》注引作「以我剡耜」，「剡」是銳利，「覃」是它的借字。
+          en: The Shikao records 剡, “sharp,” from the Erya commentary; 覃 is a loan for it.
   - first: 021-11a.2
     last: 021-12a.1
     opening: 既方既皁

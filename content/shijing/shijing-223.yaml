@@ -82,6 +82,13 @@ paragraphs:
         note:
           zh: 《韓詩》作「聿消」，可見「曰」是語助詞，不是說話。
           en: The Han text has 聿, showing that 曰 is a particle here, not “say.”
+      - lemma: 遺
+        kind: textual
+        text: 隧
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《荀子》引作「莫肯下隧」，注家讀「隧」為「隨」，即不肯謙下隨人。
+          en: 'The Shikao records 隧 from the Xunzi, whose commentator reads it as 隨: none will humbly follow others.'
   - first: 022-24a.2
     last: 022-25a.1
     opening: 雨雪浮浮
