@@ -35,6 +35,15 @@ paragraphs:
     kind: commentary
     translation: '7'
     vernacular: 《彖傳》說：隨，是陽剛來到陰柔之下，有所行動而使人喜悅，這就是隨。大為亨通而守正，沒有過錯，天下萬物都隨時而動。隨時而動的意義真大啊！
+    variants:
+      - lemma: 時
+        context: 時隨
+        kind: textual
+        text: 之
+        witness: siku-zhouyi
+        note:
+          zh: 此本所附《釋文》記王肅本作「隨之」，是天下人跟隨他，而不是順隨時勢。
+          en: 'The Shiwen note in this edition reports Wang Su’s 之: the world follows him, rather than follows the times.'
   - first: 017-4a.2
     last: 017-4a.5
     opening: 象曰澤中有雷

@@ -63,6 +63,14 @@ paragraphs:
     opening: 初九已事遄往
     translation: '13'
     vernacular: 初九：放下自己的事趕快前往，沒有過錯，但要斟酌著減損自己。
+    variants:
+      - lemma: 已
+        kind: textual
+        text: 祀
+        witness: siku-zhouyi
+        note:
+          zh: 此本所附《釋文》記虞翻本作「祀事」，是祭祀的事；別本又作「以」。
+          en: The Shiwen note in this edition reports Yu Fan’s 祀, making the business a sacrifice; another copy has 以.
   - first: 041-6a.2
     last: 041-6a.4
     opening: 象曰已事遄往

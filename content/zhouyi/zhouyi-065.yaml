@@ -262,6 +262,14 @@ paragraphs:
     opening: 不出戶庭无咎
     vernacular: 「不走出房門外的庭院，沒有過錯。」孔子說：「禍亂的產生，是以言語為階梯的。君主不保密就會失去臣子，臣子不保密就會喪失性命，機要的事不保密就會妨害成功。所以君子謹慎守密，不隨便說出去。」
     english: “He does not go out of the inner courtyard; no blame.” The Master said, “When disorder arises, words are its stairway. A ruler who is not discreet loses his ministers; a minister who is not discreet loses his life; and a delicate matter not kept secret is spoiled before it is done. So the gentleman is careful and discreet, and lets nothing out.”
+    variants:
+      - lemma: 階
+        kind: textual
+        text: 機
+        witness: siku-zhouyi
+        note:
+          zh: 此本所附《釋文》記姚信本作「機」，言語便是禍亂的機關，而不是階梯。
+          en: The Shiwen note in this edition reports Yao Xin’s 機, making speech the trigger of disorder rather than its stairway.
   - first: 065-7a.41
     last: 065-7a.60
     opening: 子曰作易者其
