@@ -111,6 +111,14 @@ paragraphs:
     opening: 子言之仁
     translation: '46'
     vernacular: 孔子說：「仁有多少的差別，義有長短大小的不同。心中為人傷痛，是出於愛人的仁；遵循法度而勉力去做，是借用仁的人。《詩》說：『豐水邊長著芑草，武王難道無所事事？他給子孫留下謀略，來安定扶助後代，武王真是好君王啊。』這是延及幾代人的仁。《國風》說：『我現在尚且不被容納，哪有工夫顧念我的後人。』這是只及於自己一生的仁。」
+    variants:
+      - lemma: 今
+        kind: textual
+        text: 躬
+        witness: shijing-035
+        note:
+          zh: 《邶風·谷風》作「我躬」，是自身不被容納；這裡的「今」與下句的「後」相對。
+          en: The song itself has 躬, “my person”; the 今, “now,” of this quotation contrasts with “afterward” in the next phrase.
   - first: 033-9a.2
     last: 033-9a.13
     opening: 子曰仁之
