@@ -18,16 +18,16 @@ sections:
 - {id: shijing-kuai-feng, name: {zh: 檜風, en: Airs of Kuai}}
 - {id: shijing-cao-feng, name: {zh: 曹風, en: Airs of Cao}}
 - {id: shijing-bin-feng, name: {zh: 豳風, en: Airs of Bin}}
-- {id: shijing-xiao-ya-lu-ming, name: {zh: 小雅·鹿鳴之什, en: 'Minor Odes: Deer Call'}}
-- {id: shijing-xiao-ya-nan-you-jia-yu, name: {zh: 小雅·南有嘉魚之什, en: 'Minor Odes: Fine Fish in the South'}}
-- {id: shijing-xiao-ya-hong-yan, name: {zh: 小雅·鴻雁之什, en: 'Minor Odes: Wild Geese'}}
-- {id: shijing-xiao-ya-jie-nan-shan, name: {zh: 小雅·節南山之什, en: 'Minor Odes: Lofty Southern Hill'}}
-- {id: shijing-xiao-ya-gu-feng, name: {zh: 小雅·谷風之什, en: 'Minor Odes: Valley Wind'}}
-- {id: shijing-xiao-ya-fu-tian, name: {zh: 小雅·甫田之什, en: 'Minor Odes: Broad Fields'}}
-- {id: shijing-xiao-ya-yu-zao, name: {zh: 小雅·魚藻之什, en: 'Minor Odes: Fish in the Waterweed'}}
-- {id: shijing-da-ya-wen-wang, name: {zh: 大雅·文王之什, en: 'Major Odes: King Wen'}}
-- {id: shijing-da-ya-sheng-min, name: {zh: 大雅·生民之什, en: 'Major Odes: Birth of the People'}}
-- {id: shijing-da-ya-dang, name: {zh: 大雅·蕩之什, en: 'Major Odes: Vast'}}
+- {id: shijing-xiao-ya-lu-ming, name: {zh: 小雅·鹿鳴之什, en: 'Lesser Odes: Deer Call'}}
+- {id: shijing-xiao-ya-nan-you-jia-yu, name: {zh: 小雅·南有嘉魚之什, en: 'Lesser Odes: Fine Fish in the South'}}
+- {id: shijing-xiao-ya-hong-yan, name: {zh: 小雅·鴻雁之什, en: 'Lesser Odes: Wild Geese'}}
+- {id: shijing-xiao-ya-jie-nan-shan, name: {zh: 小雅·節南山之什, en: 'Lesser Odes: Lofty Southern Hill'}}
+- {id: shijing-xiao-ya-gu-feng, name: {zh: 小雅·谷風之什, en: 'Lesser Odes: Valley Wind'}}
+- {id: shijing-xiao-ya-fu-tian, name: {zh: 小雅·甫田之什, en: 'Lesser Odes: Broad Fields'}}
+- {id: shijing-xiao-ya-yu-zao, name: {zh: 小雅·魚藻之什, en: 'Lesser Odes: Fish in the Waterweed'}}
+- {id: shijing-da-ya-wen-wang, name: {zh: 大雅·文王之什, en: 'Greater Odes: King Wen'}}
+- {id: shijing-da-ya-sheng-min, name: {zh: 大雅·生民之什, en: 'Greater Odes: Birth of the People'}}
+- {id: shijing-da-ya-dang, name: {zh: 大雅·蕩之什, en: 'Greater Odes: Vast'}}
 - {id: shijing-zhou-song, name: {zh: 周頌, en: Hymns of Zhou}}
 - {id: shijing-lu-song, name: {zh: 魯頌, en: Hymns of Lu}}
 - {id: shijing-shang-song, name: {zh: 商頌, en: Hymns of Shang}}
