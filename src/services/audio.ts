@@ -20,7 +20,7 @@ export interface Utterance {
 
 /** The system's speech engine. An utterance may get no callback at all, or one after `stop`. */
 export interface SpeechSynthesizer {
-  /** Waits for the engine to initialize. */
+  /** Waits for the engine to initialize. Rejects once Android has shut the engine down. */
   getVoices(): Promise<Voice[]>;
   speak(utterance: Utterance): void;
   stop(): void;

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { combineQueries } from '@/components/combine-queries';
 import { EmptyState } from '@/components/EmptyState';
@@ -45,6 +45,14 @@ function PlayerStarter({ parameters, catalog, queue }: PlayerStarterProps) {
   return <Player catalog={catalog} />;
 }
 
+/** Keeps the first pick: loading the next one at midnight would remount the player and start it again. */
+function useInitialDailyPick() {
+  const query = useDailyPick();
+  const [pick, setPick] = useState(query.data);
+  if (!pick && query.data) setPick(query.data);
+  return { ...query, data: pick };
+}
+
 /** Recites the passages of the link, or else the saved queue, or else today's passage. */
 export function RecitationScreen() {
   const { t } = useLingui();
@@ -52,7 +60,7 @@ export function RecitationScreen() {
   const savedQueueQuery = useUserQuery(['queue'], ['recitationQueue'], (database) =>
     getQueue(database, 'recitation'),
   );
-  const dailyQuery = useDailyPick();
+  const dailyQuery = useInitialDailyPick();
   const query = combineQueries(useCatalog(), combineQueries(savedQueueQuery, dailyQuery));
 
   function renderPlayer(catalog: Catalog, savedQueue: Queue | null, dailyPassageId: string) {

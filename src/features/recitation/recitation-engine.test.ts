@@ -125,12 +125,12 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect([getState().failure, audio.session.lockScreen]).toEqual(['noVoice', null]);
   });
 
-  test('treats a failed voice query as having no voice', async () => {
+  test('reports a failed voice query as a speech failure', async () => {
     const { audio, getState, startQueue } = createTestEngine(platform);
     audio.speech.isVoiceQueryFailing = true;
     startQueue(GUAN_JU);
     await audio.advanceTime(IN_LINE_1_MS);
-    expect(getState().failure).toBe('noVoice');
+    expect(getState().failure).toBe('speechFailed');
   });
 
   test('reports a passage that cannot be loaded', async () => {

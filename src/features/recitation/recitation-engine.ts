@@ -15,7 +15,7 @@ import {
   type RepeatMode,
 } from './recitation-state';
 import { UtteranceRunner } from './utterance-runner';
-import { getInstalledVoices, selectVoice } from './voices';
+import { selectVoice } from './voices';
 
 export interface RecitationOptions {
   /** A different function reloads the current passage. */
@@ -124,7 +124,7 @@ export class RecitationEngine {
   /** Pauses recitation and says `text` in Mandarin. Resolves to false where no voice can. */
   async speakText(text: string): Promise<boolean> {
     this.pause();
-    const voice = selectVoice(await getInstalledVoices(this.audio.speech), 'zh', this.options.voiceId);
+    const voice = selectVoice(await this.audio.speech.getVoices(), 'zh', this.options.voiceId);
     if (!voice) return false;
     await this.audio.session.overrideSilentMode();
     this.runner.cancel();
@@ -182,7 +182,7 @@ export class RecitationEngine {
       if (status !== 'playing' || !script) return;
 
       failure = 'speechFailed';
-      const installedVoices = await getInstalledVoices(this.audio.speech);
+      const installedVoices = await this.audio.speech.getVoices();
       if (isStale()) return;
       const { voiceId } = this.options;
       const voice = selectVoice(installedVoices, getSpeechLanguage(script.content), voiceId);

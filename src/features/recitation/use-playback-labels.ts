@@ -6,7 +6,7 @@ import type { Settings } from '@/user-data/settings';
 import { useSetting } from '@/user-data/settings-store';
 
 import { getSpeechLanguage } from './recitation-script';
-import { getInstalledVoices, listUsableVoices } from './voices';
+import { listUsableVoices } from './voices';
 
 export function formatRate(rate: number): string {
   return `${rate.toFixed(1)}×`;
@@ -24,7 +24,8 @@ export function useVoiceOptions() {
   const language = getSpeechLanguage(useSetting('speechContent'));
   const { data: installedVoices } = useQuery({
     queryKey: ['installedVoices'],
-    queryFn: () => getInstalledVoices(speech),
+    // The player reports a failed engine, so the picker only has no voice to list.
+    queryFn: () => speech.getVoices().catch(() => []),
     // The learner can install a voice at any time.
     staleTime: 0,
   });

@@ -1,4 +1,4 @@
-import type { SpeechSynthesizer, Voice } from '@/services/audio';
+import type { Voice } from '@/services/audio';
 
 export type SpeechLanguage = 'zh' | 'en';
 
@@ -23,11 +23,6 @@ function compareVoices(first: Voice, second: Voice): number {
     compareBy((voice) => voice.isEnhanced) ||
     first.id.localeCompare(second.id)
   );
-}
-
-/** Android rejects the query when it has no working engine, which is the same as having no voice. */
-export function getInstalledVoices(speech: SpeechSynthesizer): Promise<Voice[]> {
-  return speech.getVoices().catch(() => []);
 }
 
 /** Returns the offline Mandarin or English voices, the default first. */

@@ -30,7 +30,7 @@ function describeQueue(i18n: I18n, passages: PassageSummary[]): LiveActivityCont
         ? formatTitle(firstPassage)
         : i18n._(msg`${plural(count, { one: '# passage', other: '# passages' })}`),
     detail: count === 1 ? formatSource(firstPassage) : titles.join(' · '),
-    url: createAppUrl('/recite'),
+    url: createAppUrl('/recite?autoplay=false'),
   };
 }
 

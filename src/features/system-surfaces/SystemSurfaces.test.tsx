@@ -186,7 +186,7 @@ describe('live activity', () => {
   test('it describes the queue during recitation', async () => {
     const { state } = await launchWithSurfaces({ url: QUEUE_URL });
 
-    expect(state.liveActivity).toMatchObject({ title: '2 passages', url: 'weibian://recite' });
+    expect(state.liveActivity).toMatchObject({ title: '2 passages', url: 'weibian://recite?autoplay=false' });
   });
 
   test('it ends with the queue, also in the background', async () => {

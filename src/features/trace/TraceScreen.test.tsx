@@ -39,6 +39,15 @@ test('saves a stroke within 2 s', async () => {
   expect(await getSavedIndexes()).toEqual([0]);
 });
 
+test('does not read the draft back after saving it', async () => {
+  const { database } = await renderApp({ url: URL });
+  resizeArea(350, 620);
+  const query = jest.spyOn(await database.read(async (sql) => sql), 'getFirstAsync');
+  await drawStroke(STROKE);
+  await advanceTime(2000);
+  expect(query).not.toHaveBeenCalledWith(expect.stringContaining('trace_draft'), expect.anything());
+});
+
 test('saves while the learner keeps drawing', async () => {
   const { getSavedIndexes } = await openTrace();
   for (let strokeIndex = 0; strokeIndex < 3; strokeIndex += 1) {

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useQuery } from '@tanstack/react-query';
 import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { combineQueries } from '@/components/combine-queries';
@@ -13,7 +14,7 @@ import { MiniPlayer } from '@/features/recitation/MiniPlayer';
 import { useServices } from '@/services/services';
 import { splitLineCells } from '@/text/line-cells';
 import { getTraceDraft } from '@/user-data/trace-drafts';
-import { useUserQuery } from '@/user-data/user-data-context';
+import { useUserDatabase } from '@/user-data/user-data-context';
 
 import { TraceEditor } from './TraceEditor';
 
@@ -27,7 +28,13 @@ export function TraceScreen() {
   const { isDesktop } = useServices();
   const { id } = useLocalSearchParams<{ id: string }>();
   const text = useCorpusQuery(['traceText', id], (corpus) => loadTraceText(corpus, id));
-  const draft = useUserQuery(['trace_draft'], ['traceDraft', id], (database) => getTraceDraft(database, id));
+  const database = useUserDatabase();
+  // Read once for each visit: a user query would parse and validate the whole draft after every autosave.
+  const draft = useQuery({
+    queryKey: ['traceDraft', id],
+    queryFn: () => getTraceDraft(database, id),
+    gcTime: 0,
+  });
   const query = combineQueries(text, draft);
 
   if (isDesktop) return <NotFoundScreen message={t`Tracing needs a phone or a tablet.`} />;

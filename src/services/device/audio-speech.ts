@@ -18,7 +18,8 @@ export function createSpeechSynthesizer(): SpeechSynthesizer {
         id: identifier,
         name,
         language,
-        isEnhanced: quality === Speech.VoiceQuality.Enhanced,
+        // The library reports Apple's premium voices as default quality.
+        isEnhanced: quality === Speech.VoiceQuality.Enhanced || identifier.includes('.premium.'),
       }));
     },
     speak({ text, voice, rate, onStart, onDone, onError }) {

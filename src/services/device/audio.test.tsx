@@ -5,7 +5,12 @@ import { Platform } from 'react-native';
 import { createDeviceAudio } from './audio';
 
 jest.mock('../../../assets/generated/silence.wav', () => 1, { virtual: true });
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(),
+  getAvailableVoicesAsync: jest.fn(),
+  VoiceQuality: { Enhanced: 'Enhanced' },
+}));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => undefined),
   setIsAudioActiveAsync: jest.fn(async () => undefined),
@@ -44,6 +49,14 @@ test('passes the voice with each utterance', () => {
 test('maps double speed to the platform’s scale', () => {
   createDeviceAudio().speech.speak(UTTERANCE);
   expect(Speech.speak.mock.calls[0][1].rate).toBe(Platform.OS === 'ios' ? 1.25 : 2);
+});
+
+test('counts a premium Apple voice as enhanced', async () => {
+  Speech.getAvailableVoicesAsync.mockResolvedValue([
+    { identifier: 'com.apple.voice.premium.zh-CN.Lili', quality: 'Default' },
+  ]);
+  const [voice] = await createDeviceAudio().speech.getVoices();
+  expect(voice.isEnhanced).toBe(true);
 });
 
 test('plays in the background and in silent mode', async () => {

@@ -13,6 +13,19 @@ function createIncomingFile(uri: string): IncomingFile {
   return { byteCount: file.size, readBytes: () => file.bytes() };
 }
 
+/** On iOS `clearSharedPayloads` deletes the share extension's copy, so this first moves it to the cache. */
+function retainSharedFile(uri: string): IncomingFile {
+  if (uri.startsWith('content://')) return createIncomingFile(uri);
+  const destination = new File(Paths.cache, 'shared-backup.json');
+  new File(uri).moveSync(destination, { overwrite: true });
+  return createIncomingFile(destination.uri);
+}
+
+function createTextFile(text: string): IncomingFile {
+  const bytes = new TextEncoder().encode(text);
+  return { byteCount: bytes.length, readBytes: async () => bytes };
+}
+
 async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
@@ -33,11 +46,11 @@ export const deviceFiles: FileExchange = {
     // The resolving variants of this call would download a shared URL.
     const [payload] = getSharedPayloads();
     if (!payload) return null;
-    clearSharedPayloads();
-    if (payload.shareType === 'file') return createIncomingFile(payload.value);
     // iOS can deliver a JSON file as text.
-    const bytes = new TextEncoder().encode(payload.value);
-    return { byteCount: bytes.length, readBytes: async () => bytes };
+    const file =
+      payload.shareType === 'file' ? retainSharedFile(payload.value) : createTextFile(payload.value);
+    clearSharedPayloads();
+    return file;
   },
 
   async saveFiles(files) {

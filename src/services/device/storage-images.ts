@@ -1,4 +1,3 @@
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -7,10 +6,15 @@ import type { ImageExport } from '../storage';
 
 const ANDROID_11_API_LEVEL = 30;
 
-/** Asks for write-only access. From Android 11 an app adds photos without any permission. */
-async function requestWritePermission(): Promise<boolean> {
-  if (Platform.OS === 'android' && Platform.Version >= ANDROID_11_API_LEVEL) return true;
-  return (await requestPermissionsAsync(true)).granted;
+/** Loaded on use: the import throws without its native module, which some Android builds of Expo Go lack. */
+function loadMediaLibrary(): typeof import('expo-media-library') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest cannot run import().
+  return require('expo-media-library');
+}
+
+/** From Android 11 an app adds photos without any permission. */
+function isWritePermissionRequired(): boolean {
+  return Platform.OS !== 'android' || Platform.Version < ANDROID_11_API_LEVEL;
 }
 
 export const deviceImages: ImageExport = {
@@ -21,7 +25,9 @@ export const deviceImages: ImageExport = {
   },
 
   async saveToPhotos(uri) {
-    if (!(await requestWritePermission())) return 'denied';
+    const { Asset, requestPermissionsAsync } = loadMediaLibrary();
+    const isWriteOnly = true;
+    if (isWritePermissionRequired() && !(await requestPermissionsAsync(isWriteOnly)).granted) return 'denied';
     await Asset.create(uri);
     return 'saved';
   },

@@ -27,6 +27,11 @@ const DATABASE_URI = 'file:///documents/SQLite/user.db';
 const BACKUP_FILE = { name: 'backup.json', bytes: 'content' };
 const storage = createDeviceStorage();
 
+File.prototype.moveSync = function moveSync(destination) {
+  destination.write(contents.get(this.uri));
+  this.delete();
+};
+
 beforeEach(() => {
   jest.clearAllMocks();
   contents.clear();
@@ -96,6 +101,15 @@ describe('files', () => {
 
     expect(await storage.files.takeSharedFile().readBytes()).toBe('content');
     expect(clearSharedPayloads).toHaveBeenCalled();
+  });
+
+  test('a shared file is readable after the library has deleted its own copy', async () => {
+    const uri = 'file:///app-group/backup.json';
+    contents.set(uri, 'content');
+    getSharedPayloads.mockReturnValue([{ shareType: 'file', value: uri }]);
+    clearSharedPayloads.mockImplementationOnce(() => contents.delete(uri));
+
+    expect(await storage.files.takeSharedFile().readBytes()).toBe('content');
   });
 
   test('shared text is read as the content of a file', async () => {

@@ -14,8 +14,11 @@ import { useTheme } from '@/theme/theme-context';
 import { parseReminderTime } from './reminder-schedule';
 
 const SUGGESTED_TIMES = ['07:00', '08:00', '12:30', '18:00', '21:00'];
-/** A day without a daylight-saving change, on which every time exists. */
-const PICKER_DATE = '2001-01-15';
+/**
+ * A day without a daylight-saving change, on which every time exists. It is recent because Hermes applies
+ * the zone's current offset to past dates, while the native picker and `Intl` apply the historical one.
+ */
+const PICKER_DATE = '2027-01-15';
 
 /** Shows and edits `notifyAt`: with the system's wheels on iOS, and its clock dialog on Android. */
 export function ReminderTimeRow({ notifyAt }: { notifyAt: string }) {
