@@ -66,17 +66,3 @@ paragraphs:
     vernacular: 野鴨和鷗鳥在峽口，公尸來到這裡，和悅歡暢。美酒使人歡欣，燒肉烤肉香氣芬芳。公尸宴飲，今後不會有艱難。
     readings:
       - {lemma: 亹, pinyin: mén}
-    variants:
-      - lemma: 止熏熏
-        kind: textual
-        text: 燕醺醺
-        witness: shi-kao
-        note:
-          zh: 《詩攷》記《說文》引作「公尸來燕醺醺」，是說公尸宴飲而醉；毛傳則解「熏熏」為和悅。
-          en: The Shikao records the Shuowen’s “comes to feast and is tipsy.” Mao understands the received 熏熏 as contented.
-      - lemma: 熏熏
-        kind: graphic
-        text: 醺醺
-        note:
-          zh: 「熏熏」毛傳解作和悅；《釋文》說《說文》寫作「醺」，指有了醉意。
-          en: Mao explains 熏熏 as “mellow.” The Shiwen notes that the Shuowen writes 醺, “tipsy.”
