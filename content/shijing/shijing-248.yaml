@@ -66,3 +66,11 @@ paragraphs:
     vernacular: 野鴨和鷗鳥在峽口，公尸來到這裡，和悅歡暢。美酒使人歡欣，燒肉烤肉香氣芬芳。公尸宴飲，今後不會有艱難。
     readings:
       - {lemma: 亹, pinyin: mén}
+    variants:
+      - lemma: 止熏熏
+        kind: textual
+        text: 燕醺醺
+        witness: shi-kao
+        note:
+          zh: 《詩攷》記《說文》引作「公尸來燕醺醺」，是說公尸宴飲而醉；毛傳則解「熏熏」為和悅。
+          en: The Shikao records the Shuowen’s “comes to feast and is tipsy.” Mao understands the received 熏熏 as contented.
