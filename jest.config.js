@@ -1,5 +1,5 @@
 const sharedOptions = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: { '/assets/generated/.+\\.(bin|db|png|ttf|wav)$': '<rootDir>/test/support/generated-asset.js', '^@/(.*)$': '<rootDir>/src/$1' },
   roots: ['src', 'test', 'tools', 'dev', 'plugins', 'app'].map((name) => `<rootDir>/${name}`),
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|@gorhom|@formatjs|standard-navigation))',
@@ -14,7 +14,6 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.(db|bin)$': 'jest-expo/src/preset/assetFileTransformer.js' },
     setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
     setupFilesAfterEnv: [
       '<rootDir>/test/support/set-up-screens.tsx',
@@ -26,7 +25,7 @@ function createPlatformProject(platform) {
 module.exports = {
   globalSetup: '<rootDir>/test/support/global-setup.js',
   // The first render of a run transforms every route.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
       ...sharedOptions,

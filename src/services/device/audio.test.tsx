@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 
 import { createDeviceAudio } from './audio';
 
-jest.mock('../../../assets/generated/silence.wav', () => 1, { virtual: true });
 jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: jest.fn(),

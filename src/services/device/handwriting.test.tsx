@@ -2,7 +2,6 @@ import { File } from 'expo-file-system';
 
 import { createHandwritingRecognizer } from './handwriting';
 
-jest.mock('../../../assets/generated/handwriting-templates.bin', () => 1, { virtual: true });
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///cache/templates.bin' }) }) },
 }));
