@@ -57,12 +57,18 @@ function cacheByDatabase<Value>(read: (database: SqlDatabase) => Promise<Value>)
   };
 }
 
-async function readLayers(database: SqlDatabase, language: SearchLanguage): Promise<SearchLayer[]> {
+async function readLayers(
+  database: SqlDatabase,
+  language: SearchLanguage,
+  hasSounds: boolean,
+): Promise<SearchLayer[]> {
   const rows = await database.getAllAsync<
     Pick<SearchLayer, 'id' | 'field' | 'casedText' | 'sounds'> & { units: string }
-  >('SELECT id, field, folded_text AS casedText, sounds, units FROM search_layer WHERE language = ?', [
-    language,
-  ]);
+  >(
+    `SELECT id, field, folded_text AS casedText, sounds, units FROM search_layer
+     WHERE language = ? AND (octet_length(sounds) > 0) = ?`,
+    [language, Number(hasSounds)],
+  );
   return rows.map(({ units, ...layer }) => {
     const { famousUnitIndexes, ...unitArrays } = JSON.parse(units) as SearchUnits;
     const text = language === 'en' ? layer.casedText.toLowerCase() : layer.casedText;
@@ -70,8 +76,13 @@ async function readLayers(database: SqlDatabase, language: SearchLanguage): Prom
   });
 }
 
-export const getChineseLayers = cacheByDatabase((database) => readLayers(database, 'zh'));
-export const getEnglishLayers = cacheByDatabase((database) => readLayers(database, 'en'));
+/** The Chinese layers that have readings, which is all that a pinyin query needs. */
+export const getPhoneticLayers = cacheByDatabase((database) => readLayers(database, 'zh', true));
+export const getChineseLayers = cacheByDatabase(async (database) => [
+  ...(await getPhoneticLayers(database)),
+  ...(await readLayers(database, 'zh', false)),
+]);
+export const getEnglishLayers = cacheByDatabase((database) => readLayers(database, 'en', false));
 
 export const getSyllabary = cacheByDatabase(async (database): Promise<Syllabary> => {
   const rows = await database.getAllAsync<{ spelling: string; sound: string; homophones: string }>(

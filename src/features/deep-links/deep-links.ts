@@ -16,7 +16,8 @@ const LINK_RULES: LinkRule[] = [
   { path: /^passage\/[\w-]+$/, parameters: ['line'] },
   { path: /^search$/, parameters: ['q'] },
   { path: /^hunt$/, parameters: ['c'] },
-  { path: /^(browse|favorites|favorites\/[\w-]+|study|progress|recite|famous-lines|excerpts|settings)$/ },
+  { path: /^recite$/, parameters: ['autoplay'] },
+  { path: /^(browse|favorites|favorites\/[\w-]+|study|progress|famous-lines|excerpts|settings)$/ },
   { path: /^expo-sharing$/, route: '/backup?shared=1' },
   { path: /^/, route: NOT_FOUND_ROUTE },
 ];

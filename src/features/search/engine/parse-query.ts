@@ -1,6 +1,7 @@
 import {
   getChineseLayers,
   getEnglishLayers,
+  getPhoneticLayers,
   getSearchCharacters,
   getSyllabary,
   type SearchLayer,
@@ -70,6 +71,6 @@ export async function parseQuery(database: SqlDatabase, query: string): Promise<
     ...parsedQuery,
     foldedText: foldedTerms.join(''),
     foldedTerms: [...new Set(foldedTerms)].filter((term) => term !== ''),
-    phoneticLayers: (await getChineseLayers(database)).filter(({ sounds }) => sounds !== ''),
+    phoneticLayers: await getPhoneticLayers(database),
   };
 }
