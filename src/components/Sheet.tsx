@@ -8,7 +8,7 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/theme/theme-context';
@@ -96,8 +96,16 @@ function SheetModal({ isOpen, onClose, title, overline, isContentDraggable = tru
     onClose();
   }
 
+  // The modal ignores a dismissal that arrives before its first layout, and opens anyway.
+  function handleChange(index: number) {
+    setIsSettled(index === 0);
+    if (index === 0 && !isPresented.current) modalRef.current?.dismiss();
+  }
+
   useEffect(() => {
     if (!isShown) return;
+    // The sheet rises above the keyboard only for its own inputs.
+    Keyboard.dismiss();
     const modal = modalRef.current;
     isPresented.current = true;
     modal?.present();
@@ -124,7 +132,7 @@ function SheetModal({ isOpen, onClose, title, overline, isContentDraggable = tru
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
-      onChange={(index) => setIsSettled(index === 0)}
+      onChange={handleChange}
       stackBehavior="push"
       accessible={false}
       accessibilityRole="none"
@@ -169,9 +177,14 @@ function SheetModal({ isOpen, onClose, title, overline, isContentDraggable = tru
 
 /** A modal bottom sheet, sized to its content. A screen can hold many: each costs nothing until it first opens. */
 export function Sheet(props: SheetProps) {
-  const [hasOpened, setHasOpened] = useState(false);
-  if (props.isOpen && !hasOpened) setHasOpened(true);
-  return hasOpened ? <SheetModal {...props} /> : null;
+  const [wasOpen, setWasOpen] = useState(false);
+  const [openCount, setOpenCount] = useState(0);
+  if (props.isOpen !== wasOpen) {
+    setWasOpen(props.isOpen);
+    if (props.isOpen) setOpenCount(openCount + 1);
+  }
+  // A modal cannot be presented during its exit animation, so each opening mounts a new one.
+  return openCount > 0 ? <SheetModal key={openCount} {...props} /> : null;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme-context';
@@ -13,7 +13,7 @@ interface SliderRowProps {
   range: { min: number; max: number };
   step: number;
   formatValue(value: number): string;
-  /** Called once, when the thumb is released. */
+  /** Called when the thumb is released, and for each step made with a screen reader. */
   onChange(value: number): void;
 }
 
@@ -21,6 +21,15 @@ export function SliderRow({ label, value, range, step, formatValue, onChange }: 
   const { colors } = useTheme();
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const valueText = formatValue(draggedValue ?? value);
+  const isDragging = useRef(false);
+
+  function commitValue(nextValue: number) {
+    isDragging.current = false;
+    setDraggedValue(null);
+    // The native slider reports single-precision floats: 0.8 arrives as 0.800000011.
+    onChange(Number(nextValue.toFixed(2)));
+  }
+
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.labels}>
@@ -36,12 +45,12 @@ export function SliderRow({ label, value, range, step, formatValue, onChange }: 
         minimumValue={range.min}
         maximumValue={range.max}
         step={step}
-        onValueChange={setDraggedValue}
-        onSlidingComplete={(releasedValue) => {
-          setDraggedValue(null);
-          // The native slider reports single-precision floats: 0.8 arrives as 0.800000011.
-          onChange(Number(releasedValue.toFixed(2)));
-        }}
+        onSlidingStart={() => void (isDragging.current = true)}
+        // A screen reader changes the value without onSlidingStart or onSlidingComplete.
+        onValueChange={(nextValue) =>
+          isDragging.current ? setDraggedValue(nextValue) : commitValue(nextValue)
+        }
+        onSlidingComplete={commitValue}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.accent}

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -48,6 +48,7 @@ function Assistant({ passage, firstLineIndex }: AssistantProps) {
   }
 
   function runTask(task: AssistantTask) {
+    Keyboard.dismiss();
     if (task.kind === 'ask' && isFortuneRequest(task.question))
       return stopWithNotice(t`Study help only; no divination`);
     setNotice(null);
@@ -73,6 +74,17 @@ function Assistant({ passage, firstLineIndex }: AssistantProps) {
         />
       </ChipGroup>
 
+      <TextField
+        label={t`Ask about this passage`}
+        value={question}
+        onChangeText={setQuestion}
+        onSubmitEditing={askQuestion}
+        returnKeyType="send"
+        lengthLimit={MAX_QUESTION_LENGTH}
+        errorMessage={isTooLong ? t`Shorten the question.` : undefined}
+      />
+      <Button label={t`Ask`} disabled={!canAsk} onPress={askQuestion} />
+      {/* Last, so that a long answer never pushes the input under the keyboard. */}
       <View aria-live="polite">
         {answer.isPending && (
           <View style={styles.status}>
@@ -101,17 +113,6 @@ function Assistant({ passage, firstLineIndex }: AssistantProps) {
           </Well>
         )}
       </View>
-
-      <TextField
-        label={t`Ask about this passage`}
-        value={question}
-        onChangeText={setQuestion}
-        onSubmitEditing={askQuestion}
-        returnKeyType="send"
-        lengthLimit={MAX_QUESTION_LENGTH}
-        errorMessage={isTooLong ? t`Shorten the question.` : undefined}
-      />
-      <Button label={t`Ask`} disabled={!canAsk} onPress={askQuestion} />
     </View>
   );
 }

@@ -56,6 +56,15 @@ test('a draft is stored when the app goes to the background', async () => {
   expect(await getNoteDraft(database, { passageId: 'shijing-001', lineIndex: null })).toBe('Half a thought');
 });
 
+test('a note that was emptied and dismissed reopens with its saved text', async () => {
+  await renderApp(WITH_NOTE);
+  await press('Note: First thought');
+  await typeText('Your note', '');
+  await press('Close');
+  await press('Note: First thought');
+  expect(screen.getByDisplayValue('First thought')).toBeOnTheScreen();
+});
+
 test('saving discards the draft', async () => {
   await typePassageNote('A whole thought');
   await press('Save');

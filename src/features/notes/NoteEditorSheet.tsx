@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -51,14 +51,29 @@ function NoteForm({ target, initialBody, onDone }: NoteFormProps) {
     DRAFT_INTERVAL_MS,
   );
 
+  // The input keeps its focus during the sheet's exit animation, when an IME can still commit text.
+  const isFinished = useRef(false);
+
+  function changeBody(text: string) {
+    if (isFinished.current) return;
+    setBody(text);
+    saveDraft(text);
+  }
+
+  function finishEditing() {
+    isFinished.current = true;
+    saveDraft.cancel();
+    onDone();
+  }
+
   async function submitNote() {
     saveDraft.cancel();
-    if (await runWrite((database) => saveNote(database, { ...note, body: body.trim() }, target))) onDone();
+    const isSaved = await runWrite((database) => saveNote(database, { ...note, body: body.trim() }, target));
+    if (isSaved) finishEditing();
   }
 
   function discardNote() {
-    saveDraft.cancel();
-    onDone();
+    finishEditing();
     void deleteNote({ ...note, body: target.body ?? body });
   }
 
@@ -69,10 +84,7 @@ function NoteForm({ target, initialBody, onDone }: NoteFormProps) {
         autoFocus
         label={t`Your note`}
         value={body}
-        onChangeText={(text) => {
-          setBody(text);
-          saveDraft(text);
-        }}
+        onChangeText={changeBody}
         lengthLimit={MAX_NOTE_LENGTH}
         errorMessage={isTooLong ? t`A note holds up to ${MAX_NOTE_LENGTH} characters.` : undefined}
       />
@@ -107,7 +119,7 @@ function NoteEditor({ target, onDone }: Omit<NoteFormProps, 'initialBody'>) {
         </AppText>
       )}
       <QueryState query={draftQuery}>
-        {(draft) => <NoteForm target={target} initialBody={draft ?? target.body ?? ''} onDone={onDone} />}
+        {(draft) => <NoteForm target={target} initialBody={draft || target.body || ''} onDone={onDone} />}
       </QueryState>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 
 import { useAutosave } from '@/components/use-autosave';
@@ -56,6 +56,9 @@ export function useReadingPosition(passageId: string, initialLineIndex: number) 
   );
 
   useEffect(() => setCurrentLineIndex(initialLineIndex), [initialLineIndex, setCurrentLineIndex]);
+
+  // On return from a linked passage, this one becomes the latest in the history again.
+  useFocusEffect(useCallback(() => void savePosition(currentLineIndex.current), [savePosition]));
 
   return { setCurrentLineIndex, getCurrentLineIndex: () => currentLineIndex.current };
 }
