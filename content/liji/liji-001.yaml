@@ -407,6 +407,8 @@ paragraphs:
     translation: '146'
     vernacular: 不要把飯捏成團，不要把手裡的剩飯放回食器，不要大口不停地喝湯，不要吃得咂嘴作響，不要啃骨頭，不要把拿過的魚肉放回去，不要把骨頭扔給狗。不要專佔或爭搶一樣食物，不要揚去飯的熱氣。吃黍米飯不要用筷子。不要連菜不嚼就吞下羹，不要自己給羹調味，不要剔牙，不要喝肉醬。客人給羹調味，主人要道歉說不善烹調；客人喝肉醬，主人要道歉說家貧菜薄。濕軟的肉可以用牙咬斷，乾肉不用牙咬斷。不要一大口吞下烤肉。吃完以後，客人在席前跪下，撤下飯和醬菜交給侍候的人，主人起身勸止客人，然後客人坐下。
     readings:
+      - {lemma: 絮, context: 毋絮, pinyin: chù, reason: {zh: 在羹裡加調料調味, en: to season soup afresh in the bowl}}
+      - {lemma: 絮, context: 客絮, pinyin: chù, reason: {zh: 在羹裡加調料調味, en: to season soup afresh in the bowl}}
       - {lemma: 亨, pinyin: pēng}
       - {lemma: 齊, pinyin: jī}
       - {lemma: 相, pinyin: xiàng}

@@ -908,7 +908,6 @@ paragraphs:
     vernacular: 天子的棺有四層：最裡層用水牛皮和兕皮蒙成，厚三寸，外面是一層椴木棺，再外是兩層梓木棺，四層都上下四周合圍。捆棺的皮帶縱的兩道，橫的三道，每道皮帶的地方有一個接合棺蓋的木榫。柏木的椁用近根部的木段做成，每段長六尺。
     readings:
       - {lemma: 重, pinyin: chóng}
-      - {lemma: 被, pinyin: pī}
       - {lemma: 長, pinyin: cháng}
   - first: 003-104a.2
     last: 003-105a.1

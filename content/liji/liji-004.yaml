@@ -412,6 +412,7 @@ paragraphs:
     translation: '151'
     vernacular: 平公問：「你罰李調喝酒，是為什麼？」杜蕢說：「李調是您的近臣，為了一點吃喝，就忘了您的過失，所以罰他喝酒。」
     readings:
+      - {lemma: 飲, context: 飲調, pinyin: yìn}
       - {lemma: 為, pinyin: wèi}
       - {lemma: 飲, context: 飲之, pinyin: yìn}
   - first: 004-31a.45

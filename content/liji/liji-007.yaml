@@ -628,7 +628,9 @@ paragraphs:
     translation: '282'
     vernacular: 孔子說：「我聽老聃說：『從前史佚有個兒子死了，是八到十一歲的孩子。墓地遠，召公對他說：「為什麼不在家裡裝殮入棺呢？」史佚說：「我怎麼敢呢？」召公告訴周公，周公說：「難道不可以嗎？」史佚就這樣做了。』這個年紀夭折的孩子在家中穿衣入棺，是從史佚開始的。」
     readings:
+      - {lemma: 棺, context: 棺斂, pinyin: guàn, reason: {zh: 動詞，裝殮入棺, en: 'as a verb, to lay in a coffin'}}
       - {lemma: 衣, pinyin: yì}
+      - {lemma: 棺, context: 棺自, pinyin: guàn, reason: {zh: 動詞，裝殮入棺, en: 'as a verb, to lay in a coffin'}}
     variants:
       - lemma: 召
         context: 哉召

@@ -267,6 +267,7 @@ paragraphs:
       - {lemma: 越, pinyin: huó}
       - {lemma: 琢, pinyin: zhuàn, reason: {zh: 通「瑑」, en: 'For 瑑: to carve in relief'}}
       - {lemma: 幾, pinyin: qí}
+      - {lemma: 乘, pinyin: shèng}
   - first: 011-23a.51
     last: 011-23a.57
     opening: 鼎俎奇而

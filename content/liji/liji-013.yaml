@@ -176,6 +176,7 @@ paragraphs:
     translation: '52'
     vernacular: 兒子媳婦有辛勞的事，父母即使很疼愛他們，也姑且讓他們去做，寧可多叫他們休息幾次。兒子媳婦不孝順、不恭敬，不必痛恨埋怨，姑且教導他們；如果教不好，然後才責罰；責罰也沒有用，就把兒子趕走，把媳婦休回，但也不向外宣揚他們違禮的過錯。
     readings:
+      - {lemma: 寧, pinyin: nìng}
       - {lemma: 數, pinyin: shuò}
   - first: 012-12a.55
     last: 012-12a.66
@@ -347,6 +348,8 @@ paragraphs:
     opening: 肉曰脫之
     translation: '127'
     vernacular: 肉要剔去筋膜，叫做「脫」；魚要刮去鱗，叫做「作」；棗要擦得光潔，叫做「新」；栗子要挑揀，叫做「撰」；桃要擦去絨毛，叫做「膽」；山楂和梨要一個個察看蟲眼，叫做「攢」。
+    readings:
+      - {lemma: 攢, pinyin: zuān, reason: {zh: 通「鑽」，察看果上的蟲孔, en: 'a loan for 鑽, to check fruit for wormholes'}}
   - first: 012-30a.2
     last: 012-31a.1
     opening: 牛夜鳴則
@@ -354,6 +357,7 @@ paragraphs:
     vernacular: 牛夜裡叫，肉就有朽木的臭味；羊毛稀少而細毛糾結，肉就有羶味；狗的後腿內側發紅無毛而又急躁，肉就有臊味；鳥的毛色失去光澤而叫聲沙啞，肉就有腐臭；豬眼向上望而睫毛相交，肉裡就有米粒似的息肉；馬的脊背發黑而前腿有雜斑，肉就有螻蛄的臭味。小鳥的尾巴還不滿一握的，不吃。鵝的尾部，天鵝和貓頭鷹脅側的薄肉，鴨的尾部，雞的肝，雁的腎，鴇的脾胃，鹿的胃，也都不吃。
     readings:
       - {lemma: 漏, pinyin: lóu, reason: {zh: 通「螻」, en: 'For 螻: mole cricket'}}
+      - {lemma: 鵠, pinyin: hú}
       - {lemma: 胖, pinyin: pàn}
       - {lemma: 奧, pinyin: yù}
     variants:

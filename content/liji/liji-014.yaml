@@ -254,6 +254,7 @@ paragraphs:
       - {lemma: 說, context: 不說, pinyin: tuō}
       - {lemma: 免, pinyin: wèn}
       - {lemma: 說, context: 說之, pinyin: tuō}
+      - {lemma: 有, context: 有六, pinyin: yòu}
       - {lemma: 殺, pinyin: shài}
   - first: 013-15a.25
     last: 013-15a.33
@@ -317,6 +318,8 @@ paragraphs:
     readings:
       - {lemma: 長, context: 長齊, pinyin: cháng}
       - {lemma: 長, context: 長制, pinyin: cháng}
+      - {lemma: 有, context: 有司, pinyin: yòu}
+      - {lemma: 有, context: 有五, pinyin: yòu}
       - {lemma: 參, pinyin: sān}
   - first: 013-15a.75
     last: 013-15a.80

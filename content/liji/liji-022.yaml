@@ -217,6 +217,7 @@ paragraphs:
       - {lemma: 遺, context: 或遺, pinyin: wèi}
       - {lemma: 遺, context: 不遺, pinyin: wèi}
       - {lemma: 遺, context: 人遺, pinyin: wèi}
+      - {lemma: 從, pinyin: zòng}
       - {lemma: 遺, context: 哭遺, pinyin: wèi}
   - first: 021-21a.20
     last: 021-21a.24
@@ -306,6 +307,8 @@ paragraphs:
     opening: 卒哭而諱
     translation: '130'
     vernacular: 卒哭以後，就開始避諱死者的名字。父親要避他已故的祖父母、兄弟、伯父、叔父、姑母、姊妹的名。兒子和父親避同樣的諱。母親所避的名字，全家在家裡都要避。妻子所避的名字，不在她身邊提起；如果母親、妻子所避的名字和自己的從祖兄弟相同，那麼在別處也要避。
+    readings:
+      - {lemma: 從, pinyin: zòng}
   - first: 021-29a.25
     last: 021-29a.31
     opening: 以喪冠者
@@ -569,4 +572,5 @@ paragraphs:
     vernacular: 蔽膝長三尺，下端寬二尺，上端寬一尺。上面的領縫距頂端五寸，兩側用六寸寬的赤黑色皮革包邊，包到離下端五寸的地方為止。下端用白絹鑲邊，接縫處嵌上五彩的絲帶。
     readings:
       - {lemma: 長, pinyin: cháng}
+      - {lemma: 爵, pinyin: què}
       - {lemma: 純, pinyin: zhǔn}

@@ -93,6 +93,7 @@ paragraphs:
       - {lemma: 散, context: 故散, pinyin: sǎn}
       - {lemma: 齊, context: 謂齊, pinyin: zhāi}
       - {lemma: 齊, context: 齊者, pinyin: zhāi}
+      - {lemma: 有, pinyin: yòu}
       - {lemma: 散, context: 亦散, pinyin: sǎn}
   - first: 026-6a.38
     last: 026-7a.1

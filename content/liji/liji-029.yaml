@@ -55,6 +55,7 @@ paragraphs:
     readings:
       - {lemma: 量, pinyin: liàng}
       - {lemma: 說, pinyin: shuō}
+      - {lemma: 錯, pinyin: cù}
     variants:
       - lemma: 錯
         kind: textual
@@ -74,6 +75,7 @@ paragraphs:
       - {lemma: 錯, context: 錯耳, pinyin: cù}
       - {lemma: 量, pinyin: liàng}
       - {lemma: 說, pinyin: shuō}
+      - {lemma: 錯, context: 錯於, pinyin: cù}
   - first: 029-4a.2
     last: 029-4a.39
     opening: 子曰慎聽

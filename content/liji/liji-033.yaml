@@ -383,6 +383,7 @@ paragraphs:
     vernacular: 孔子說：「嘴上給人好處而實際並不兌現，怨恨和災禍就會落到自己身上。所以君子與其承擔許諾不兌現的責備，寧可承受拒絕別人的埋怨。《國風》說：『當初有說有笑多麼溫和，誓言多麼誠懇，沒想到你會反悔；反悔了又不念舊情，那也就算了吧！』」
     readings:
       - {lemma: 菑, pinyin: zāi, reason: {zh: 通「災」, en: 'For 災: disaster'}}
+      - {lemma: 寧, pinyin: nìng}
     variants:
       - lemma: 信
         kind: textual

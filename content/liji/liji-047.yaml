@@ -49,7 +49,6 @@ paragraphs:
     readings:
       - {lemma: 中, context: 中多, pinyin: zhòng}
       - {lemma: 與, context: 者得與, pinyin: yù}
-      - {lemma: 比, context: 節不比, pinyin: bì}
       - {lemma: 中, context: 中少, pinyin: zhòng}
       - {lemma: 少, pinyin: shǎo}
       - {lemma: 與, context: 不得與, pinyin: yù}
