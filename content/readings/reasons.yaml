@@ -421,3 +421,4 @@
 犧 suō: { zh: 「犧尊」，有雕飾的酒器, en: 'In 犧尊: an ornamented wine vessel' }
 棲 xī: { zh: 棲棲，忙碌不安的樣子, en: 'In xixi: busy and restless' }
 蔟 cù: { zh: 太蔟，十二律之一, en: 'In Taicu, one of the twelve pitches' }
+鵠 hú: { zh: 天鵝, en: a swan }
