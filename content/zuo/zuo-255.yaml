@@ -38,7 +38,6 @@ paragraphs:
       - {lemma: 分, context: 分我, pinyin: fèn}
       - {lemma: 分, context: 分王, pinyin: fèn}
       - {lemma: 辟, pinyin: pì}
-      - {lemma: 共, pinyin: gòng}
       - {lemma: 分, context: 分而, pinyin: fèn}
     variants:
       - lemma: 級

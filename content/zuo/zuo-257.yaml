@@ -37,6 +37,7 @@ paragraphs:
       - {lemma: 間, pinyin: jiàn}
       - {lemma: 好, pinyin: hào}
       - {lemma: 齊, context: 齊犧, pinyin: zhāi}
+      - {lemma: 齊, context: 齊之, pinyin: zhāi}
   - first: 010-349a.67
     last: 010-350a.11
     opening: 齊人懼對

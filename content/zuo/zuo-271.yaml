@@ -75,6 +75,7 @@ paragraphs:
     vernacular: 晉國先讓邾子回國。士彌牟說：「因為柴草供應困難，您的隨從又很辛苦，準備讓您住到別的城邑去。」叔孫一早就站著等候，整整一天。於是讓他住在箕邑。把子服昭伯安置在另一個城邑。范獻子向叔孫索取財物，派人去要帽子。叔孫拿來他帽子的式樣，給了他兩頂，說：「全在這裡了。」為了叔孫的緣故，申豐帶著財物到晉國。叔孫說：「來見我，我告訴你該把財物送到哪裡。」申豐來見他，他就不讓申豐出去。和叔孫一起住在箕邑的看守官吏，向他要看門的狗，他不給。等到將要回國時，卻把狗殺了，和他們一起吃。叔孫住過的地方，即使只住一天，也一定修補牆壁屋頂，離開時就像剛到時一樣。
     english: The Viscount of Zhu was sent home first. Shi Bo said, “Because fodder and fuel are hard to supply, and your followers are suffering, we are going to lodge you in another town.” Shusun stood waiting from dawn for a full day. He was lodged at Ji, and Zifu Zhaobo was placed elsewhere. Fan Xianzi wanted a bribe from Shusun and sent to ask for a cap. Shusun took the pattern of his cap and gave him two, saying, “That is all I have.” On Shusun’s account Shen Feng went to Jin with goods. Shusun said, “Come and see me, and I will tell you where to distribute them.” When he came, Shusun did not let him leave. The officers who lived with Shusun at Ji asked for his watchdog, and he refused. When he was about to go home, he killed it and ate it with them. Wherever Shusun lodged, even for one day, he always repaired the walls and roof, and left it as it was when he came.
     readings:
+      - {lemma: 難, pinyin: nán}
       - {lemma: 從, pinyin: zòng}
       - {lemma: 期, pinyin: jī}
       - {lemma: 為, pinyin: wèi}

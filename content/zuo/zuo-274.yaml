@@ -125,7 +125,6 @@ paragraphs:
     english: Pingzi said, “If you enable me to serve the ruler anew, it will be what is called bringing the dead to life and putting flesh on bones.” Zhaozi went to the duke in Qi and talked with him. Zijiazi ordered anyone approaching the duke’s lodging to be seized. The duke and Zhaozi talked inside a tent, and Zhaozi said, “I shall calm the people and bring you back.” The duke’s followers meant to kill Zhaozi and lay in wait on the road. Zuoshi Zhan told the duke, who had Zhaozi return by way of Zhù. But Pingzi had changed his mind. In winter, in the tenth month, on the day xinyou, Zhaozi purified himself in his chamber and had his invocators pray for his death. On the day wuchen he died. Zuoshi Zhan was going to take the duke home on horseback, but the duke’s followers seized him.
     readings:
       - {lemma: 齊, context: 齊於, pinyin: zhāi}
-      - {lemma: 乘, pinyin: shèng}
     variants:
       - lemma: 齊
         context: 齊於

@@ -32,6 +32,7 @@ paragraphs:
     readings:
       - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 蕃, pinyin: fān, reason: {zh: 通「藩」, en: 'For 藩: a protective screen'}}
+      - {lemma: 為, pinyin: wèi}
       - {lemma: 難, pinyin: nàn}
     variants:
       - lemma: 以蕃
@@ -59,6 +60,7 @@ paragraphs:
     readings:
       - {lemma: 間, pinyin: jiàn}
       - {lemma: 奸, pinyin: gān, reason: {zh: 通「干」, en: 'For 干: to violate'}}
+      - {lemma: 齊, pinyin: zhāi}
     variants:
       - lemma: 妖
         kind: textual

@@ -79,6 +79,7 @@ paragraphs:
     readings:
       - {lemma: 夫, pinyin: fú}
       - {lemma: 知, pinyin: zhì}
+      - {lemma: 說, pinyin: shuō}
   - first: 010-662a.2
     last: 010-664a.1
     opening: 冬公如齊

@@ -27,7 +27,6 @@ paragraphs:
     readings:
       - {lemma: 惡, pinyin: wù}
       - {lemma: 辟, context: 辟無, pinyin: pì}
-      - {lemma: 辟, context: 辟姑, pinyin: pì}
       - {lemma: 為, context: 為之, pinyin: wèi}
       - {lemma: 食, context: 楊食, pinyin: sì, reason: {zh: 人名, en: A personal name}}
       - {lemma: 食, context: 我食, pinyin: sì, reason: {zh: 人名, en: A personal name}}

@@ -30,6 +30,7 @@ paragraphs:
     readings:
       - {lemma: 奸, pinyin: gān}
       - {lemma: 屬, pinyin: zhǔ}
+      - {lemma: 過, pinyin: guō, reason: {zh: 人名, en: A personal name}}
     variants:
       - lemma: 奸
         kind: loan

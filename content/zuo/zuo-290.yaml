@@ -81,6 +81,7 @@ paragraphs:
       - {lemma: 行, context: 行敬, pinyin: háng, reason: {zh: 姓氏, en: A surname}}
       - {lemma: 從, context: 從公, pinyin: zòng}
       - {lemma: 共, pinyin: gōng, reason: {zh: 通「供」, en: 'For 供: supply'}}
+      - {lemma: 從, context: 從於, pinyin: zòng}
       - {lemma: 從, context: 從卿, pinyin: zòng}
       - {lemma: 從, context: 從臣, pinyin: zòng}
   - first: 011-59a.9

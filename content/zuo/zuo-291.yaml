@@ -120,6 +120,7 @@ paragraphs:
     vernacular: 當初，伍員和申包胥是朋友。伍員逃亡的時候，對申包胥說：「我一定要顛覆楚國。」申包胥說：「努力吧！您能顛覆它，我就一定能復興它。」等到昭王逃到隨國，申包胥前往秦國請求出兵，說：「吳國是大野豬、長毒蛇，一再吞食中原各國，禍害從楚國開始。寡君沒能守住國家，流落在荒野之中，派下臣來告急，說：『夷人的本性貪得無厭，如果成了您的鄰國，就是貴國邊境的禍患。趁吳國還沒有平定楚國，請您來分取一份土地。如果楚國就此滅亡，那就是您的土地了。如果仰仗您的威靈得到安撫，楚國將世世代代事奉您。』」
     english: Earlier, Wu Yun and Shen Baoxu had been friends. When Wu Yun fled, he said, “I will overthrow Chu.” Shen Baoxu said, “Do your best! If you can overthrow it, I can surely raise it up.” Now, with King Zhao in Sui, Shen Baoxu went to Qin to beg for troops. He said, “Wu is a great boar, a long serpent, devouring the upper states one after another, and its cruelty has begun with Chu. Our ruler has lost his altars of soil and grain and is far off in the wilds. He sends me to report our peril and to say, ‘The Yi are by nature insatiable. If they become your neighbors, they will be a plague on your borders. Before Wu has secured its hold, come and take your share. If Chu then perishes, the land is yours. If by your power you bring us relief, we will serve you for generations.’”
     readings:
+      - {lemma: 長, pinyin: cháng}
       - {lemma: 分, pinyin: fèn}
     variants:
       - lemma: 草

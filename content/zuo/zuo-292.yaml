@@ -39,6 +39,7 @@ paragraphs:
     vernacular: 五年春季，周王的人在楚國殺了王子朝。夏季，魯國送糧食給蔡國，用來救濟急難，憐憫他們沒有糧食。越國攻入吳國，是因為吳軍正在楚國。
     english: In the fifth year, in spring, the king’s men killed Prince Chao in Chu. In summer Lu sent grain to Cai to relieve its emergency, out of pity for its want. Yue entered Wu because Wu’s forces were in Chu.
     readings:
+      - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 歸, pinyin: kuì, reason: {zh: 通「饋」, en: 'For 饋: to send as a gift'}}
   - first: 011-82a.2
     last: 011-83a.1
@@ -114,6 +115,8 @@ paragraphs:
     opening: 晉士鞅圍
     vernacular: 晉國的士鞅包圍鮮虞，是為了報復觀虎被俘的那次戰役。
     english: Shi Yang of Jin besieged Xianyu to avenge the campaign in which Guan Hu had been captured.
+    readings:
+      - {lemma: 觀, pinyin: guàn, reason: {zh: 姓氏, en: A surname}}
     variants:
       - lemma: 役
         kind: textual

@@ -68,6 +68,7 @@ paragraphs:
     vernacular: 周的儋翩率領王子朝的黨徒，依靠鄭國人，準備在周作亂，鄭國於是攻打馮、滑、胥靡、負黍、狐人、闕外六邑。六月，晉國的閻沒到周戍守，並且在胥靡築城。
     english: Dan Pian of Zhou led Prince Chao’s followers and, relying on Zheng, prepared to raise a revolt in Zhou. Zheng thereupon attacked Feng, Hua, Xumi, Fushu, Huren and Quewai. In the sixth month Yan Mo of Jin garrisoned Zhou and also walled Xumi.
     readings:
+      - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 闕, pinyin: què}
   - first: 011-105a.2
     last: 011-106a.1

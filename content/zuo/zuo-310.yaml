@@ -39,6 +39,8 @@ paragraphs:
     opening: 吳人弗聽
     vernacular: 吳國人不聽。景伯說：「吳國快要滅亡了，它拋棄天道，背離根本。不給他們，他們一定會加害我們。」於是照數給了。太宰嚭召見季康子，康子派子貢去辭謝。太宰嚭說：「國君長途跋涉，大夫卻不出國門，這是甚麼禮？」子貢回答說：「哪裡敢把這當作禮，只是畏懼大國罷了。大國不依照禮來號令諸侯，既然不依照禮，後果哪裡能夠估量？寡君已經前來聽命了，他的老臣怎敢丟下國家？太伯穿戴著禮服禮帽推行周禮，仲雍繼位以後，卻剪短頭髮，身刺花紋，赤裸身體作為裝飾，這難道合於禮嗎？是有緣故才這樣的。」從鄫地回來以後，魯國人認為吳國不會有甚麼作為。
     english: Wu would not listen. Jingbo said, “Wu is going to perish. It abandons Heaven and turns from its roots. If we refuse, it is sure to vent its malice on us.” So they gave it. The grand steward Pi summoned Ji Kangzi, who sent Zigong to excuse him. Pi said, “The ruler makes a long journey, and his grandee does not leave the gate. What sort of ritual is that?” Zigong answered, “We hardly take it for ritual. It is fear of a great state. A great state is not commanding the lords by ritual, and without ritual who can tell what may happen? Our ruler has already come at your command. Would his senior minister dare leave the state? Taibo wore cap and robe and practiced the rites of Zhou. Zhongyong succeeded him, cut his hair, tattooed his body, and went naked for adornment. Was that ritual? He had his reasons.” On returning from Zeng, they concluded that Wu could accomplish nothing.
+    readings:
+      - {lemma: 長, pinyin: cháng}
     variants:
       - lemma: 太
         kind: textual

@@ -15,6 +15,7 @@ paragraphs:
     english: Because of the battle in the suburbs, the duke joined the Viscount of Wu in attacking Qi. In the fifth month they took Bo, and on the day renshen they reached Ying. Wu’s central army followed the king; Xumen Chao commanded the upper army, Prince Gucao the lower, and Zhan Ru the right. For Qi, Guo Shu commanded the central army, Gao Wupi the upper, and Zong Lou the lower. Chen Xizi told his younger brother Shu, “If you die, I am sure to get what I want.” Zong Lou and Lüqiu Ming urged each other on. Sang Yanxu drove for Guo Shu. Gongsun Xia said, “Those two are sure to die.” As battle approached, Gongsun Xia ordered his men to sing the funeral song “Yu Bin.” Chen Zixing ordered his to prepare the jades placed in the mouths of the dead. Gongsun Hui ordered his, “Each man bring eight feet of cord. Wu wears its hair short.” Dongguo Shu said, “In three battles a man is sure to die, and this is my third.” He sent Xian Duo a zither with the message, “I shall not see you again.” Chen Shu said, “This time I shall hear only the drum for the advance, and not the gong for retreat.”
     readings:
       - {lemma: 為, pinyin: wèi}
+      - {lemma: 行, context: 行命, pinyin: háng, reason: {zh: 人名, en: A personal name}}
       - {lemma: 含, pinyin: hàn, reason: {zh: 《釋文》音戶暗反，指放在死者口中的玉，同「琀」。, en: 'The Shiwen reads hàn, the jade placed in the mouth of the dead, also written 琀.'}}
     variants:
       - lemma: 含

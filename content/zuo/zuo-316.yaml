@@ -37,6 +37,8 @@ paragraphs:
     vernacular: 冬天，衛國的太叔疾逃奔宋國。當初，太叔疾娶了宋國子朝的女兒，陪嫁的妹妹很受寵愛。子朝出逃以後，孔文子讓太叔疾休掉妻子，把自己的女兒嫁給他。太叔疾派侍從引誘前妻的妹妹，把她安置在犂地，為她造了一所房子，好像有兩個妻子一樣。文子發怒，想攻打他，仲尼勸止了。文子便奪回了自己的女兒。太叔疾又在外州與人通姦，外州人奪了他的車子獻給國君。他為這兩件事感到羞恥，所以出逃。衛國人立他的弟弟遺為繼承人，讓遺娶了孔姞。太叔疾做了向魋的家臣，獻上美麗的珍珠，向魋把城鉏給了他。宋公索要珍珠，向魋不給，因此得罪了宋公。等到桓氏出逃，城鉏人攻打太叔疾，衛莊公讓他回國，安排他住在巢地，他就死在那裡。靈柩停放在鄖地，安葬在少禘。
     english: In winter Taishu Ji of Wey fled to Song. Earlier, he had married a daughter of Zichao of Song, and her younger sister was his favorite. When Zichao left the state, Kong Wenzi made Ji put away his wife and gave him his own daughter. Ji had a servant entice his first wife’s sister, installed her at Li and built her a house, as if he had two wives. Wenzi was angry and wanted to attack him, but Zhongni stopped him. So he took his daughter back. Ji also had an affair at Waizhou, and the people there seized his carriage and presented it to the ruler. Shamed by these two things, he left. Wey appointed his brother Yi in his place and had him marry Kong Ji. Taishu Ji became a retainer of Xiang Tui and presented him with fine pearls, and was given Chengchu. The Duke of Song asked for the pearls, and Tui refused, and so gave offense. When the Huan family left Song, the people of Chengchu attacked Taishu Ji. Duke Zhuang of Wey recalled him and settled him at Chao, where he died. His coffin lay at Yun, and he was buried at Shaodi.
     readings:
+      - {lemma: 朝, context: 朝其, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 朝, context: 朝出, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 妻, context: 初妻, pinyin: qī}
       - {lemma: 為, pinyin: wèi}
   - first: 012-196a.2

@@ -61,8 +61,10 @@ paragraphs:
     vernacular: 吳國人準備帶著哀公去見晉侯，子服景伯對使者說：「天子會合諸侯，就由霸主率領各方諸侯之長去見天子；霸主會合諸侯，就由侯率領子、男去見霸主。從天子以下，朝見聘問所用的玉帛各不相同；所以敝國給吳國的貢品，只有比給晉國的更豐厚，沒有比不上的，因為把吳國當作霸主。如今諸侯會見，君王卻要帶著我們國君去見晉君，那麼晉國就成為霸主了，敝國將要改變貢品：魯國按八百輛戰車的規模向吳國納貢，如果被當作子、男，就將按邾國的一半來供給吳國，而按邾國的數額來事奉晉國。況且執事以霸主的身分召集諸侯，卻以侯的身分收場，有甚麼好處呢？」
     english: The men of Wu were going to take the duke to see the Marquis of Jin. Zifu Jingbo answered their messenger, “When the king assembles the lords, the overlord leads the marquises and governors to see him. When the overlord assembles them, the marquises lead the viscounts and barons to see the overlord. From the king down, the jade and silk for visits and missions differ. So our tribute to Wu has been richer than that to Jin, and never less, because we took Wu for the overlord. Now at this meeting your ruler means to take ours to see the ruler of Jin. Then Jin is established as overlord, and we shall change our tribute. Lu is assessed by Wu at eight hundred chariots. If we count as a viscount or baron, we shall give Wu half of what Zhu gives, and serve Jin with as much as Zhu. Besides, you summoned the lords as an overlord and would finish as a marquis. What is the gain in that?”
     readings:
+      - {lemma: 見, context: 公見, pinyin: xiàn}
       - {lemma: 見, context: 見於王, pinyin: xiàn}
       - {lemma: 見, context: 見於伯, pinyin: xiàn}
+      - {lemma: 見, context: 君見, pinyin: xiàn}
   - first: 012-232a.27
     last: 012-233a.1
     opening: 吳人乃止

@@ -35,7 +35,6 @@ paragraphs:
     vernacular: 白公勝發怒，說：「鄭國人就在這裡，仇人離得不遠了。」勝親自磨劍，子期的兒子平看見了，說：「王孫為什麼親自磨劍？」他說：「我以直爽出名，不告訴你，還算得上直爽嗎？我要用它殺你的父親。」平把這話告訴子西。子西說：「勝就像一個蛋，是我用翅膀護著他長大的。在楚國，按次序，我死以後，做令尹、司馬的，不是勝還是誰？」勝聽到這話，說：「令尹真是狂妄！他要是能得好死，我就不是我。」
     english: Sheng was furious and said, “The men of Zheng are right here. My enemy is not far away.” He was sharpening his sword himself when Ziqi’s son Ping saw him and asked, “Why are you sharpening it yourself, royal grandson?” He said, “I am known for being straightforward. If I did not tell you, how would I be straightforward? I am going to kill your father with it.” Ping told Zixi. Zixi said, “Sheng is like an egg that I have sheltered under my wing and reared. In the order of things in Chu, when I die, who but Sheng will be prime minister or marshal?” Sheng heard of this and said, “The prime minister is mad! If he dies a natural death, I am not myself.”
     readings:
-      - {lemma: 聞, context: 聞不, pinyin: wèn}
       - {lemma: 女, pinyin: rǔ}
   - first: 012-297a.24
     last: 012-298a.18

@@ -78,6 +78,7 @@ paragraphs:
     english: 'The Lord of She said: “The Mandate of Heaven is not to be doubted. The late prime minister had a grievance against Chen. If Heaven means to destroy it, it will surely favor his son. Why not set these two aside? I fear that the commander of the right and the scribe of the left have the low birth of those two captives without their fine virtue.” The king divined, and the governor of Wucheng, the prime minister’s son, was auspicious. He was sent with an army to seize Chen’s wheat. The men of Chen resisted and were defeated, and he went on to besiege Chen. In autumn, in the seventh month, on the day jimao, Gongsun Chao of Chu led an army and extinguished Chen. The king and the Lord of She divined, without stating the question, about making Ziliang prime minister. Zhu, the governor of Shen, said, “Auspicious. He will go beyond his ambition.” The Lord of She said, “A king’s son who is chief minister of the state: if he goes beyond that, what will he be?” Another day they divined instead about Ziguo and made him prime minister.'
     readings:
       - {lemma: 舍, pinyin: shě}
+      - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 相, pinyin: xiàng}
     variants:
       - lemma: 謟

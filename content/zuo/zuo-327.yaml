@@ -18,6 +18,8 @@ paragraphs:
     opening: 巴人伐楚
     vernacular: 巴國人攻打楚國，包圍了鄾地。當初，為子國擔任右司馬占卜時，觀瞻說：「能如您的心願。」所以任命了他。等到巴軍到來，準備占卜統帥的人選。楚王說：「寧已經卜得能如心願，還占卜什麼？」就派他率領軍隊出發。他請求任命副手，楚王說：「寢尹和工尹，都是為先君出過力的人。」三月，楚國的公孫寧、吳由于、薳固在鄾地打敗巴軍，所以把析地封給子國。君子說：「惠王懂得先定心志。《夏書》說：『卜官占卜，只有先能決斷心志，然後才向大龜請示』，說的就是這個吧！古書上說『聖人不頻繁地卜筮』，惠王大概做到了。」
     english: 'The men of Ba attacked Chu and besieged You. Earlier, when Ziguo’s appointment as marshal of the right was divined, Guan Zhan had said, “It will be as you wish,” and so he was appointed. When the Ba army arrived, they were about to divine for a commander. The king said, “Ning was found to be as I wish. Why divine about it?” He sent him off at the head of the army. Asked for deputies, the king said, “The chamberlain and the master of works are men who toiled for our former ruler.” In the third month, Gongsun Ning, Wu Youyu and Wei Gu of Chu defeated the Ba army at You, and so Ziguo was given a domain at Xi. The gentleman says: “King Hui knew his own mind. The Documents of Xia say, ‘The officer of divination must first be able to settle the intention, and afterward put the charge to the great tortoise.’ This must be what it means! A record says, ‘The sage does not keep troubling the shell and stalks.’ King Hui had something of that.”'
+    readings:
+      - {lemma: 觀, pinyin: guàn, reason: {zh: 姓氏, en: A surname}}
     variants:
       - lemma: 能
         kind: textual

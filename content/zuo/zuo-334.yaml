@@ -37,6 +37,7 @@ paragraphs:
     english: When the duke returned to the state, he had taken away the town of the Nan family and the authority of Hai, the minister of justice. He had his attendants push Gongwen Yizi’s carriage into a pond. Earlier, the men of Wey had wiped out the Xia Ding family and given its household to Pengfeng Mizi. Mizi entertained the duke with wine and presented the daughter of Xia Wu, who became a favorite and was made consort. Her younger brother Qi, a grandson of Taishu Ji’s sister, had been raised in the duke’s palace from childhood and was made minister of the people. When the consort’s favor waned, Qi fell into disgrace.
     readings:
       - {lemma: 飲, pinyin: yìn}
+      - {lemma: 從, pinyin: zòng}
       - {lemma: 衰, pinyin: shuāi}
   - first: 012-351a.19
     last: 012-351a.51
@@ -76,6 +77,7 @@ paragraphs:
       - {lemma: 惡, context: 惡郭, pinyin: wù}
       - {lemma: 重, context: 重曰, pinyin: chóng}
       - {lemma: 飲, context: 飲彘, pinyin: yìn}
+      - {lemma: 從, pinyin: zòng}
       - {lemma: 重, context: 重也, pinyin: chóng}
       - {lemma: 樂, pinyin: lè}
     famousLines:
