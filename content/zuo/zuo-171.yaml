@@ -201,8 +201,10 @@ paragraphs:
       - {lemma: 為, pinyin: wèi}
       - {lemma: 中, pinyin: zhòng}
       - {lemma: 鍼, pinyin: qián}
+      - {lemma: 重, context: 重之旌, pinyin: chóng, reason: {zh: 人名, en: A personal name}}
       - {lemma: 夫, pinyin: fú}
-      - {lemma: 重, context: 重也, pinyin: chóng}
+      - {lemma: 重, context: 重之麾, pinyin: chóng, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 重, context: 重也, pinyin: chóng, reason: {zh: 人名, en: A personal name}}
       - {lemma: 重, context: 重問, pinyin: chóng}
       - {lemma: 好, context: 好以眾, pinyin: hào}
       - {lemma: 好, context: 好以暇, pinyin: hào}

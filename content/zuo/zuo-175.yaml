@@ -46,6 +46,7 @@ paragraphs:
     english: In Qi, because of the trouble over the Qing family, on the day jiashen, the last of the month, the marquis had the judge Hua Mian kill Guo Zuo with a halberd in the hall of the inner palace. The attendants fled to the lady’s quarters. The record says, “Qi put to death its grandee Guo Zuo,” because he had abandoned his mission, killed on his own authority and revolted at Gu. The men of Qing were made to kill Guo Sheng. Guo Ruo fled to us, and Wang Jiao to Lai. Qing Feng became a grandee and Qing Zuo minister of justice. Afterward the marquis recalled Guo Ruo and had him succeed to the Guo family. This accorded with ritual.
     readings:
       - {lemma: 為, context: 為慶, pinyin: wèi}
+      - {lemma: 華, pinyin: huà, reason: {zh: 姓氏, en: A surname}}
   - first: 008-432a.2
     last: 008-432a.30
     opening: 二月乙酉
@@ -83,7 +84,9 @@ paragraphs:
     vernacular: 夏六月，鄭伯侵襲宋國，到達曹門外。接著會合楚子攻打宋國，奪取朝郟。楚國的子辛、鄭國的皇辰侵襲城郜，奪取幽丘。他們一同攻打彭城，把宋國的魚石、向為人、鱗朱、向帶、魚府送進去，留下三百輛戰車駐守，然後回國。《春秋》記載說「復入」。凡是離開本國的人，本國迎接而立他，叫做「入」；恢復原來的地位，叫做「復歸」；諸侯送他回去，叫做「歸」；用不正當的手段回去，叫做「復入」。宋國人為此憂慮。西鉏吾說：「憂慮什麼？如果楚國人和我們憎惡同樣的人，對我們有恩德，我們本來就會事奉它，不敢有二心了。可是大國貪得無厭，把我們當作邊邑還嫌不夠。再不然，它收留我們憎惡的人，讓他們輔助政事，來鑽我們的空子，那也是我們的禍患。現在它卻尊崇諸侯的奸臣，分給他們土地，堵塞各國往來的大道。使奸臣得意，使順服的國家離心，損害諸侯，又使吳國、晉國害怕，這對我們的好處可多了，不是我們的憂患。況且事奉晉國是為了什麼？晉國必定會來救助我們。」
     english: In summer, in the sixth month, the Earl of Zheng invaded Song and reached the outside of the Cao Gate. He then joined the Viscount of Chu in attacking Song and took Chaojia. Zixin of Chu and Huang Chen of Zheng invaded Chenggao and took Youqiu. Together they attacked Pengcheng and installed there Yu Shi, Xiang Weiren, Lin Zhu, Xiang Dai and Yu Fu of Song, left three hundred chariots as a garrison and went home. The record says “reentered.” Whenever someone has left his state, if the state welcomes and installs him it says “entered”; if he is restored to his place, “returned again”; if the lords put him in, “returned”; and if he comes by foul means, “reentered.” The men of Song were worried. Xi Chuwu said, “Why? If Chu hated those we hate and did us kindness, we would of course serve it and not dare to waver. But a great state is never satisfied, and would be discontented even with us as its border district. Or if it took in those we detest and had them help in its government, watching for our weak points, that too would be a trouble. But now it is exalting the traitors of other states and carving out land for them so as to block the great highway. It gratifies traitors and alienates the obedient; it harms the lords and alarms Wu and Jin. That does much for us and is no cause for worry. Besides, what do we serve Jin for? It is sure to come to our aid.”
     readings:
+      - {lemma: 朝, pinyin: zhāo, reason: {zh: 地名, en: A place name}}
       - {lemma: 吾, context: 吾曰, pinyin: yú, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 惡, context: 惡以, pinyin: wù}
       - {lemma: 間, pinyin: jiàn}
   - first: 008-435a.2
     last: 008-441a.1

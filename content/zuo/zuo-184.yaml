@@ -58,21 +58,6 @@ paragraphs:
       - {lemma: 共, pinyin: gōng, reason: {zh: 通「恭」, en: 'For 恭: reverent'}}
       - {lemma: 好, context: 好是, pinyin: hào}
       - {lemma: 參, pinyin: sān}
-    variants:
-      - lemma: 弗信
-        kind: textual
-        text: 不信
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》記《詩·節南山》的古本作「庶民不信」，否定詞不同，意思一樣。
-          en: The Kaowen reports 不信 in an old copy of the Song quoted here, with a different negative and the same sense.
-      - lemma: 共
-        kind: textual
-        text: 恭
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所錄這句詩的引文，「共」有作「恭」的，直接寫出了「恭敬」的本字。
-          en: The Kaowen records this line of the Songs quoted with 恭, which spells out the sense “reverent.”
   - first: 009-155a.2
     last: 009-157a.1
     opening: 衛孫文子

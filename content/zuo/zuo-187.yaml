@@ -26,6 +26,7 @@ paragraphs:
     readings:
       - {lemma: 亡, pinyin: wú, reason: {zh: 通「無」，這裡是否定的答語；《釋文》讀如字，並記有「無」音。, en: 'Read as 無, here a flat “no”; the Shiwen gives the ordinary reading and also records this one.'}}
       - {lemma: 與, pinyin: yù}
+      - {lemma: 姣, pinyin: xiáo, reason: {zh: 指淫亂，《釋文》音戶交反。, en: Means “licentious”; the Shiwen spells it 戶交反.}}
     variants:
       - lemma: 故
         kind: textual

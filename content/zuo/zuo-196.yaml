@@ -33,7 +33,6 @@ paragraphs:
     english: 'They crossed the Jing and camped. Qin poisoned the river upstream, and many soldiers died. Zijiao, Zheng’s marshal, led its army forward, and the others all followed as far as Yulin, but they could not bring Qin to terms. Xun Yan gave the order: “Harness at cockcrow, fill the wells, level the stoves, and watch only my horse’s head.” Luan Yan said, “Jin has never had such an order. My horse’s head wants to go east.” He went home, and the lower army followed him. The scribe of the left said to Wei Zhuangzi, “Will you not wait for Zhonghang Bo?” Zhuangzi said, “He ordered us to follow our commanders. Luan Bo is my commander, and I shall follow him. Following my commander is how I show him respect.” Boyou said, “My order was indeed wrong, and it is too late for regret. We would only leave Qin more captives.” So he ordered a general retreat. The people of Jin called it “the campaign of delays.”'
     readings:
       - {lemma: 遺, pinyin: wèi}
-      - {lemma: 還, pinyin: xuán}
     variants:
       - lemma: 令
         context: 令實

@@ -28,6 +28,7 @@ paragraphs:
     vernacular: 十七年春，宋國的莊朝攻打陳國，俘獲司徒卬，這是因為陳國輕視宋國。衛國的孫蒯到曹隧打獵，在重丘飲馬，打破了那裡的水瓶。重丘人關上門罵他，說：「你親自趕走你的國君，你的父親是個惡人。不為這個擔憂，還打甚麼獵？」夏天，衛國的石買、孫蒯攻打曹國，佔取重丘。曹國人向晉國控訴。
     english: 'In the seventeenth year, in spring, Zhuang Chao of Song attacked Chen and captured Ang, its minister of the multitude, because Chen had underrated Song. Sun Kuai of Wey was hunting at Caosui. He watered his horses at Chongqiu and broke the pitcher there. The people of Chongqiu shut their gate and abused him: “You drove out your own ruler, and your father is a fiend. Why are you out hunting instead of worrying about that?” In summer Shi Mai and Sun Kuai of Wey attacked Cao and took Chongqiu. Cao complained to Jin.'
     readings:
+      - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 飲, pinyin: yìn}
   - first: 009-389a.2
     last: 009-391a.1

@@ -79,6 +79,8 @@ paragraphs:
     opening: 欒盈過於
     vernacular: 欒盈經過周地，周的西部邊境的人搶劫了他。他向周王的行人申訴說：「天子的陪臣盈，得罪了天子的守土之臣，打算逃避懲罰。如今又在天子的郊甸再次獲罪，沒有地方躲藏，謹冒死陳述：從前陪臣欒書能為王室效力，天子給了他恩惠。他的兒子欒黶不能保全父親的功勞。天子如果不忘欒書的效力，逃亡的臣子還有地方可逃。如果丟開欒書的效力，而只想著欒黶的罪過，那麼下臣本是刑戮之下的倖存者，將到刑官那裡去領死，不敢再回去了。謹把全身呈上，聽憑天子發落。」周王說：「責備別人的過錯卻去仿效，過錯就更大了。」他派司徒制止搶劫欒氏的人，歸還所搶的東西，派迎送賓客的候人把欒盈送出轘轅山。
     english: 'As Luan Ying passed through Zhou, people on its western border robbed him. He appealed to the king’s envoy: “Ying, a servant of the Son of Heaven’s servant, has offended the king’s warden and is fleeing punishment. Having offended again in the royal domain, I have nowhere to hide, and so I speak at the risk of my life. In the past your servant’s servant Shu was able to work for the royal house, and the king showed him favor. His son Yan could not maintain his father’s service. If the great ruler has not cast aside Shu’s work, this fugitive still has somewhere to flee. If you cast aside Shu’s work and think of Yan’s offenses, then I, who am only what the executioner has left, will go to die at the hands of your judges and not dare return. I lay my four limbs before you, to do with as you command.” The king said, “To fault a thing and then copy it is worse still.” He had the minister of the multitude stop those who were robbing the Luan and return what they had taken, and had an escort see him out through Huanyuan.'
+    readings:
+      - {lemma: 重, pinyin: chóng}
   - first: 009-494a.2
     last: 009-497a.1
     opening: 冬曹武公

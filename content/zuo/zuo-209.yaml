@@ -61,7 +61,6 @@ paragraphs:
     vernacular: 晉國要把女兒嫁到吳國，齊侯派析歸父送陪嫁的女子，用有帷幕的車載著欒盈和他的武士，把他們送進曲沃。欒盈夜裡去見胥午，把打算告訴他。胥午回答說：「不行。上天要廢棄的，誰能使它興起？您一定不能免禍。我不是怕死，是知道事情不會成功。」欒盈說：「即使這樣，依靠您而死，我也不後悔。是我得不到上天保佑，您沒有過錯。」胥午答應了。他把欒盈藏起來，請曲沃人喝酒，音樂奏起時，胥午說：「現在要是找到欒家少主，怎麼樣？」大家回答說：「能找到主人而為他死，雖死猶生。」人人歎息，還有哭泣的。酒過一巡，胥午又說起這話。大家都說：「找到了主人，哪裡會有二心！」欒盈走出來，向大家一一拜謝。
     english: Jin was about to marry a daughter to Wu. The Marquis of Qi sent Xi Guifu with attendant brides, carrying Luan Ying and his men in screened wagons and slipping them into Quwo. Luan Ying visited Xu Wu by night and told him his plan. Xu replied, “It cannot be done. Who can raise what Heaven has cast down? You will surely not escape. I do not grudge dying, but I know it will fail.” Ying said, “Even so, if I die with your help, I shall have no regrets. It is I who lack Heaven’s favor; no blame will be yours.” Xu agreed. He hid him and gave a feast for the men of Quwo. When the music began he said, “What if we had young Master Luan now?” They replied, “To have our master and die for him would be no death at all.” All sighed, and some wept. When the cups had gone round, he asked again. All said, “If we had our master, how could we waver?” Ying came out and bowed to every one.
     readings:
-      - {lemma: 知, pinyin: zhì}
       - {lemma: 為, pinyin: wèi}
   - first: 009-536a.2
     last: 009-537a.1

@@ -111,7 +111,6 @@ paragraphs:
     readings:
       - {lemma: 見, pinyin: xiàn}
       - {lemma: 夫, pinyin: fú}
-      - {lemma: 寧, pinyin: nìng}
       - {lemma: 知, context: 知之, pinyin: zhì}
       - {lemma: 難, pinyin: nán}
       - {lemma: 知, context: 知而, pinyin: zhì}

@@ -49,6 +49,7 @@ paragraphs:
     english: “They rose early, retired late, and attended to government morning and evening; thus we know that they cared for the people. These three are the great principles of ritual. With ritual there is no defeat. Now Chu punishes far too freely. Its grandees flee for their lives in all directions and become chief strategists for others, harming Chu beyond cure. That is what I mean by being unable to use them. In Ziyi’s revolt the lord of Xi fled to Jin, which placed him behind the ruler’s chariot and made him chief strategist. At Raojiao, when Jin was about to run, he said, ‘The Chu army is flighty and easily shaken. Beat many drums in unison and attack by night, and it is sure to run.’ Jin did so, and the Chu army scattered in the night. Jin went on to invade Cai, surprise Shen and capture its ruler, and defeat the troops of the Shen and Xi districts at Sangsui, returning with Shen Li as prisoner. After that Zheng dared not look south. Chu’s loss of the central states was the work of the lord of Xi. Yongzi was slandered by his elders, and the ruler and grandees did not set it right. He fled to Jin, which gave him Chù and made him chief strategist.
     readings:
       - {lemma: 窕, pinyin: tiāo, reason: {zh: 通「佻」, en: 'For 佻: rash'}}
+      - {lemma: 麗, pinyin: lí, reason: {zh: 人名, en: A personal name}}
   - first: 009-656a.102
     last: 009-656a.141
     opening: 彭城之役

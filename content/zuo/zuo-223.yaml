@@ -46,6 +46,7 @@ paragraphs:
     english: Zizhi said, “He will win, and blood will be seen.” In winter, in the tenth month, Qing Feng went hunting at Lai, accompanied by Chen Wuyu. On the day bingchen, Wenzi sent for Wuyu, who asked, “My mother is gravely ill. Please let me go home.” Qing Feng divined and showed him the cracks. He said, “It means death,” and wept as he held the shell. So he was allowed to go. Hearing of it, Qing Si said, “Trouble is about to break.” He told Qing Feng, “Go back quickly. It is sure to come at the autumn sacrifice. If you go back, there is still time.” Qing Feng would not listen and had no thought of mending his ways. Zixi, that is, Qing Si, said, “He is bound for exile! He will be lucky to find a place in Wu or Yue.” After crossing the river, Chen Wuyu wrecked the boats and tore up the bridges. Lupu Jiang told her husband Gui, “If you have something afoot and do not tell me, it will surely fail.” He told her. She said, “My father is obstinate. Unless someone tries to stop him, he will not go out. Let me try to stop him.”
     readings:
       - {lemma: 從, pinyin: zòng}
+      - {lemma: 奉, pinyin: pěng}
   - first: 009-717a.11
     last: 009-717a.34
     opening: 癸曰諾十

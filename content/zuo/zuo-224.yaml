@@ -47,6 +47,8 @@ paragraphs:
     opening: 二十九年
     vernacular: 二十九年春季周曆正月，《春秋》記「公在楚」，是解釋襄公為什麼沒有在宗廟舉行正月的朝祭。楚國人要襄公親自為死去的楚王送上衣服，襄公為此憂慮。穆叔說：「先為靈柩祓除不祥再送衣服，就和朝見時陳列禮物一樣了。」於是讓巫師用桃木棒、笤帚先為靈柩祓除不祥。楚國人沒有禁止，事後又後悔了。二月癸卯日，齊國人把莊公安葬在北城。
     english: 'In the spring of the twenty-ninth year, in the king’s first month, “the duke was in Chu”: this explains why he did not hold the new year’s audience in the temple. Chu required him to present grave clothes to its late king in person, and he was distressed. Mushu said, “Exorcise the coffin before presenting the clothes, and it will be no more than laying out gifts.” So they had a shaman first exorcise the coffin with a peach rod and a reed broom. Chu did not forbid it, but afterward regretted that. In the second month, on the day guimao, Qi buried Duke Zhuang at the north wall.'
+    readings:
+      - {lemma: 正, context: 正于, pinyin: zhēng}
   - first: 009-742a.2
     last: 009-743a.1
     opening: 夏四月葬

@@ -83,6 +83,7 @@ paragraphs:
     english: Zipi of Zheng sent Yin Duan to Chu, having him go to Jin to report it. This accorded with ritual. Duke Libi of Ju had two sons, Quji and Zhanyu. He made Zhanyu heir and then deposed him. Duke Libi was cruel, and the people of the capital suffered under him. In the eleventh month Zhanyu, with their support, attacked and assassinated him and took the throne. Quji fled to Qi, since his mother was from Qi. Zhanyu’s mother was from Wu. The Annals says, “The men of Ju assassinated their ruler Maizhuchu,” to show where the guilt lay.
     readings:
       - {lemma: 比, context: 比公生, pinyin: pí, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 比, context: 比公虐, pinyin: pí, reason: {zh: 人名, en: A personal name}}
     variants:
       - lemma: 輿
         context: 輿因

@@ -75,6 +75,7 @@ paragraphs:
     vernacular: 正月乙未日，公子圍進城，迎娶了新娘就出來。接著在虢地會見，重申宋國那次盟約。祁午對趙文子說：「宋國那次結盟，楚國人佔了晉國的上風。現在的令尹不守信用，是諸侯都聽說的。您不戒備，恐怕又會像在宋國那樣。子木的信用受到諸侯稱讚，尚且欺騙晉國而凌駕其上，何況是最不守信用的人呢？楚國再一次佔晉國的上風，是晉國的恥辱。您輔佐晉國做盟主，到現在七年了。兩次會合諸侯，三次會合大夫，使齊國和狄人歸服，使華夏東部安寧，平息秦國造成的戰亂，在淳于築城，軍隊不勞頓，國家不疲憊，百姓沒有怨言，諸侯沒有怨恨，上天沒有降下大災，這是您的功勞。有了好名聲，卻以恥辱告終，我怕的就是這個，您不能不戒備。」
     english: In the first month, on the day yiwei, he entered, fetched his bride, and left. The meeting at Guo followed, to renew the covenant made in Song. Qi Wu told Zhao Wenzi, “At the covenant in Song, Chu got the better of Jin. All the states have heard of the present prime minister’s bad faith. If you are not on guard, I fear it will be Song again. Zimu was praised among the states for good faith, yet he tricked Jin and rode over it. What then of a man outstanding for bad faith? For Chu to get the better of Jin again would be Jin’s disgrace. You have guided Jin as leader of the covenant for seven years. You have twice assembled the lords and three times the grandees, subdued Qi and the Di, calmed the eastern states, settled the trouble with Qin, and walled Chunyu. The troops are not worn, the state is not weary, the people do not complain, the lords bear no grudge, and Heaven has sent no great disaster. This is your doing. That with so good a name you should end in disgrace is what I fear. You must be on guard.”
     readings:
+      - {lemma: 重, pinyin: chóng}
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 罷, pinyin: pí}
   - first: 010-15a.38

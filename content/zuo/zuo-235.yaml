@@ -14,6 +14,7 @@ paragraphs:
     vernacular: 季武子攻打莒國，奪取鄆邑。莒國人向盟會控告。楚國對晉國說：「重申盟約的會還沒有散，魯國就攻打莒國，褻瀆了共同的盟約，請殺掉它的使者。」樂桓子是趙文子的助手，想向叔孫索取財物，再替他求情。他派人去向叔孫要一條衣帶，叔孫不給。梁其踁說：「財物是用來保護自身的，您有什麼捨不得？」叔孫說：「參加諸侯的盟會，是為了保衛國家。我靠財物免禍，魯國必定遭到進攻，這是害了它，還談什麼保衛？人們有牆，是用來遮擋壞人的。牆裂了縫、倒塌了，是誰的過錯？要保衛它卻害了它，我的過錯比牆更大。雖然怨恨季孫，魯國有什麼罪？叔孫氏出使，季孫氏守國，向來如此，我又怨誰呢？不過樂王鮒貪財，不給他，他不會罷休。」
     english: Ji Wuzi attacked Ju and took Yun. Ju complained to the meeting. Chu told Jin, “Before we have even left the renewal of the covenant, Lu has attacked Ju and profaned our common oath. We ask that its envoy be executed.” Yue Huanzi, who was assisting Zhao Wenzi, wanted a bribe from Shusun for interceding. He sent to ask for a sash, and Shusun would not give one. Liang Qijing said, “Wealth is for protecting oneself. Why grudge it?” Shusun said, “One attends the lords’ meetings to guard the altars of soil and grain. If I escape by a bribe, Lu is sure to be attacked. That would be harming it; what sort of guarding is that? People have walls to keep out evil. If a wall cracks and falls, whose fault is it? If I, its guard, bring it harm, I am worse than the wall. I may resent Jisun, but what has Lu done? The Shusuns go abroad and the Jis stay home; it has long been so. Whom should I blame? Still, Fu is greedy, and will not stop unless he gets something.”
     readings:
+      - {lemma: 齊, pinyin: zhāi}
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 惡, context: 惡之, pinyin: è}
   - first: 010-19a.31
@@ -35,7 +36,9 @@ paragraphs:
       - {lemma: 伯, pinyin: bà}
       - {lemma: 觀, pinyin: guàn}
       - {lemma: 姺, pinyin: xiǎn, reason: {zh: 國名、族名, en: The name of a state or people}}
+      - {lemma: 齊, context: 齊盟其, pinyin: zhāi}
       - {lemma: 舍, pinyin: shě}
+      - {lemma: 齊, context: 齊盟者, pinyin: zhāi}
   - first: 010-20a.2
     last: 010-21a.1
     opening: 令尹享趙

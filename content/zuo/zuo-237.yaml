@@ -21,7 +21,10 @@ paragraphs:
     vernacular: 晉侯有病，鄭伯派公孫僑到晉國聘問，同時探問病情。叔向問他說：「我們國君的病很重，卜人說：『是實沈、臺駘在作怪』，史官都不知道他們是誰。請問這是什麼神？」子產說：「從前高辛氏有兩個兒子，大的叫閼伯，小的叫實沈，住在曠林，彼此不能相容，天天動用干戈互相攻打。帝堯認為他們不好，把閼伯遷到商丘，主管祭祀辰星。商朝人沿襲下來，所以辰星是商的星。把實沈遷到大夏，主管祭祀參星，唐國人沿襲下來，事奉夏朝、商朝。唐國的末代君主叫唐叔虞。當周武王的王后邑姜正懷著太叔的時候，夢見天帝對自己說：『我給你的兒子取名叫虞，將把唐國給他，把他歸屬於參星，使他的子孫繁衍。』等到出生，他手上有紋路像個『虞』字，就用來給他取名。
     english: The Marquis of Jin was ill, and the Earl of Zheng sent Gongsun Qiao on a friendly mission, also to ask after his health. Shuxiang asked him, “Our ruler’s illness is grave. The diviner says, ‘Shichen and Taitai are afflicting him,’ but none of the scribes knows of them. May I ask what spirits these are?” Zichan said, “Long ago Gaoxin had two sons, the elder called Ebo and the younger Shichen. They lived in the Great Forest and could not get along. Every day they took up shield and halberd to attack each other. The emperor disapproved and moved Ebo to Shangqiu, to preside over the star Chen. The Shang people followed him, so Chen is the star of Shang. He moved Shichen to Daxia, to preside over the constellation Shen. The people of Tang followed him, and served Xia and Shang. Their last ruler was called Tangshu Yu. When King Wu’s queen Yi Jiang was carrying Taishu, she dreamed that the Lord on High told her, ‘I name your son Yu. I will give him Tang, attach him to Shen, and multiply his descendants.’ When he was born, there were lines on his hand forming the word Yu, and he was named accordingly.
     readings:
+      - {lemma: 沈, context: 沈臺, pinyin: chén, reason: {zh: 人名, en: A personal name}}
       - {lemma: 駘, pinyin: tāi, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 沈, context: 沈居, pinyin: chén, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 沈, context: 沈于, pinyin: chén, reason: {zh: 人名, en: A personal name}}
       - {lemma: 參, context: 參唐, pinyin: shēn}
       - {lemma: 震, pinyin: shēn, reason: {zh: 通「娠」, en: 'For 娠: to be pregnant'}}
       - {lemma: 屬, pinyin: zhǔ}
@@ -41,6 +44,7 @@ paragraphs:
     english: “When King Cheng extinguished Tang, he enfeoffed Taishu there, so Shen is the star of Jin. From this we see that Shichen is the spirit of Shen. Long ago Jintian had a descendant called Mei, chief of the water officers, who fathered Yunge and Taitai. Taitai carried on the office well. He cleared the Fen and Tao Rivers and diked the great marsh, so that people could settle the high plain. The emperor therefore commended him and enfeoffed him on the Fen, where the states of Shen, Si, Ru and Huang kept up his sacrifices. Now Jin rules the Fen and has extinguished them. From this we see that Taitai is the spirit of the Fen. But these two have nothing to do with your ruler’s body. To the spirits of mountains and rivers one sacrifices in times of flood, drought and pestilence. To the spirits of sun, moon and stars one sacrifices when snow, frost, wind and rain are unseasonable. Your ruler’s body is a matter of his comings and goings, food and drink, sorrows and joys. What have the spirits of mountains, rivers and stars to do with it?
     readings:
       - {lemma: 參, context: 參為, pinyin: shēn}
+      - {lemma: 沈, context: 沈參, pinyin: chén, reason: {zh: 人名, en: A personal name}}
       - {lemma: 參, context: 參神, pinyin: shēn}
       - {lemma: 駘, context: 駘臺, pinyin: tāi, reason: {zh: 人名, en: A personal name}}
       - {lemma: 駘, context: 駘能, pinyin: tāi, reason: {zh: 人名, en: A personal name}}

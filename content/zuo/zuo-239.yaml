@@ -90,6 +90,7 @@ paragraphs:
       - {lemma: 量, context: 量貸, pinyin: liàng}
       - {lemma: 量, context: 量收, pinyin: liàng}
       - {lemma: 參, pinyin: sān}
+      - {lemma: 休, pinyin: xǔ, reason: {zh: 「燠休」是撫慰病痛的聲音，不讀休息的「休」。, en: 'In 燠休, the sound of soothing someone in pain; not “to rest.”'}}
       - {lemma: 戲, pinyin: xī, reason: {zh: 人名, en: A personal name}}
       - {lemma: 相, context: 相胡, pinyin: xiàng}
   - first: 010-73a.42

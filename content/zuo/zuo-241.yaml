@@ -84,15 +84,6 @@ paragraphs:
     readings:
       - {lemma: 朝, context: 朝覿, pinyin: zhāo}
       - {lemma: 與, pinyin: yù}
-    variants:
-      - lemma: 食
-        context: 食喪
-        kind: textual
-        text: 客
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》記所校本作「賓客喪祭」，少了用膳一項。
-          en: The Kaowen records 賓客, “guests,” which drops meals from the list of uses.
   - first: 010-102a.27
     last: 010-103a.1
     opening: 大夫命婦

@@ -19,6 +19,7 @@ paragraphs:
       - {lemma: 勝, context: 勝之, pinyin: shēng}
       - {lemma: 女, context: 女召, pinyin: rǔ}
       - {lemma: 女, context: 女何, pinyin: rǔ}
+      - {lemma: 奉, pinyin: pěng}
   - first: 010-115a.10
     last: 010-116a.20
     opening: 召而見之

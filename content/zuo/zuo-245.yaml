@@ -103,6 +103,7 @@ paragraphs:
     english: The Chu army crossed at the bend of the Luo. Chi, governor of Shen, joined the viscount, and they encamped at Mount Lai. Wei Ye led the army of Fanyang into Nanhuai first, and the Chu army followed as far as Ruqing. Wu could not be entered. The viscount then reviewed his troops at Mount Zhiji. In this campaign Wu had prepared early, and Chu returned without success, taking Guiyou home. Fearing Wu, the viscount had Ye, governor of Shen, await orders at Chao and Wei Qiqiang at Yulou. This accorded with ritual.
     readings:
       - {lemma: 射, context: 射帥, pinyin: yè, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 坁, pinyin: chí, reason: {zh: 地名, en: A place name}}
       - {lemma: 射, context: 射待, pinyin: yè, reason: {zh: 人名, en: A personal name}}
   - first: 010-148a.2
     last: 010-148a.3
