@@ -34,7 +34,6 @@ paragraphs:
     english: In the second year, in spring, Du of Song attacked the Kong family, killed Kongfu and took his wife. The ruler was angry; Du grew afraid and assassinated Duke Shang. The gentleman holds that Du first had a heart that acknowledged no ruler and only then did evil, so the assassination is recorded first. The meeting at Ji to settle Song’s disorder confirmed the Hua family in power, because of bribes. In the ten years since his accession, Duke Shang had fought eleven wars, and the people could not bear his demands. Kongfu Jia was marshal and Du grand steward. Exploiting the people’s exhaustion, Du first spread the word, “It is the marshal’s doing.” Having killed Kongfu and assassinated Duke Shang, he summoned Duke Zhuang from Zheng and established him, to win Zheng’s friendship. He bribed our duke with the great cauldron of Gao, and Qi, Chen and Zheng all received bribes. So he became the Duke of Song’s chief minister.
     readings:
       - {lemma: 為, context: 為賂, pinyin: wèi}
-      - {lemma: 召, pinyin: shào}
       - {lemma: 相, pinyin: xiàng}
   - first: 002-28a.2
     last: 002-28a.34

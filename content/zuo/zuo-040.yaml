@@ -40,7 +40,6 @@ paragraphs:
       - {lemma: 父, pinyin: fǔ}
       - {lemma: 期, pinyin: jī}
       - {lemma: 適, pinyin: dí}
-      - {lemma: 從, pinyin: zòng}
       - {lemma: 間, pinyin: jiàn}
       - {lemma: 女, pinyin: rǔ}
     variants:

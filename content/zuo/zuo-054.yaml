@@ -53,7 +53,6 @@ paragraphs:
     english: The gentleman says, “To complete the rites with wine and not go on to excess is rightness. To complete the rites with one’s ruler and not lead him into excess is benevolence.” Earlier, the head of the Yi family had divined about marrying his daughter to Jingzhong. His wife read the cracks and said, “Auspicious. This means, ‘The phoenix pair take flight, their answering cries ring clear. The offspring of Gui will be reared among the Jiang. In five generations they will flourish, equal to the chief ministers. After eight generations, none will be as great.’” Duke Li of Chen was born of a Cai mother, so the men of Cai killed Wufu and established him. He fathered Jingzhong. When the boy was young, a Zhou scribe presented himself to the Marquis of Chen with the Zhouyi. The marquis had him divine with the stalks, and he obtained Guan changing to Pi. He said, “This means, ‘Behold the light of the state; it is beneficial to be the king’s guest.’ Will this child not possess a state in place of Chen? Not here, but in another state; not in his own person, but in his descendants.
     readings:
       - {lemma: 妻, context: 妻敬, pinyin: qì}
-      - {lemma: 和, pinyin: hè}
       - {lemma: 父, pinyin: fǔ}
       - {lemma: 觀, context: 觀之, pinyin: guàn}
       - {lemma: 否, pinyin: pǐ}

@@ -50,7 +50,6 @@ paragraphs:
     vernacular: 夏季，楚王派屈完到諸侯軍中。諸侯的軍隊後退，駐紮在召陵。齊侯把諸侯的軍隊排列好，和屈完同車觀看。齊侯說：「這難道是為了我嗎？是為了延續先君的友好，和我一同友好，怎麼樣？」屈完回答說：「承蒙您為敝國的社稷求福，屈尊接納敝國國君，這正是他的心願。」齊侯說：「用這樣的大軍作戰，誰能抵擋？用這樣的大軍攻城，哪座城攻不下？」屈完回答說：「您如果用德行安撫諸侯，誰敢不服？您如果用武力，楚國就把方城山當城牆，把漢水當護城河，您的軍隊雖多，也沒有地方用。」屈完和諸侯結了盟。
     english: In summer, the Viscount of Chu sent Qu Wan to the armies, which withdrew and encamped at Shaoling. The Marquis of Qi drew up the lords’ troops and rode with Qu Wan to review them. He said, “Is this for my own sake? It is to continue the friendship of our former rulers. Will you join in friendship with me?” Qu Wan replied, “If you graciously seek blessings for our altars and condescend to accept our ruler, that is his wish.” The marquis said, “If I fight with this host, who can withstand it? If I attack a city with it, what city will not fall?” He replied, “If you soothe the lords with virtue, who will dare not submit? If you use force, Chu will have the Fangcheng range for its wall and the Han River for its moat. Many as your men are, you will have no use for them.” Qu Wan made a covenant with the lords.
     readings:
-      - {lemma: 乘, pinyin: shèng}
       - {lemma: 為, context: 為先, pinyin: wèi}
       - {lemma: 好, context: 好是, pinyin: hào}
   - first: 005-61a.2

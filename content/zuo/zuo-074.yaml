@@ -34,6 +34,7 @@ paragraphs:
     english: The duke said, “My sacrifices are abundant and pure. The spirits will surely stand by me.” He replied, “I have heard that spirits are not attached to persons, but cleave only to virtue. So the Documents of Zhou say, ‘August Heaven has no favorites; it aids only the virtuous.’ Again, ‘It is not the millet that is fragrant; only bright virtue is fragrant.’ And again, ‘People do not vary their offerings; it is virtue that makes the offering.’ If so, then without virtue the people are not in harmony and the spirits do not accept the feast. What the spirits rest upon is virtue. If Jin takes Yu and then offers fragrant gifts with bright virtue, will the spirits spit them out?” The duke did not listen, and granted the Jin envoy’s request. Gong Zhiqi left with his clan, saying, “Yu will not see the year-end sacrifice. It will be on this march; Jin will not need another.”
     readings:
       - {lemma: 馮, pinyin: píng}
+      - {lemma: 更, pinyin: gèng}
     variants:
       - lemma: 繄
         kind: textual

@@ -56,4 +56,3 @@ paragraphs:
     english: In summer, Qi attacked Li without success, relieved Xú and withdrew. In autumn, the Di invaded Jin, took Hu, Chu and Shouduo, crossed the Fen River and reached Kundu, taking advantage of Jin’s defeat. The king reported his trouble with the Rong to Qi, which called on the lords to garrison Zhou. In winter, in the eleventh month, on the day yimao, Zheng put Zihua to death. In the twelfth month, the meeting at Huai was to plan for Zeng and for operations in the east. They began walling Zeng, but the laborers were exhausted. One night someone climbed a hill and shouted, “There is disorder in Qi!” They went home without finishing the walls.
     readings:
       - {lemma: 難, pinyin: nàn}
-      - {lemma: 還, context: 城而還, pinyin: xuán}

@@ -46,6 +46,8 @@ paragraphs:
     opening: 二十八年
     vernacular: 二十八年春季，晉侯準備攻打曹國，向衛國借路。衛國人不答應。晉軍折回，從南河渡過黃河，侵襲曹國，攻打衛國。正月戊申日，攻取五鹿。二月，晉國的郤縠去世。原軫統率中軍，胥臣輔佐下軍，這是崇尚才德。晉侯、齊侯在斂盂結盟。衛侯請求參加結盟，晉國人不答應。衛侯想親附楚國，國都的人不願意，所以趕走了他們的國君，來討好晉國。衛侯出居在襄牛。
     english: In the twenty-eighth year, in spring, the Marquis of Jin, about to attack Cao, asked Wey for passage. Wey refused. He turned back, crossed the Yellow River at the southern ford, invaded Cao and attacked Wey. In the first month, on the day wushen, he took Wulu. In the second month, Xi Hu of Jin died. Yuan Zhen, that is, Xian Zhen, took command of the central army, and Xu Chen became second in the lower; this was to honor ability. The Marquises of Jin and Qi made a covenant at Lianyu. The Marquis of Wey asked to join, but Jin refused. He then wished to side with Chu, but the people of his capital did not, and drove him out to please Jin. He went to live at Xiangniu.
+    readings:
+      - {lemma: 斂, pinyin: lián, reason: {zh: 地名, en: A place name}}
   - first: 005-475a.2
     last: 005-476a.1
     opening: 公子買戍

@@ -29,13 +29,12 @@ paragraphs:
       - {lemma: 且, pinyin: jū, reason: {zh: 人名, en: A personal name}}
       - {lemma: 行, pinyin: háng}
     variants:
-      - lemma: 無
-        kind: textual
-        text: 毋
-        witness: qijing-kaowen
+      - lemma: 共
+        kind: loan
+        text: 恭
         note:
-          zh: 《考文》記《禮記》古本引這句詩作「毋以下體」，明作勸阻的「不要」。
-          en: The Kaowen notes that an old copy of the Rites quotes this line with 毋, an explicit “do not.”
+          zh: 「弟不共」的「共」通「恭」，指弟弟對兄長恭敬，與上句的「兄不友」相對。
+          en: 共 stands for 恭, the respect a younger brother owes, paired here with the elder brother’s affection.
   - first: 005-587a.2
     last: 005-590a.1
     opening: 冬公如齊

@@ -41,7 +41,7 @@ paragraphs:
     readings:
       - {lemma: 女, pinyin: rǔ}
       - {lemma: 難, pinyin: nàn}
-      - {lemma: 共, pinyin: gòng}
+      - {lemma: 共, pinyin: gōng, reason: {zh: 通「供」, en: 'For 供: to serve'}}
       - {lemma: 陳, pinyin: zhèn}
   - first: 006-38a.2
     last: 006-40a.1
@@ -63,14 +63,6 @@ paragraphs:
     english: 'In autumn, in the eighth month, on the day dingmao, there was a great sacrifice in the grand temple, and Duke Xi was raised above his predecessor: the order of sacrifice was reversed. Xiafu Fuji was then master of the temple. He exalted Duke Xi and announced what he had seen: “I saw that the new ghost was large and the old ghost small. To put the large before the small is proper order. To raise the sage and worthy is enlightened. What is enlightened and orderly accords with ritual.” The gentleman considers this a breach of ritual: “Ritual is never out of order. Sacrifice is a great affair of state. Can reversing it be called ritual? However wise and sage a son may be, he has never eaten before his father. Thus Yu does not precede Gun, Tang does not precede Xie, and Wen and Wu do not precede Buzhu. Song descends from Diyi and Zheng from King Li, and they still put those ancestors first. So the Hymns of Lu say, ‘Spring and autumn without slackening, he offers sacrifice without error, to the most august Lord on High and to the august ancestor Hou Ji.’ The gentleman calls this ritual, because though Hou Ji is closer, the Lord comes first. The Songs say, ‘I will ask after my aunts, and then my eldest sister.’ The gentleman calls this ritual, because though the sister is closer, the aunts come first.”'
     readings:
       - {lemma: 父, context: 父弗, pinyin: fǔ}
-    variants:
-      - lemma: 解
-        kind: textual
-        text: 懈
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》記《詩經》古本作「匪懈」，可知「解」就是懈怠的「懈」。
-          en: The Kaowen’s old copy of the Songs has 懈, confirming that 解 here means “slacken.”
   - first: 006-46a.2
     last: 006-47a.1
     opening: 仲尼曰臧

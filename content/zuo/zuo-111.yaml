@@ -45,8 +45,8 @@ paragraphs:
         text: 懈
         witness: qijing-kaowen
         note:
-          zh: 《考文》記《詩經》古本作「匪懈」，用的是表示鬆懈的後起字。
-          en: The Kaowen’s old copy of the Songs has 懈, the later character for “slacken.”
+          zh: 《考文》記足利本《左傳》引這句詩作「匪懈」，用的是表示鬆懈的後起字。
+          en: The Kaowen reports that the Ashikaga copy of the Zuo quotes this line with 懈, the later character for “slacken.”
   - first: 006-63a.2
     last: 006-66a.1
     opening: 秋雨螽于

@@ -28,7 +28,6 @@ paragraphs:
     english: In the fifteenth year, in spring, Ji Wenzi went to Jin on account of the Earl of Shan and Zi Shu Ji. In the third month, Hua Ou of Song came to make a covenant, with all his officers in attendance. The record says, “Huasun, marshal of Song,” to honor him. The duke offered him a feast. He declined, saying, “Your former servant Du committed a crime against Duke Shang of Song, and his name stands in the records of the lords. I have inherited his sacrifices. How dare I disgrace you? Let me receive your commands from one of your lesser officers.” The people of Lu thought him quick-witted.
     readings:
       - {lemma: 為, context: 為單, pinyin: wèi}
-      - {lemma: 從, pinyin: zòng}
   - first: 006-313a.2
     last: 006-314a.1
     opening: 夏曹伯來
@@ -47,12 +46,6 @@ paragraphs:
     opening: 襄仲欲勿
     vernacular: 襄仲不想去哭喪。惠伯說：「喪事，是親情的終結，雖然不能有好的開始，有好的結束總是可以的。史佚有句話說：『兄弟之間要各盡美意。救濟困乏、祝賀喜慶、慰問災禍、祭祀恭敬、喪事哀痛，情形雖然不同，都不要斷絕彼此的友愛，這是對待親人的道理。』您自己不失道義，何必怨恨別人？」襄仲聽了很高興。他帶領兄弟們前去哭喪。後來，公孫敖的兩個兒子來到魯國，孟獻子喜愛他們，全國都知道。有人誣陷他們，對孟獻子說：「他們要殺您。」孟獻子把這話告訴了季文子。那兩個人說：「他老人家以愛護我們聞名，我們卻以要殺他聞名，這不是離禮太遠了嗎？遠離了禮，不如去死。」一個在句鼆守衛城門，一個在戾丘守衛城門，都戰死了。
     english: 'Xiangzhong did not want to weep for him. Huibo said, “Mourning is the last act of kinship. Though you could not begin well, you can end well. Scribe Yi had a saying: ‘Brothers give each other their best. They relieve want, rejoice in good fortune, condole in disaster, show reverence at sacrifices and grieve at funerals. The feelings differ, but their love must never be broken off. This is the way of kinship.’ If you do not stray from that way yourself, why resent another?” Xiangzhong was pleased. He led his brothers in weeping for him. In a later year, two of Ao’s sons came to Lu, and Meng Xianzi’s love for them was known throughout the state. Someone slandered them, saying, “They mean to kill you.” Xianzi told Ji Wenzi. The two said, “He is known for loving us, and we are known for meaning to kill him. Is that not far from ritual? Better to die than be far from ritual.” One fought at the gate of Goumeng and the other at the gate of Liqiu, and both were killed.'
-    readings:
-      - {lemma: 聞, context: 聞於, pinyin: wèn}
-      - {lemma: 聞, context: 聞我, pinyin: wèn}
-      - {lemma: 聞, context: 聞不, pinyin: wèn}
-      - {lemma: 遠, context: 遠於, pinyin: yuàn}
-      - {lemma: 遠, context: 遠禮, pinyin: yuàn}
     variants:
       - lemma: 鼆
         kind: textual
@@ -68,14 +61,12 @@ paragraphs:
     english: In the sixth month, on the day xinchou, the first of the month, the sun was eclipsed. Drums were beaten and victims offered at the altar of the soil. This was contrary to ritual. When the sun is eclipsed, the Son of Heaven forgoes his full meal and has drums beaten at the altar of the soil; the lords offer silks at that altar and have drums beaten in their courts. This makes clear how to serve the spirits, instruct the people and serve the ruler, and shows that dignity has its degrees. Such was the ancient way. The men of Qi granted the Earl of Shan’s request, released him, and sent him to deliver their message. The record says, “The Earl of Shan arrived from Qi,” to honor him. The men of Cai had not joined the covenant at Xincheng. Xi Que of Jin attacked Cai with the upper and lower armies, saying, “Our ruler is young; we must not be slack.” On the day wushen he entered Cai, imposed a covenant beneath its walls, and returned. Whenever a state is conquered, the record says “extinguished it”; when a great city is taken, it says “entered it.”
     readings:
       - {lemma: 與, pinyin: yù}
-      - {lemma: 還, pinyin: xuán}
   - first: 006-319a.2
     last: 006-322a.1
     opening: 秋齊人侵
     vernacular: 秋天，齊國人侵襲我國西部邊境，所以季文子去向晉國報告。冬天十一月，晉侯、宋公、衛侯、蔡侯、陳侯、鄭伯、許男、曹伯在扈地結盟，重溫新城的盟約，並且商量攻打齊國。齊國人賄賂晉侯，所以沒有打成就回去了。這時魯國有齊國來犯的禍難，因此文公沒有赴會。《春秋》寫作「諸侯在扈地結盟」，是因為他們沒能有所作為。凡是諸侯會見，魯君沒有參加，就不列出各國，這是為國君的過失隱諱。參加了卻不列出，是因為遲到。齊國人送回子叔姬，是由於周王的緣故。
     english: In autumn, the men of Qi invaded our western border, so Ji Wenzi reported it to Jin. In winter, in the eleventh month, the Marquis of Jin, the Duke of Song, the Marquises of Wey, Cai and Chen, the Earl of Zheng, the Baron of Xu and the Earl of Cao made a covenant at Hu, renewing that of Xincheng and planning an attack on Qi. The men of Qi bribed the Marquis of Jin, so they went home with nothing achieved. At this time Lu was troubled by Qi, and so the duke did not attend. The record says, “The lords made a covenant at Hu,” because they could accomplish nothing. Whenever the lords meet and the duke does not take part, they are not listed, to conceal the ruler’s fault. If he takes part and they are not listed, he came late. The men of Qi returned Zi Shu Ji on account of the king.
     readings:
-      - {lemma: 還, pinyin: xuán}
       - {lemma: 難, pinyin: nàn}
       - {lemma: 與, context: 與不, pinyin: yù}
       - {lemma: 與, context: 與而, pinyin: yù}

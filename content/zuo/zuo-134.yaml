@@ -46,7 +46,6 @@ paragraphs:
       - {lemma: 穀, context: 穀謂, pinyin: gòu, reason: {zh: 楚語稱哺乳為「穀」，舊讀奴口反，今讀 gòu。, en: 'A Chu word for suckling, conventionally read gòu.'}}
       - {lemma: 穀, context: 穀於, pinyin: gòu, reason: {zh: 楚語稱哺乳為「穀」，舊讀奴口反，今讀 gòu。, en: 'A Chu word for suckling, conventionally read gòu.'}}
       - {lemma: 妻, pinyin: qì}
-      - {lemma: 還, pinyin: xuán}
     variants:
       - lemma: 謂
         context: 謂乳

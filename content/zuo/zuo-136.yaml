@@ -24,7 +24,6 @@ paragraphs:
     english: In the sixth year, in spring, Jin and Wey invaded Chen because it had gone over to Chu. In summer, King Ding sent Zifu to seek a queen from Qi. In autumn, the Red Di attacked Jin and besieged Huai and Xingqiu. The Marquis of Jin wished to attack them. Zhonghang Huanzi said, “Let them afflict their people until the measure of their crimes is full. Then they can be wiped out. When the Documents of Zhou says, ‘Wipe out great Yin,’ it means just such a case.” In winter, Duke Huan of Shao went to Qi to meet the queen. The men of Chu attacked Zheng, obtained a peace, and returned. Gongzi Manman of Zheng told Wangzi Boliao that he wished to be a minister. Boliao told someone, “He has no virtue and is greedy. In the Zhouyi that is the line where Feng changes to Li. He will not outlast its three years.” After a year’s interval, the people of Zheng killed him.
     readings:
       - {lemma: 召, pinyin: shào, reason: {zh: 姓氏, en: A surname}}
-      - {lemma: 還, pinyin: xuán}
       - {lemma: 曼, pinyin: wàn, reason: {zh: 人名, en: A personal name}}
       - {lemma: 廖, context: 廖語, pinyin: liáo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 廖, context: 廖告, pinyin: liáo, reason: {zh: 人名, en: A personal name}}

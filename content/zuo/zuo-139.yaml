@@ -19,8 +19,6 @@ paragraphs:
     opening: 九年春王
     vernacular: 九年春天，周王派人前來，示意魯國派使者去聘問。夏天，孟獻子到周朝聘問。周王認為他有禮，贈給他豐厚的財物。秋天，佔取根牟，用「取」字是說得來容易。滕昭公去世。諸侯在扈地會見，是為了討伐不順服的國家。陳侯沒有赴會。晉國的荀林父率領諸侯的軍隊攻打陳國。晉侯在扈地去世，於是撤兵回去。冬天，宋國人包圍滕國，是趁著它有喪事。
     english: 'In the ninth year, in spring, the king sent an envoy to call for a friendly mission. In summer, Meng Xianzi went on one to Zhou. The king found him ritually correct and gave him rich gifts. In autumn, we “took” Genmou: the word means that it was easy. Duke Zhao of Teng died. The meeting at Hu was to punish those who were not in accord. The Marquis of Chen did not attend, and Xun Linfu of Jin attacked Chen with the armies of the lords. The Marquis of Jin died at Hu, so they withdrew. In winter, the men of Song besieged Teng, taking advantage of its mourning.'
-    readings:
-      - {lemma: 還, pinyin: xuán}
   - first: 007-163a.2
     last: 007-167a.1
     opening: 陳靈公與

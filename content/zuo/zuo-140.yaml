@@ -43,7 +43,6 @@ paragraphs:
       - {lemma: 行, context: 儀行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
       - {lemma: 行, context: 謂行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
       - {lemma: 女, pinyin: rǔ}
-      - {lemma: 還, pinyin: xuán}
     variants:
       - lemma: 女
         kind: loan

@@ -23,8 +23,6 @@ paragraphs:
     opening: 夏六月晉
     vernacular: 夏天六月，晉軍救援鄭國。荀林父率領中軍，先縠輔佐他；士會率領上軍，郤克輔佐他；趙朔率領下軍，欒書輔佐他。趙括、趙嬰齊任中軍大夫，鞏朔、韓穿任上軍大夫，荀首、趙同任下軍大夫。韓厥任司馬。到達黃河，聽說鄭國已經和楚國講和，桓子想要回去，說：「救鄭國已經來不及，又使百姓勞苦，出兵有什麼用？等楚軍回去再行動，也不算晚。」
     english: In summer, in the sixth month, the Jin army went to relieve Zheng. Xun Linfu commanded the central army, with Xian Hu as second; Shi Hui commanded the upper army, with Xi Ke as second; Zhao Shuo commanded the lower army, with Luan Shu as second. Zhao Kuo and Zhao Yingqi were high officers of the central army, Gong Shuo and Han Chuan of the upper, and Xun Shou and Zhao Tong of the lower. Han Jue was marshal. On reaching the Yellow River they heard that Zheng had already made peace with Chu. Huanzi, Xun Linfu, wished to turn back, saying, “We are too late for Zheng and would only wear out the people. What is the use? If we move after Chu has gone home, it will be soon enough.”
-    readings:
-      - {lemma: 還, pinyin: xuán}
     variants:
       - lemma: 縠
         kind: textual
@@ -87,7 +85,6 @@ paragraphs:
       - {lemma: 將, context: 將左, pinyin: jiàng}
       - {lemma: 將, context: 將右, pinyin: jiàng}
       - {lemma: 飲, pinyin: yìn}
-      - {lemma: 還, pinyin: xuán}
   - first: 007-232a.23
     last: 007-233a.16
     opening: 令尹南轅
@@ -128,18 +125,11 @@ paragraphs:
     opening: 彘子以為
     vernacular: 彘子認為這是奉承，派趙括追上去更改，說：「我們的使者說錯了話。我們國君派群臣把大國的足跡從鄭國挪開，說：『不要躲避敵人！』群臣無法逃避這個命令。」楚王又派人向晉國求和，晉國人答應了，結盟的日期也定了。楚國的許伯為樂伯駕車，攝叔做車右，去向晉軍挑戰。許伯說：「我聽說挑戰的，駕車的人要疾馳得使旌旗傾斜，擦過敵人的營壘再回來。」樂伯說：「我聽說挑戰的，車左要用好箭射敵，替駕車的人握著韁繩，駕車的人下車，把馬排整齊，調好馬頸上的皮帶再回來。」
     english: Zhizi thought this fawning, and sent Zhao Kuo after the envoy to change it, saying, “Our spokesman misspoke. Our ruler sent us to remove your great state’s footprints from Zheng, and said, ‘Do not avoid the enemy!’ We have no way to evade that command.” The Viscount of Chu again sent to seek peace with Jin. The men of Jin agreed, and a day was set for the covenant. Xu Bo of Chu drove for Yue Bo, with She Shu as spearman on the right, to challenge the Jin army. Xu Bo said, “I have heard that in a challenge the driver speeds until the flag streams low, grazes the enemy’s ramparts, and returns.” Yue Bo said, “I have heard that in a challenge the man on the left shoots choice arrows and then takes the reins, while the driver gets down, lines up the horses and adjusts their harness, and then they return.”
-    readings:
-      - {lemma: 還, context: 還樂, pinyin: xuán}
-      - {lemma: 還, context: 鞅而還, pinyin: xuán}
   - first: 007-235a.18
     last: 007-236a.12
     opening: 攝叔曰吾
     vernacular: 攝叔說：「我聽說挑戰的，車右要衝進敵人的營壘，割下敵人的左耳，抓住俘虜再回來。」三個人都照自己聽說的做了，然後返回。晉國人追趕他們，從左右兩面夾攻。樂伯向左射馬，向右射人，夾攻的人不能前進。他只剩下一支箭了。有一隻麋鹿在前面跳出來，他射麋鹿，正中背脊。晉國的鮑癸正追在後面，樂伯讓攝叔捧著麋鹿獻給他，說：「因為今年還不到時令，應當進獻的禽獸還沒有送到，冒昧地拿牠給您的隨從做膳食。」鮑癸止住部下，說：「他們的車左善於射箭，車右善於辭令，都是君子啊。」三人都得以脫身。晉國的魏錡想做公族大夫沒有如願，因而惱怒，想讓晉軍失敗。他請求去挑戰，沒有獲准。請求出使，獲准了。他就前往楚軍，卻向楚軍請戰，然後回來。
     english: She Shu said, “I have heard that in a challenge the man on the right enters the ramparts, cuts off an ear, seizes a captive, and returns.” Each did as he had heard, and they turned back. The men of Jin pursued them, closing in from both sides. Yue Bo shot horses on the left and men on the right, and the wings could not advance. He had just one arrow left. An elaphure deer started up in front, and he shot it in the ridge of the back. Bao Gui of Jin was right behind. Yue Bo had She Shu present the deer to him, saying, “As it is not the season and the tribute of game has not arrived, I venture to offer this as a meal for your followers.” Bao Gui halted the pursuit, saying, “The man on the left shoots well, and the man on the right speaks well. They are gentlemen.” So they all escaped. Wei Qi of Jin had sought a place in the Ducal Lineage without success, and in his anger he wanted the Jin army defeated. He asked to deliver a challenge and was refused. He asked to go as an envoy and was allowed. He went, invited Chu to battle, and started back.
-    readings:
-      - {lemma: 還, context: 還皆, pinyin: xuán}
-      - {lemma: 從, pinyin: zòng}
-      - {lemma: 還, context: 戰而還, pinyin: xuán}
   - first: 007-236a.13
     last: 007-236a.39
     opening: 楚潘黨逐
@@ -148,7 +138,6 @@ paragraphs:
     readings:
       - {lemma: 熒, pinyin: xíng, reason: {zh: 地名, en: A place name}}
       - {lemma: 鮮, pinyin: xiān}
-      - {lemma: 從, context: 從者, pinyin: zòng}
       - {lemma: 挑, pinyin: tiǎo}
       - {lemma: 好, pinyin: hào}
   - first: 007-236a.40
@@ -224,7 +213,6 @@ paragraphs:
       - {lemma: 知, context: 知莊, pinyin: zhì}
       - {lemma: 勝, pinyin: shēng}
       - {lemma: 知, context: 知季, pinyin: zhì}
-      - {lemma: 還, pinyin: xuán}
   - first: 007-245a.2
     last: 007-245a.35
     opening: 丙辰楚重
@@ -255,7 +243,6 @@ paragraphs:
       - {lemma: 強, pinyin: qiǎng}
       - {lemma: 觀, context: 觀以, pinyin: guàn}
       - {lemma: 觀, context: 觀乎, pinyin: guàn}
-      - {lemma: 還, pinyin: xuán}
     variants:
       - lemma: 暴
         context: 暴骨

@@ -57,11 +57,3 @@ paragraphs:
     opening: 孟獻子言
     vernacular: 孟獻子對宣公說：「臣聽說小國能免於被大國問罪，是靠前去聘問並進獻禮物，於是有擺滿庭院的上百種物品；前去朝見並進獻治績，於是有華美的服飾文采，有好東西又有額外的財貨，這都是怕不能免罪而作的打算。等到受了責罰再進獻財物，就來不及了。現在楚王正在宋國，請您考慮吧！」宣公聽了很高興。
     english: Meng Xianzi said to the duke, “I have heard how a small state escapes the anger of a great one. It sends missions and presents goods, so that gifts are set out by the hundred in the courtyard. It pays court and reports its achievements, so that there are handsome ornaments and colors, fine things and extra presents besides. All this is planned for fear of not escaping. To offer gifts once punishment has come is too late. Chu is now in Song. Please consider it, my lord!” The duke was pleased.
-    variants:
-      - lemma: 百
-        kind: textual
-        text: 伯
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所記的本子作「旅伯」；「伯」與「百」古通，仍指庭中陳列的禮物眾多。
-          en: A copy reported in the Kaowen has 伯, an old equivalent of “hundred”; the gifts in the courtyard are no fewer.

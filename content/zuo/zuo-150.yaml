@@ -33,6 +33,7 @@ paragraphs:
       - {lemma: 朝, pinyin: zhāo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 賁, pinyin: fén, reason: {zh: 人名, en: A personal name}}
       - {lemma: 夫, context: 夫晏, pinyin: fú}
+      - {lemma: 斂, pinyin: lián, reason: {zh: 地名, en: A place name}}
       - {lemma: 夫, context: 夫三, pinyin: fú}
       - {lemma: 好, pinyin: hào}
       - {lemma: 寧, pinyin: nìng}

@@ -120,7 +120,6 @@ paragraphs:
     readings:
       - {lemma: 王, context: 王也, pinyin: wàng}
       - {lemma: 伯, pinyin: bà}
-      - {lemma: 從, context: 從者, pinyin: zòng}
     famousLines:
       - {lemma: 請收合餘燼背城借一, english: Let us gather up the embers and fight one more battle with our backs to the wall.}
   - first: 008-40a.76

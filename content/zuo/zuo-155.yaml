@@ -70,7 +70,6 @@ paragraphs:
     vernacular: 巫臣帶上全部家產動身。申叔跪跟著父親正要到郢都去，遇見了他，說：「奇怪啊！這位先生有肩負軍務的戒懼，卻又有桑中幽會的喜色，大概是要偷偷帶著妻子逃跑吧。」到了鄭國，巫臣讓副使把禮物帶回去，自己帶著夏姬走了。他本想逃到齊國。齊軍剛剛戰敗，他說：「我不住在打敗仗的國家。」於是逃到晉國，通過郤至，在晉國做了臣子。晉國人讓他做邢地的大夫。子反請求用厚禮讓晉國永不任用他。楚王說：「算了！他為自己打算是錯的，他為我先君謀劃卻是忠誠的。忠誠，是國家賴以鞏固的，足以抵過很多事。況且他如果能對晉國有利，即使送厚禮，晉國會答應嗎？如果對晉國沒有好處，晉國自會拋棄他，何必費事去禁錮他呢？」
     english: Wuchen set out with all his household goods. Shenshu Gui, on his way to Ying with his father, met him and said, “How strange! This gentleman has the anxiety of a military mission, but also the joy of a tryst among the mulberries. He must be about to steal a wife and flee.” On reaching Zheng, Wuchen sent his deputy back with the gifts and left with Xia Ji. He had meant to flee to Qi, but its army had just been defeated, and he said, “I will not live in a losing state.” So he fled to Jin and, through Xi Zhi, entered its service. Jin made him grandee of Xing. Zifan asked to send rich gifts to have him barred from office. The king said, “Stop! In planning for himself he did wrong, but in planning for my father he was loyal. Loyalty is what makes the altars secure, and it covers a great deal. Besides, if he can benefit their state, will Jin agree, however rich the gifts? And if he is of no use to Jin, it will discard him. Why take the trouble to bar him?”
     readings:
-      - {lemma: 從, pinyin: zòng}
       - {lemma: 為, context: 為謀, pinyin: wèi}
       - {lemma: 為, context: 為吾, pinyin: wèi}
   - first: 008-47a.2

@@ -57,6 +57,7 @@ paragraphs:
       - {lemma: 勞, pinyin: lào}
       - {lemma: 奸, pinyin: gān}
       - {lemma: 夫, pinyin: fú}
+      - {lemma: 寧, pinyin: nìng}
       - {lemma: 從, pinyin: zòng}
     variants:
       - lemma: 從
