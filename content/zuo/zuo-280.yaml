@@ -31,14 +31,13 @@ paragraphs:
       - {lemma: 食, context: 楊食, pinyin: sì, reason: {zh: 人名, en: A personal name}}
       - {lemma: 食, context: 我食, pinyin: sì, reason: {zh: 人名, en: A personal name}}
     variants:
-      - lemma: 辟
-        context: 辟無
+      - lemma: 多辟
         kind: textual
-        text: 僻
-        witness: qijing-kaowen
+        text: 多僻
+        witness: jingdian-shiwen
         note:
-          zh: 《考文》記古本《詩經》作「多僻」，可知前一個「辟」指邪僻，後一個才指法度。
-          en: 'The Kaowen records 僻 in an old copy of the Song: the first 辟 means “vice,” and only the second “law.”'
+          zh: 《釋文》所據本作「多僻」，又記別本作「辟」；可知前一個「辟」指邪僻，後一個才指法度。
+          en: 'The Shiwen’s text has 僻 and records 辟 in another copy: the first 辟 means “vice,” and only the second “law.”'
   - first: 010-674a.2
     last: 010-674a.41
     opening: 初叔向欲
