@@ -17,10 +17,7 @@ paragraphs:
     opening: 六年春葬
     kind: annals
     vernacular: 六年春季，安葬許僖公。夏季，季孫行父到陳國去。秋季，季孫行父到晉國去。八月乙亥日，晉侯驩去世。冬季十月，公子遂到晉國去。安葬晉襄公。晉國殺了它的大夫陽處父。晉國的狐射姑逃到狄人那裡。閏月沒有舉行告朔的禮，仍然到宗廟朝拜。
-    english: In the sixth year, in spring, Duke Xi of Xu was buried. In summer, Jisun Hangfu went to Chen. In autumn, he went to Jin. In the eighth month, on the day yihai, Huan, Marquis of Jin, died. In winter, in the tenth month, Prince Sui went to Jin. Duke Xiang of Jin was buried. Jin put to death its grandee Yang Chufu. Hu Yegu of Jin fled to the Di. In the intercalary month the new moon was not announced, but court was still paid at the temple.
-    readings:
-      - {lemma: 行, context: 行父如陳, pinyin: háng, reason: {zh: 人名, en: A personal name}}
-      - {lemma: 行, context: 行父如晉, pinyin: háng, reason: {zh: 人名, en: A personal name}}
+    english: In the sixth year, in spring, Duke Xi of Xu was buried. In summer, Jisun Xingfu went to Chen. In autumn, he went to Jin. In the eighth month, on the day yihai, Huan, Marquis of Jin, died. In winter, in the tenth month, Prince Sui went to Jin. Duke Xiang of Jin was buried. Jin put to death its grandee Yang Chufu. Hu Yegu of Jin fled to the Di. In the intercalary month the new moon was not announced, but court was still paid at the temple.
     variants:
       - lemma: 驩
         kind: textual

@@ -17,9 +17,7 @@ paragraphs:
     opening: 十有二年
     kind: annals
     vernacular: 十二年春季，周曆正月，郕伯逃來魯國。杞伯來朝見。二月庚子日，子叔姬去世。夏季，楚國人包圍巢國。秋季，滕子來朝見。秦伯派術來聘問。冬季十二月戊午日，晉國人、秦國人在河曲交戰。季孫行父率軍在諸邑和鄆邑築城。
-    english: In the twelfth year, in spring, in the king’s first month, the Earl of Cheng fled to us. The Earl of Qǐ came on a court visit. In the second month, on the day gengzi, the duke’s daughter Shu Ji died. In summer, the men of Chu besieged Chao. In autumn, the Viscount of Teng came on a court visit. The Earl of Qin sent Shu on a friendly mission. In winter, in the twelfth month, on the day wuwu, the men of Jin and Qin fought at Hequ. Jisun Hangfu led troops to wall Zhu and Yun.
-    readings:
-      - {lemma: 行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
+    english: In the twelfth year, in spring, in the king’s first month, the Earl of Cheng fled to us. The Earl of Qǐ came on a court visit. In the second month, on the day gengzi, the duke’s daughter Shu Ji died. In summer, the men of Chu besieged Chao. In autumn, the Viscount of Teng came on a court visit. The Earl of Qin sent Shu on a friendly mission. In winter, in the twelfth month, on the day wuwu, the men of Jin and Qin fought at Hequ. Jisun Xingfu led troops to wall Zhu and Yun.
     variants:
       - lemma: 郕
         kind: textual

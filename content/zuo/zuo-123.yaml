@@ -17,10 +17,7 @@ paragraphs:
     opening: 十有五年
     kind: annals
     vernacular: 十五年春天，季孫行父前往晉國。三月，宋國的司馬華孫前來結盟。夏天，曹伯前來朝見。齊國人送回公孫敖的靈柩。六月辛丑日，初一，發生日食。在社壇擊鼓，並用犧牲祭祀。單伯從齊國來到魯國。晉國的郤缺率軍攻打蔡國。戊申日，攻入蔡國。秋天，齊國人侵襲我國西部邊境。季孫行父前往晉國。冬天十一月，諸侯在扈地結盟。十二月，齊國人送回子叔姬。齊侯侵襲我國西部邊境，接著攻打曹國，進入它的外城。
-    english: In the fifteenth year, in spring, Jisun Hangfu went to Jin. In the third month, Huasun, marshal of Song, came to make a covenant. In summer, the Earl of Cao came on a court visit. The men of Qi returned the body of Gongsun Ao. In the sixth month, on the day xinchou, the first of the month, the sun was eclipsed. Drums were beaten and victims offered at the altar of the soil. The Earl of Shan arrived from Qi. Xi Que of Jin led an army to attack Cai. On the day wushen he entered Cai. In autumn, the men of Qi invaded our western border. Jisun Hangfu went to Jin. In winter, in the eleventh month, the lords made a covenant at Hu. In the twelfth month, the men of Qi came to return Zi Shu Ji. The Marquis of Qi invaded our western border, then attacked Cao and entered its outer wall.
-    readings:
-      - {lemma: 行, context: 春季孫行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
-      - {lemma: 行, context: 鄙季孫行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
+    english: In the fifteenth year, in spring, Jisun Xingfu went to Jin. In the third month, Huasun, marshal of Song, came to make a covenant. In summer, the Earl of Cao came on a court visit. The men of Qi returned the body of Gongsun Ao. In the sixth month, on the day xinchou, the first of the month, the sun was eclipsed. Drums were beaten and victims offered at the altar of the soil. The Earl of Shan arrived from Qi. Xi Que of Jin led an army to attack Cai. On the day wushen he entered Cai. In autumn, the men of Qi invaded our western border. Jisun Xingfu went to Jin. In winter, in the eleventh month, the lords made a covenant at Hu. In the twelfth month, the men of Qi came to return Zi Shu Ji. The Marquis of Qi invaded our western border, then attacked Cao and entered its outer wall.
   - first: 006-310a.2
     last: 006-313a.1
     opening: 十五年春

@@ -15,9 +15,7 @@ paragraphs:
     opening: 十有六年
     kind: annals
     vernacular: 十六年春天，季孫行父在陽穀會見齊侯，齊侯不肯和他結盟。夏天五月，文公第四次沒有在朔日聽政。六月戊辰日，公子遂和齊侯在郪丘結盟。秋天八月辛未日，夫人姜氏去世。拆毀泉臺。楚國人、秦國人、巴國人滅了庸國。冬天十一月，宋國人殺了他們的國君杵臼。
-    english: In the sixteenth year, in spring, Jisun Hangfu met the Marquis of Qi at Yanggu, but the marquis would not make a covenant with him. In summer, in the fifth month, the duke for the fourth time did not hold the new-moon audience. In the sixth month, on the day wuchen, Gongzi Sui and the Marquis of Qi made a covenant at Qiqiu. In autumn, in the eighth month, on the day xinwei, the consort, Lady Jiang, expired. The Quan Terrace was demolished. The men of Chu, Qin and Ba extinguished Yong. In winter, in the eleventh month, the people of Song assassinated their ruler, Chujiu.
-    readings:
-      - {lemma: 行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
+    english: In the sixteenth year, in spring, Jisun Xingfu met the Marquis of Qi at Yanggu, but the marquis would not make a covenant with him. In summer, in the fifth month, the duke for the fourth time did not hold the new-moon audience. In the sixth month, on the day wuchen, Gongzi Sui and the Marquis of Qi made a covenant at Qiqiu. In autumn, in the eighth month, on the day xinwei, the consort, Lady Jiang, expired. The Quan Terrace was demolished. The men of Chu, Qin and Ba extinguished Yong. In winter, in the eleventh month, the people of Song assassinated their ruler, Chujiu.
     variants:
       - lemma: 郪
         kind: textual

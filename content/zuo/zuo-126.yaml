@@ -13,9 +13,7 @@ paragraphs:
     opening: 十有八年
     kind: annals
     vernacular: 十八年春天，周曆二月丁丑日，文公在臺下去世。秦伯罃去世。夏天五月戊戌日，齊國人殺了他們的國君商人。六月癸酉日，安葬我國國君文公。秋天，公子遂、叔孫得臣前往齊國。冬天十月，嗣君去世。夫人姜氏回到齊國。季孫行父前往齊國。莒國殺了它的國君庶其。
-    english: In the eighteenth year, in spring, in the royal second month, on the day dingchou, the duke expired at the foot of a terrace. Ying, Earl of Qin, died. In summer, in the fifth month, on the day wuxu, the people of Qi assassinated their ruler, Shangren. In the sixth month, on the day guiyou, we buried our ruler, Duke Wen. In autumn, Gongzi Sui and Shusun Dechen went to Qi. In winter, in the tenth month, the son died. The consort, Lady Jiang, returned to Qi. Jisun Hangfu went to Qi. Ju assassinated its ruler, Shuqi.
-    readings:
-      - {lemma: 行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
+    english: In the eighteenth year, in spring, in the royal second month, on the day dingchou, the duke expired at the foot of a terrace. Ying, Earl of Qin, died. In summer, in the fifth month, on the day wuxu, the people of Qi assassinated their ruler, Shangren. In the sixth month, on the day guiyou, we buried our ruler, Duke Wen. In autumn, Gongzi Sui and Shusun Dechen went to Qi. In winter, in the tenth month, the son died. The consort, Lady Jiang, returned to Qi. Jisun Xingfu went to Qi. Ju assassinated its ruler, Shuqi.
   - first: 006-375a.2
     last: 006-376a.1
     opening: 十八年春

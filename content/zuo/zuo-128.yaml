@@ -15,9 +15,7 @@ paragraphs:
     opening: 元年春王
     kind: annals
     vernacular: 元年春天，周曆正月，宣公即位。公子遂到齊國迎接齊女。三月，公子遂帶著夫人婦姜從齊國回來。夏天，季孫行父前往齊國。晉國把它的大夫胥甲父放逐到衛國。宣公在平州會見齊侯。公子遂前往齊國。六月，齊國人取得濟水以西的田地。秋天，邾子前來朝見。楚王和鄭國人侵襲陳國，接著侵襲宋國。晉國的趙盾率軍救援陳國。宋公、陳侯、衛侯、曹伯在棐林和晉軍會合，攻打鄭國。冬天，晉國的趙穿率軍侵襲崇國。晉國人、宋國人攻打鄭國。
-    english: In the first year, in spring, in the royal first month, the duke acceded. Gongzi Sui went to Qi to meet the bride. In the third month, Sui arrived from Qi with the consort, the bride Jiang. In summer, Jisun Hangfu went to Qi. Jin banished its high officer Xu Jiafu to Wey. The duke met the Marquis of Qi at Pingzhou. Gongzi Sui went to Qi. In the sixth month, the men of Qi took the fields west of the Ji. In autumn, the Viscount of Zhu came on a court visit. The Viscount of Chu and the men of Zheng invaded Chen and then Song. Zhao Dun of Jin led an army to relieve Chen. The Duke of Song, the Marquises of Chen and Wey and the Earl of Cao joined the Jin army at Feilin and attacked Zheng. In winter, Zhao Chuan of Jin led an army to invade Chong. The men of Jin and Song attacked Zheng.
-    readings:
-      - {lemma: 行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
+    english: In the first year, in spring, in the royal first month, the duke acceded. Gongzi Sui went to Qi to meet the bride. In the third month, Sui arrived from Qi with the consort, the bride Jiang. In summer, Jisun Xingfu went to Qi. Jin banished its high officer Xu Jiafu to Wey. The duke met the Marquis of Qi at Pingzhou. Gongzi Sui went to Qi. In the sixth month, the men of Qi took the fields west of the Ji. In autumn, the Viscount of Zhu came on a court visit. The Viscount of Chu and the men of Zheng invaded Chen and then Song. Zhao Dun of Jin led an army to relieve Chen. The Duke of Song, the Marquises of Chen and Wey and the Earl of Cao joined the Jin army at Feilin and attacked Zheng. In winter, Zhao Chuan of Jin led an army to invade Chong. The men of Jin and Song attacked Zheng.
     variants:
       - lemma: 棐
         kind: textual

@@ -19,9 +19,7 @@ paragraphs:
     opening: 公孫歸父
     kind: annals
     vernacular: 公孫歸父前往齊國。安葬齊惠公。晉國人、宋國人、衛國人、曹國人攻打鄭國。秋天，周天子派王季子前來聘問。公孫歸父率軍攻打邾國，奪取了繹地。發生大水。季孫行父前往齊國。冬天，公孫歸父前往齊國。齊侯派國佐前來聘問。發生饑荒。楚王攻打鄭國。
-    english: Gongsun Guifu went to Qi. Duke Hui of Qi was buried. The men of Jin, Song, Wey and Cao attacked Zheng. In autumn, the Heavenly King sent Wang Jizi on a friendly mission. Gongsun Guifu led an army to attack Zhu and took Yi. There was a great flood. Jisun Hangfu went to Qi. In winter, Gongsun Guifu went to Qi. The Marquis of Qi sent Guo Zuo on a friendly mission. There was a famine. The Viscount of Chu attacked Zheng.
-    readings:
-      - {lemma: 行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
+    english: Gongsun Guifu went to Qi. Duke Hui of Qi was buried. The men of Jin, Song, Wey and Cao attacked Zheng. In autumn, the Heavenly King sent Wang Jizi on a friendly mission. Gongsun Guifu led an army to attack Zhu and took Yi. There was a great flood. Jisun Xingfu went to Qi. In winter, Gongsun Guifu went to Qi. The Marquis of Qi sent Guo Zuo on a friendly mission. There was a famine. The Viscount of Chu attacked Zheng.
   - first: 007-189a.2
     last: 007-193a.1
     opening: 十年春公
@@ -38,10 +36,8 @@ paragraphs:
     last: 007-202a.1
     opening: 陳靈公與
     vernacular: 陳靈公和孔寧、儀行父在夏家喝酒。靈公對行父說：「徵舒長得像你。」行父回答說：「也像國君。」徵舒對此感到恥辱。靈公出來的時候，徵舒從馬房裡用箭射死了他。那兩個人逃到楚國。滕國人依仗晉國而不事奉宋國，六月，宋軍攻打滕國。鄭國和楚國講和，諸侯的軍隊攻打鄭國，得到和約便回去了。秋天，劉康公前來回聘。魯軍攻打邾國，奪取了繹地。季文子第一次到齊國向新君聘問。冬天，子家前往齊國，是為了攻打邾國的緣故。國武子前來回聘。楚王攻打鄭國。晉國的士會救援鄭國，在潁水北面趕走了楚軍。諸侯的軍隊留在鄭國戍守。
-    english: Duke Ling of Chen was drinking at the Xia house with Kong Ning and Yi Hangfu. He said to Hangfu, “Zhengshu looks like you.” Hangfu replied, “He looks like you too, my lord.” Zhengshu was mortified. As the duke came out, he shot him dead from the stable. The other two fled to Chu. The men of Teng relied on Jin and would not serve Song, so in the sixth month a Song army attacked Teng. Zheng made peace with Chu. The armies of the lords attacked it, obtained a peace, and returned. In autumn, Duke Kang of Liu came in return for our friendly mission. Our army attacked Zhu and took Yi. Ji Wenzi went on a first friendly mission to the new ruler of Qi. In winter, Zijia went to Qi on account of the attack on Zhu. Guo Wuzi came in return for our mission. The Viscount of Chu attacked Zheng. Shi Hui of Jin relieved it and drove the Chu army off north of the Ying. The armies of the lords garrisoned Zheng.
+    english: Duke Ling of Chen was drinking at the Xia house with Kong Ning and Yi Xingfu. He said to Xingfu, “Zhengshu looks like you.” Xingfu replied, “He looks like you too, my lord.” Zhengshu was mortified. As the duke came out, he shot him dead from the stable. The other two fled to Chu. The men of Teng relied on Jin and would not serve Song, so in the sixth month a Song army attacked Teng. Zheng made peace with Chu. The armies of the lords attacked it, obtained a peace, and returned. In autumn, Duke Kang of Liu came in return for our friendly mission. Our army attacked Zhu and took Yi. Ji Wenzi went on a first friendly mission to the new ruler of Qi. In winter, Zijia went to Qi on account of the attack on Zhu. Guo Wuzi came in return for our mission. The Viscount of Chu attacked Zheng. Shi Hui of Jin relieved it and drove the Chu army off north of the Ying. The armies of the lords garrisoned Zheng.
     readings:
-      - {lemma: 行, context: 儀行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
-      - {lemma: 行, context: 謂行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
       - {lemma: 女, pinyin: rǔ}
     variants:
       - lemma: 女

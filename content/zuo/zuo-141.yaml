@@ -13,9 +13,7 @@ paragraphs:
     opening: 十有一年
     kind: annals
     vernacular: 十一年春天，周曆正月。夏天，楚王、陳侯、鄭伯在辰陵結盟。公孫歸父會合齊國人攻打莒國。秋天，晉侯在欑函會見狄人。冬天十月，楚國人殺了陳國的夏徵舒。丁亥日，楚王進入陳國。把公孫寧、儀行父送回陳國。
-    english: In the eleventh year, it was spring, the royal first month. In summer, the Viscount of Chu, the Marquis of Chen and the Earl of Zheng made a covenant at Chenling. Gongsun Guifu joined the men of Qi in attacking Ju. In autumn, the Marquis of Jin met the Di at Cuanhan. In winter, in the tenth month, the men of Chu killed Xia Zhengshu of Chen. On the day dinghai, the Viscount of Chu entered Chen. He restored Gongsun Ning and Yi Hangfu to Chen.
-    readings:
-      - {lemma: 行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
+    english: In the eleventh year, it was spring, the royal first month. In summer, the Viscount of Chu, the Marquis of Chen and the Earl of Zheng made a covenant at Chenling. Gongsun Guifu joined the men of Qi in attacking Ju. In autumn, the Marquis of Jin met the Di at Cuanhan. In winter, in the tenth month, the men of Chu killed Xia Zhengshu of Chen. On the day dinghai, the Viscount of Chu entered Chen. He restored Gongsun Ning and Yi Xingfu to Chen.
     variants:
       - lemma: 辰
         kind: textual
@@ -69,9 +67,7 @@ paragraphs:
     last: 007-219a.1
     opening: 王曰善哉
     vernacular: 楚王說：「說得好啊！我沒有聽過這樣的話。把它還回去，可以嗎？」申叔時回答說：「這就是我們小人所說的『從別人懷裡拿了東西再還給他』。」於是重新封立陳國。從每個鄉帶一個人回楚國，把他們聚居的地方叫作夏州。所以《春秋》寫作「楚王進入陳國。把公孫寧、儀行父送回陳國」，是記下楚王合乎禮。
-    english: The king said, “Excellent! I had not heard this before. May I give it back?” He replied, “That is what we common folk call ‘taking something from a man’s bosom and handing it to him.’” So the king restored Chen. He took one man from each of its districts back with him, and called their settlement Xiazhou. Thus the record says, “The Viscount of Chu entered Chen. He restored Gongsun Ning and Yi Hangfu to Chen,” recording that he acted with ritual propriety.
-    readings:
-      - {lemma: 行, pinyin: háng, reason: {zh: 人名, en: A personal name}}
+    english: The king said, “Excellent! I had not heard this before. May I give it back?” He replied, “That is what we common folk call ‘taking something from a man’s bosom and handing it to him.’” So the king restored Chen. He took one man from each of its districts back with him, and called their settlement Xiazhou. Thus the record says, “The Viscount of Chu entered Chen. He restored Gongsun Ning and Yi Xingfu to Chen,” recording that he acted with ritual propriety.
   - first: 007-219a.2
     last: 007-220a.1
     opening: 厲之役鄭

@@ -44,14 +44,6 @@ paragraphs:
     opening: 范武子將
     vernacular: 范武子準備告老，把兒子文子叫來說：「燮啊！我聽說，喜怒合乎道理的人很少，相反的卻很多。《詩》說：『君子如果發怒，禍亂或許很快就被阻止。君子如果歡喜，禍亂或許很快就會停息。』君子的喜怒，是用來平息禍亂的。不能平息，就必定加重它。郤子也許是想在齊國平息禍亂吧。不然的話，我怕他會加重禍亂。我打算告老，讓郤子實現他的心願，禍亂或許可以化解。你跟隨各位大夫，一定要恭敬。」於是請求告老。郤克執掌了國政。
     english: Fan Wuzi was about to retire. He called his son Wenzi and said, “Xie! I have heard that few people are pleased or angry as the case deserves, and many are otherwise. The Songs says, ‘If the gentleman would be angry, disorder might quickly be checked. If the gentleman would be glad, disorder might quickly end.’ A gentleman’s pleasure and anger serve to end disorder. If they do not end it, they are sure to increase it. Perhaps Master Xi wishes to end disorder in Qi. If not, I fear he will increase it. I shall retire and let him have his will, and perhaps there will be a resolution. In following the other ministers, be nothing but respectful.” He then asked leave to retire, and Xi Ke took charge of the government.
-    variants:
-      - lemma: 豸
-        kind: textual
-        text: 鳩
-        witness: sbck-zuo
-        note:
-          zh: 四部叢刊本有「鳩」的異文，《釋文》也兩存其字，都解作化解、平息。
-          en: The Sibu congkan edition has the reading 鳩, and the Shiwen records both. Either is explained as “resolve.”
   - first: 007-329a.2
     last: 007-330a.1
     opening: 冬公弟叔
