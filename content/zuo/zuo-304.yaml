@@ -44,14 +44,6 @@ paragraphs:
       - {lemma: 相, pinyin: xiàng}
       - {lemma: 澆, context: 澆能, pinyin: ào, reason: {zh: 人名, en: A personal name}}
       - {lemma: 澆, context: 澆使, pinyin: ào, reason: {zh: 人名, en: A personal name}}
-    variants:
-      - lemma: 鄩
-        kind: textual
-        text: 尋
-        witness: siku-zuo
-        note:
-          zh: 《四庫》本作「斟尋」，沒有表示地名的邑旁，指同一個夏代古國。
-          en: The Siku edition has 尋, without the radical that marks place names, for the same ancient state.
   - first: 012-9a.29
     last: 012-10a.1
     opening: 能布其德
