@@ -183,6 +183,8 @@ describe('close reading', () => {
     const splitLineCells = jest.spyOn(lineCells, 'splitLineCells');
     await renderApp(OSPREYS);
     expect(splitLineCells).toHaveBeenCalled();
+    // The widget layouts, built shortly after launch, also call splitLineCells.
+    await advanceTime(5000);
     splitLineCells.mockClear();
 
     await press('Note on this passage');
