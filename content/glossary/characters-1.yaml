@@ -1452,7 +1452,6 @@
   en: Reputation; to be known or heard.
   usage:
     - { passage: liji-030, lemma: 令聞詩 }
-    - { passage: zuo-325, lemma: 直聞不 }
 - head: 祭
   reading: jì
   zh: 祭祀；飲食前取少許敬神。

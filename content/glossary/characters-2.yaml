@@ -527,8 +527,6 @@
   en: To compare; to draw close; to be partisan; to line up; the hexagram Bi.
   usage:
     - { passage: liji-049, lemma: 子比德 }
-    - { passage: shijing-192, lemma: 洽比其 }
-    - { passage: zuo-178, lemma: 為比舉 }
 - head: 比
   reading: bì
   zh: 親近，勾結；緊密排列；等到。
@@ -707,12 +705,6 @@
     - { passage: liji-025, lemma: 曾子 }
     - { passage: shujing-031, lemma: 道曾孫 }
     - { passage: shijing-265, lemma: 訿曾不 }
-- head: 曾
-  reading: céng
-  zh: 竟，連……都。
-  en: Even, actually.
-  usage:
-    - { passage: liji-039, lemma: 是曾鳥 }
 - head: 兵
   reading: bīng
   zh: 兵器；軍隊；戰爭；用兵器傷人。
@@ -1111,7 +1103,6 @@
   usage:
     - { passage: shijing-072, lemma: 彼采蕭 }
     - { passage: liji-020, lemma: 文采節 }
-    - { passage: shujing-006, lemma: 里采二 }
 - head: 采
   reading: cài
   zh: 卿大夫的封邑；采服。
@@ -2911,7 +2902,6 @@
   usage:
     - { passage: shijing-236, lemma: 氏任自 }
     - { passage: shujing-002, lemma: 難任人 }
-    - { passage: zuo-252, lemma: 能任罪 }
 - head: 賈
   reading: jiǎ
   zh: 國名；姓氏；人名。
@@ -3789,7 +3779,6 @@
   zh: 滿足；「厭厭」，安詳和悅。
   en: Satisfied; 厭厭, tranquil.
   usage:
-    - { passage: zuo-256, lemma: 無厭也 }
     - { passage: shijing-174, lemma: 厭厭 }
 - head: 厭
   reading: yā
@@ -4954,13 +4943,6 @@
   usage:
     - { passage: zhouyi-051, lemma: 以恐懼 }
     - { passage: shujing-018, lemma: 恐沈 }
-- head: 錫
-  reading: cì
-  zh: 通「賜」，賜給。
-  en: To bestow (for 賜).
-  usage:
-    - { passage: shijing-247, lemma: 永錫爾 }
-    - { passage: shijing-261, lemma: 王錫韓 }
 - head: 錫
   reading: xī
   zh: 金屬名；賜給；加灰整治的細麻布。

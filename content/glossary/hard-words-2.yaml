@@ -128,7 +128,6 @@
   en: A pillow; to rest the head on.
   usage:
     - { passage: shijing-124, lemma: 角枕粲 }
-    - { passage: liji-023, lemma: 苫枕凷 }
 - head: 枕
   reading: zhèn
   zh: 把頭靠在物上。
@@ -759,15 +758,7 @@
   zh: 焚燒；明麗。
   en: To blaze; radiant.
   usage:
-    - { passage: shujing-018, lemma: 之燎于 }
     - { passage: shijing-143, lemma: 人燎兮 }
-- head: 燎
-  reading: liào
-  zh: 燒柴祭祀；照明的火炬。
-  en: A burnt offering; a torch.
-  usage:
-    - { passage: liji-012, lemma: 燔燎升 }
-    - { passage: liji-012, lemma: 庭燎之 }
 - head: 蠶
   reading: cán
   zh: 蠶；養蠶。
@@ -1484,12 +1475,6 @@
   en: Mount Qi, where the Zhou rose.
   usage:
     - { passage: shijing-237, lemma: 于岐下 }
-- head: 釐
-  reading: xī
-  zh: 治理；福。
-  en: To regulate; blessing.
-  usage:
-    - { passage: shujing-001, lemma: 允釐百 }
 - head: 釐
   reading: lài
   zh: 通「賚」，賜予。
@@ -3075,7 +3060,6 @@
   en: To chisel, cut; in 鑿鑿, gleaming.
   usage:
     - { passage: shijing-154, lemma: 日鑿冰 }
-    - { passage: shijing-116, lemma: 石鑿鑿 }
 - head: 鑿
   reading: zuò
   zh: 把米舂精。
@@ -3186,7 +3170,6 @@
   en: In 番番, valiant, or white-haired.
   usage:
     - { passage: shijing-259, lemma: 伯番番 }
-    - { passage: shujing-058, lemma: 番番 }
 - head: 番
   reading: pó
   zh: 姓氏。
@@ -3199,7 +3182,6 @@
   en: Gliding; in 淠淠, fluttering, or luxuriant.
   usage:
     - { passage: shijing-238, lemma: 淠彼 }
-    - { passage: shijing-222, lemma: 旂淠淠 }
     - { passage: shijing-197, lemma: 葦淠淠 }
 - head: 盱
   reading: xū
@@ -4567,12 +4549,6 @@
   usage:
     - { passage: shijing-182, lemma: 燎晣晣 }
 - head: 犉
-  reading: chún
-  zh: 黑唇黃牛，一說七尺大牛。
-  en: A tawny ox with black lips, or a very large ox.
-  usage:
-    - { passage: shijing-190, lemma: 其犉 }
-- head: 犉
   reading: rún
   zh: 黑唇黃牛。
   en: A tawny ox with black lips.
@@ -4585,11 +4561,10 @@
   usage:
     - { passage: shijing-191, lemma: 如惔不 }
 - head: 痒
-  reading: yǎng
+  reading: yáng
   zh: 病，受害。
   en: Sick, blighted.
   usage:
-    - { passage: shijing-192, lemma: 以痒 }
     - { passage: shijing-257, lemma: 卒痒 }
 - head: 佌
   reading: cǐ
@@ -4609,7 +4584,6 @@
   zh: 螺；「蜾蠃」，細腰蜂。
   en: Snail; in 蜾蠃, potter wasp.
   usage:
-    - { passage: zhouyi-067, lemma: 為蠃為 }
     - { passage: shijing-196, lemma: 蜾蠃負 }
 - head: 擣
   reading: dǎo
@@ -5398,7 +5372,7 @@
   usage:
     - { passage: shijing-193, lemma: 冢崒崩 }
 - head: 楀
-  reading: yǔ
+  reading: jǔ
   zh: 姓氏。
   en: A surname.
   usage:

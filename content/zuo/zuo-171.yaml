@@ -53,7 +53,7 @@ paragraphs:
         witness: gongyang
         note:
           zh: 《公羊》經文把季孫行父被拘留的地方寫作「招丘」。
-          en: The Gongyang’s Annals names the place of Jisun Hangfu’s detention Zhaoqiu rather than Tiaoqiu.
+          en: The Gongyang’s Annals names the place of Jisun Xingfu’s detention Zhaoqiu rather than Tiaoqiu.
   - first: 008-350a.2
     last: 008-354a.1
     opening: 十六年春
