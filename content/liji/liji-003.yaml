@@ -35,6 +35,7 @@ translationCorrections:
   - {line: 203, old: 'with, Qu', new: with Qu, reason: Transcription error.}
   - {line: 233, old: should work to become, new: should wish to become, reason: Transcription error.}
   - {line: 233, old: to Hwan, new: to Huan, reason: Transcription error.}
+  - {line: 68, old: 'Nan-gong Jiang, about', new: 'Nan-gong Tao, about', reason: Transcription error.}
 paragraphs:
   - first: 003-1a.3
     last: 003-2a.1

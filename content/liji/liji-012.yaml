@@ -20,6 +20,10 @@ translationCorrections:
   - {line: 94, old: In. maintaining, new: In maintaining, reason: Transcription error.}
   - {line: 127, old: 'ate, together', new: ate together, reason: Transcription error.}
   - {line: 79, old: by Yin Qi, new: by Yi Qi, reason: Transcription error.}
+  - {line: 79, old: The great ji sacrifice, new: The great zha sacrifice, reason: Transcription error.}
+  - {line: 79, old: (The word) ji expresses, new: (The word) zha expresses, reason: Transcription error.}
+  - {line: 79, old: In the ji sacrifice, new: In the zha sacrifice, reason: Transcription error.}
+  - {line: 79, old: In the ji were, new: In the zha were, reason: Transcription error.}
 paragraphs:
   - first: 011-1a.3
     last: 011-1a.11

@@ -15,6 +15,8 @@ corrections:
   - {segment: 030-2a.20, old: 」, new: 』, reason: Punctuation.}
 retained:
   - {segment: 030-4a.23, text: 上帝是祗, reason: Edition difference; the sense is the same with 祇.}
+translationCorrections:
+  - {line: 22, old: Fu and Shan, new: Fu and Shen, reason: Transcription error.}
 paragraphs:
   - first: 030-1a.3
     last: 030-1a.19

@@ -11,6 +11,10 @@ corrections:
 retained:
   - {segment: 031-9a.49, text: 民猶有薄於孝而厚於慈, reason: Edition difference; the text is complete as it stands.}
   - {segment: 031-9a.56, text: 宗廟之主也, reason: Edition difference; the text is complete as it stands.}
+translationCorrections:
+  - {line: 91, old: deaths in Qin, new: deaths in Jin, reason: Transcription error.}
+  - {line: 4, old: the Masters said, new: the Master said, reason: Transcription error.}
+  - {line: 31, old: '(1, iii, ode 3, 4)', new: '(I, iii, ode 3, 4)', reason: Transcription error.}
 paragraphs:
   - first: 031-1a.3
     last: 031-2a.1
@@ -267,7 +271,7 @@ paragraphs:
     vernacular: 孔子說：「禮，是用來防止百姓貪戀淫欲，彰明男女的分別，使百姓沒有嫌疑，作為百姓的綱紀的。所以男女沒有媒人就不交往，沒有聘禮就不相見，是怕男女之間沒有分別。用這種辦法防範百姓，百姓還是有私自以身相許的。《詩》說：『砍斧柄該怎麼辦？沒有斧頭就不行；娶妻該怎麼辦？沒有媒人就不成。』『種麻該怎麼辦？先橫著直著把田耕好；娶妻該怎麼辦？一定要先稟告父母。』」
     readings:
       - {lemma: 夫, pinyin: fú}
-      - {lemma: 從, pinyin: zòng}
+      - {lemma: 從, pinyin: zòng, reason: {zh: 通「縱」, en: 'For 縱: lengthwise'}}
   - first: 031-18a.2
     last: 031-19a.1
     opening: 子云取妻

@@ -188,7 +188,6 @@
 革 jí: { zh: 通「亟」，危急, en: "For 亟: critical" }
 趨 cù: { zh: 通「促」, en: "For 促: to urge; quick" }
 洗 xiǎn: { zh: 用於律名姑洗, en: In the pitch name Guxian }
-從 zòng: { zh: 同「縱」，放縱, en: "For 縱: to let loose" }
 仇 qiú: { zh: 指配偶、夥伴或對手，同「逑」。, en: 'A mate, companion or match, like 逑.' }
 跛 bì: { zh: 單腳偏倚而立, en: to stand leaning on one foot }
 副 pì: { zh: 剖開, en: to split open }
@@ -422,3 +421,4 @@
 棲 xī: { zh: 棲棲，忙碌不安的樣子, en: 'In xixi: busy and restless' }
 蔟 cù: { zh: 太蔟，十二律之一, en: 'In Taicu, one of the twelve pitches' }
 鵠 hú: { zh: 天鵝, en: a swan }
+從 zòng: { zh: 跟隨、隨從（舊讀）；堂房親屬；又同「縱」，放縱, en: 'To attend or follow (traditional reading); collateral kin; also for 縱, to let loose' }
