@@ -56,7 +56,7 @@ paragraphs:
     readings:
       - {lemma: 夫, pinyin: fú}
       - {lemma: 相, pinyin: xiàng}
-      - {lemma: 乘, context: 乘以, pinyin: shèng}
+      - {lemma: 乘, context: 乘以, pinyin: shèng, reason: {zh: 《釋文》音繩證反，指同乘一車。, en: 'The Shiwen gives the departing tone; here, to share a carriage.'}}
     variants:
       - lemma: 勳
         kind: textual

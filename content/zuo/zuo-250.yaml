@@ -107,6 +107,7 @@ paragraphs:
     readings:
       - {lemma: 招, pinyin: sháo, reason: {zh: 人名, en: A personal name}}
       - {lemma: 過, pinyin: guō, reason: {zh: 人名, en: A personal name}}
+      - {lemma: 謟, pinyin: chǎn, reason: {zh: 通「諂」, en: 'For 諂: to flatter'}}
       - {lemma: 女, context: 女知, pinyin: rǔ}
       - {lemma: 女, context: 女其, pinyin: rǔ}
   - first: 010-225a.2
