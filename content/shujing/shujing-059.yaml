@@ -84,9 +84,10 @@ paragraphs:
     last: 002-3a.7
     opening: 帝釐下土方
     vernacular: 帝舜治理天下，為各方設立官長，使他們各居一方，區別姓氏，劃分族類。因此作《汩作》、《九共》九篇和《槀飫》。
-    english: The emperor put the lands below in order, appointed officers to reside in each region, and distinguished the clans and sorted their kinds. “Gu Zuo,” the nine parts of “Jiu Gong,” and “Gao Yu” were composed.
+    english: The emperor put the lands below in order, appointed officers to reside in each region, and distinguished the clans and sorted their kinds. “Gu Zuo,” the nine parts of “Jiu Gong,” and “Kao Yu” were composed.
     readings:
       - {lemma: 釐, pinyin: lí}
+      - {lemma: 槀, pinyin: kào, reason: {zh: 通「犒」, en: 'For 犒: to reward'}}
   - first: 003-1a.3
     last: 003-1a.7
     opening: 皋陶矢厥謨
@@ -223,7 +224,9 @@ paragraphs:
     last: 017-6a.3
     opening: 仲丁遷于囂
     vernacular: 仲丁把都城遷到囂地，因此作《仲丁》。
-    english: Zhong Ding moved the capital to Xiao. “Zhong Ding” was composed.
+    english: Zhong Ding moved the capital to Ao. “Zhong Ding” was composed.
+    readings:
+      - {lemma: 囂, pinyin: áo, reason: {zh: 地名, en: A place name}}
   - first: 017-7a.2
     last: 017-7a.3
     opening: 河亶甲居相
