@@ -44,6 +44,8 @@ paragraphs:
       - {last: 007-77a.3, translation: 19-20}
       - {last: 007-78a.1, translation: 21-22}
     vernacular: 穿上錦衣，外罩單衫；繫上錦裙，外罩單裙。叔啊伯啊，駕車來接我一同走吧。
+    readings:
+      - {lemma: 衣, context: 衣錦, pinyin: yì}
   - first: 007-78a.2
     last: 007-79a.1
     opening: 裳錦褧裳
@@ -51,3 +53,5 @@ paragraphs:
       - {last: 007-78a.3, translation: 26-27}
       - {last: 007-79a.1, translation: 28-29}
     vernacular: 繫上錦裙，外罩單裙；穿上錦衣，外罩單衫。叔啊伯啊，駕車來接我一同回家吧。
+    readings:
+      - {lemma: 衣, context: 衣錦, pinyin: yì}

@@ -40,7 +40,9 @@ paragraphs:
       - {last: 016-40a.1, translation: 33-34}
     vernacular: 砍樹的人呼呼地喊，濾過的酒多麼甘美。已經備好肥嫩的羊羔，用來邀請同姓的各位長輩。寧可他們碰巧不能來，也不要說我沒有顧念。啊，屋子灑掃得多麼明淨，擺上了八簋食物。已經備好肥壯的公羊，用來邀請異姓的各位長輩。寧可他們碰巧不能來，也不要說我有過失。
     readings:
+      - {lemma: 寧, context: 父寧, pinyin: nìng}
       - {lemma: 於, pinyin: wū}
+      - {lemma: 寧, context: 舅寧, pinyin: nìng}
   - first: 016-40a.2
     last: 016-42a.1
     opening: 伐木于阪

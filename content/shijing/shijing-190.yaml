@@ -22,6 +22,9 @@ paragraphs:
       - {last: 018-63a.7, translation: 12-13}
       - {last: 018-63a.9, translation: 14-15}
     vernacular: 誰說你沒有羊？一群就有三百隻。誰說你沒有牛？黑嘴的大黃牛就有九十頭。你的羊來了，犄角密密地聚在一起。你的牛來了，耳朵不停地搖動。
+    readings:
+      - {lemma: 濕, context: 耳濕, pinyin: qì, reason: {zh: 「濕濕」形容牛耳搖動, en: 濕濕 describes the twitching of the cattle’s ears}}
+      - {lemma: 濕, occurrence: 2, pinyin: qì, reason: {zh: 「濕濕」形容牛耳搖動, en: 濕濕 describes the twitching of the cattle’s ears}}
   - first: 018-64a.2
     last: 018-64a.9
     opening: 或降于阿

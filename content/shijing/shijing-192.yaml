@@ -62,6 +62,8 @@ paragraphs:
       - {last: 019-19a.1, translation: 50-51}
     vernacular: 看那樹林之中，只剩下粗柴和細柴。人民如今正處在危險裡，看上天卻昏昏沉沉。等到上天有了決定，沒有誰是它勝不過的。偉大的上帝啊，你究竟憎恨誰？
     readings:
+      - {lemma: 夢, context: 天夢, pinyin: méng}
+      - {lemma: 夢, context: 夢既, pinyin: méng}
       - {lemma: 勝, pinyin: shēng}
   - first: 019-19a.2
     last: 019-20a.1
@@ -83,6 +85,7 @@ paragraphs:
     vernacular: 說天是多麼高，我卻不敢不彎著腰。說地是多麼厚，我卻不敢不小步走。喊出這樣的話，是有道理有根據的。可嘆如今的人，為什麼像毒蛇和蜥蜴一樣？
     readings:
       - {lemma: 號, pinyin: háo}
+      - {lemma: 為, pinyin: wéi}
     variants:
       - lemma: 局
         kind: textual

@@ -69,6 +69,7 @@ paragraphs:
     readings:
       - {lemma: 伎伎, pinyin: qí qí, reason: {zh: 聯綿詞或疊字, en: Part of a two-syllable descriptive word}}
       - {lemma: 朝, pinyin: zhāo}
+      - {lemma: 壞, pinyin: huì, reason: {zh: 通「瘣」，樹木有病, en: 'For 瘣: diseased, of a tree'}}
     variants:
       - lemma: 壞
         kind: textual

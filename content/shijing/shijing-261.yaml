@@ -90,6 +90,7 @@ paragraphs:
     vernacular: 韓侯娶妻，娶的是汾王的外甥女，蹶父的女兒。韓侯去迎親，來到蹶父的鄉里。一百輛車浩浩蕩蕩，八個鸞鈴鏘鏘作響，那光彩多麼顯耀。陪嫁的妹妹們跟隨著，多得像雲一樣。韓侯回頭看她們，滿門都光輝燦爛。
     readings:
       - {lemma: 迎, pinyin: yìng}
+      - {lemma: 兩, pinyin: liàng}
       - {lemma: 不, pinyin: pī, reason: {zh: 通「丕」, en: 'For 丕: greatly'}}
     variants:
       - lemma: 諸

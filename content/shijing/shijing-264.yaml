@@ -32,14 +32,6 @@ paragraphs:
     readings:
       - {lemma: 卬, pinyin: yǎng, reason: {zh: 通「仰」, en: 'For 仰: to look up'}}
       - {lemma: 填, pinyin: chén, reason: {zh: 通「塵」, en: 'For 塵: long-lasting'}}
-    variants:
-      - lemma: 卬
-        kind: textual
-        text: 仰
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所據古本作「瞻仰」；「卬」是「仰」的古字。
-          en: The Kaowen’s old copy has 仰, “to look up,” of which 卬 is the older form.
   - first: 025-109a.2
     last: 025-109a.9
     opening: 人有土田

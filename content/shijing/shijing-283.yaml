@@ -1,6 +1,6 @@
 section: shijing-zhou-song
-title: {zh: 載見, en: First Audience}
-aliases: [龍旂陽陽, Zai Jian]
+title: {zh: 載見, en: First Audience, pinyin: zài xiàn}
+aliases: [龍旂陽陽, Zai Xian]
 translationSource: corpus/shijing/shijing288.txt
 introduction:
   zh: 諸侯初次朝見新王，並隨他到武王廟助祭。《毛詩序》的傳統說法即是諸侯始見於武王廟。前半寫旗幟、鈴聲、轡飾，有聲有色；後半進入廟中，轉為祝禱。「昭考」指武王，因為按宗廟的昭穆次序，他居於昭位。
@@ -29,6 +29,7 @@ paragraphs:
     readings:
       - {lemma: 見, context: 見辟, pinyin: xiàn}
       - {lemma: 鶬, pinyin: qiāng, reason: {zh: 通「鏘」, en: 'For 鏘: to jingle'}}
+      - {lemma: 見, context: 見昭, pinyin: xiàn}
     variants:
       - lemma: 鶬
         kind: textual
