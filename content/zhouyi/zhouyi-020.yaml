@@ -30,6 +30,8 @@ paragraphs:
     kind: commentary
     translation: '7'
     vernacular: 《彖傳》說：宏大可觀的氣象顯現在上，柔順而謙遜，以中正之德示範於天下。觀卦說「洗了手還沒有獻祭，滿懷誠信，神情莊嚴」，是說在下的人看了就受到感化。觀察天的神妙規律，四季運行沒有差錯。聖人依照這神妙的規律設立教化，天下就信服了。
+    readings:
+      - {lemma: 觀, context: 以觀, pinyin: guàn}
   - first: 020-4a.2
     last: 020-4a.5
     opening: 象曰風行地上
