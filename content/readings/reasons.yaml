@@ -422,3 +422,4 @@
 蔟 cù: { zh: 太蔟，十二律之一, en: 'In Taicu, one of the twelve pitches' }
 鵠 hú: { zh: 天鵝, en: a swan }
 從 zòng: { zh: 跟隨、隨從（舊讀）；堂房親屬；又同「縱」，放縱, en: 'To attend or follow (traditional reading); collateral kin; also for 縱, to let loose' }
+夢 méng: { zh: 「夢夢」，昏亂不明, en: 夢夢 means dim and confused }

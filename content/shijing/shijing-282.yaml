@@ -35,3 +35,9 @@ paragraphs:
         note:
           zh: 《考文》所據古本作「雍」；《論語》《禮記》稱引這篇詩，也都寫作「雍」。
           en: The Kaowen’s old copy has 雍, the form in which the Analects and the Rites cite this hymn.
+      - lemma: 雝雝
+        kind: graphic
+        text: 雍雍
+        note:
+          zh: 「雝」後來多寫作「雍」，指和睦；《論語》《禮記》稱引這篇詩，都寫作「雍」。
+          en: 雝, “harmonious,” was later usually written 雍, the form in which the Analects and the Rites cite this hymn.
