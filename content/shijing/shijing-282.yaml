@@ -29,13 +29,6 @@ paragraphs:
       - {lemma: 假, pinyin: xià, reason: {zh: 通「嘉」, en: 'For 嘉: admirable'}}
     variants:
       - lemma: 雝雝
-        kind: textual
-        text: 雝雍
-        witness: qijing-kaowen
-        note:
-          zh: 《考文》所據古本作「雍」；《論語》《禮記》稱引這篇詩，也都寫作「雍」。
-          en: The Kaowen’s old copy has 雍, the form in which the Analects and the Rites cite this hymn.
-      - lemma: 雝雝
         kind: graphic
         text: 雍雍
         note:
