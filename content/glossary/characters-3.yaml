@@ -3562,8 +3562,8 @@
     - { passage: zhouyi-025, lemma: 時育萬 }
 - head: 禰
   reading: nǐ
-  zh: 地名。
-  en: Ni, a place name.
+  zh: 父廟，奉入宗廟的亡父；地名。
+  en: A father’s shrine, or the late father honored there; Ni, a place name.
   usage:
     - { passage: shijing-039, lemma: 于禰 }
 - head: 亟

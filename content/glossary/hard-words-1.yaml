@@ -1356,14 +1356,14 @@
     - { passage: shijing-054, lemma: 歸唁衛 }
 - head: 切
   reading: qiè
-  zh: 切割，治骨器；迫近。
-  en: To cut, to work bone; close.
+  zh: 迫近。
+  en: Close, pressing.
   usage:
     - { passage: zhouyi-023, lemma: 膚切近 }
 - head: 切
   reading: qiē
-  zh: 切削骨器。
-  en: To cut bone into shape.
+  zh: 切割；切削骨器。
+  en: To slice; to cut bone into shape.
   usage:
     - { passage: shijing-055, lemma: 如切如 }
 - head: 檀
@@ -2128,8 +2128,8 @@
     - { passage: shijing-020, lemma: 筐塈之 }
 - head: 塈
   reading: jì
-  zh: 塗抹屋牆；休息。
-  en: To plaster; to rest.
+  zh: 塗抹屋牆。
+  en: To plaster.
   usage:
     - { passage: shujing-039, lemma: 塗塈茨 }
 - head: 渚
@@ -2163,8 +2163,8 @@
     - { passage: zuo-110, lemma: 狐鞫居 }
 - head: 寫
   reading: xiè
-  zh: 宣洩，舒暢。
-  en: To pour out, be relieved.
+  zh: 宣洩，舒暢；倒入另一器皿。
+  en: To pour out, be relieved; to transfer into another vessel.
   usage:
     - { passage: shijing-039, lemma: 以寫我 }
 - head: 洒
