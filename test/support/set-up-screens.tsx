@@ -37,8 +37,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => require('react-native').View);
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
-jest.mock('../../assets/generated/fonts/NotoSerifSC-Regular.ttf', () => 1, { virtual: true });
-jest.mock('../../assets/generated/fonts/NotoSerifSC-SemiBold.ttf', () => 1, { virtual: true });
 jest.mock('../../assets/generated/handwriting-license.json', () => ({}), { virtual: true });
 
 beforeEach(() => {
