@@ -6,8 +6,9 @@ import { analyzeDrawing } from './stroke-fragments';
 import { matchStrokes } from './stroke-matching';
 import { STROKE_BYTE_COUNT, type Templates } from './template-file';
 
-/** How many candidates are matched a second time, fitted to the drawing. */
 const FINALIST_COUNT = 10;
+/** A finalist whose cost is within this ratio of the lowest is fitted to the drawing and matched again. */
+const MAX_REFIT_COST_RATIO = 1.25;
 /** Bounds stroke matching, in comparisons of a fragment with a template stroke, for a complex drawing. */
 const COMPARISON_BUDGET = 20_000;
 
@@ -44,13 +45,14 @@ export function rankCharacters(
     comparisonCount += drawing.fragments.length * (end - start);
   }
 
-  return candidates
-    .sort(compareCosts)
-    .slice(0, FINALIST_COUNT)
+  const finalists = candidates.sort(compareCosts).slice(0, FINALIST_COUNT);
+  const maxRefitCost = MAX_REFIT_COST_RATIO * finalists[0]!.cost;
+  const refitted = finalists
+    .filter(({ cost }) => cost <= maxRefitCost)
     .map(({ character, templatePoints, pairs, baseCost }) => ({
       character,
       cost: baseCost + matchStrokes(drawing, fitTemplate(templatePoints, pairs)).cost,
     }))
-    .sort(compareCosts)
-    .map(({ character }) => character);
+    .sort(compareCosts);
+  return [...refitted, ...finalists.slice(refitted.length)].map(({ character }) => character);
 }

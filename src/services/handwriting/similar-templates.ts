@@ -2,7 +2,10 @@ import type { Stroke } from '../handwriting-recognizer';
 import { extractDirectionFeatures, projectFeatures, VECTOR_LENGTH } from './direction-features';
 import type { Templates } from './template-file';
 
-/** Each stage keeps fewer vectors and reads more of their dimensions; the leading ones separate best. */
+/**
+ * Each stage keeps fewer vectors and reads more of their dimensions; the leading ones separate best.
+ * `dimensionCount` must be a multiple of 4.
+ */
 const CLUSTER_STAGE = { dimensionCount: 32, keptCount: 48 };
 const COARSE_STAGE = { dimensionCount: 24, keptCount: 400 };
 const FINE_STAGE = { dimensionCount: VECTOR_LENGTH, keptCount: 80 };
@@ -28,15 +31,20 @@ function findNeighbors(
   let maxSquaredDistance = Infinity;
   for (let position = 0; position < indexes.length; position += 1) {
     const index = indexes[position]!;
-    const offset = index * rowLength;
+    let offset = index * rowLength;
     let squaredDistance = 0;
+    // Four dimensions per iteration: in an interpreter, the loop's tests cost as much as the arithmetic.
     for (
       let dimension = 0;
       dimension < dimensionCount && squaredDistance < maxSquaredDistance;
-      dimension += 1
+      dimension += 4
     ) {
-      const difference = target[dimension]! - vectors[offset + dimension]!;
-      squaredDistance += difference * difference;
+      const first = target[dimension]! - vectors[offset]!;
+      const second = target[dimension + 1]! - vectors[offset + 1]!;
+      const third = target[dimension + 2]! - vectors[offset + 2]!;
+      const fourth = target[dimension + 3]! - vectors[offset + 3]!;
+      squaredDistance += first * first + second * second + third * third + fourth * fourth;
+      offset += 4;
     }
     if (squaredDistance >= maxSquaredDistance) continue;
     neighbors.push({ index, squaredDistance });

@@ -16,7 +16,7 @@ const HALF_DIRECTION_LENGTH = 38;
 
 /** Strokes whose middles are farther apart, or whose directions agree less, are not compared. */
 const MAX_MIDDLE_DISTANCE = 56;
-const MIN_DIRECTION_COSINE = -0.2;
+const MIN_DIRECTION_COSINE = 0;
 /** Below this cosine, an uncut stroke is compared as if drawn backward. */
 const REVERSAL_COSINE = -0.6;
 
