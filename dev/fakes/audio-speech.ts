@@ -33,7 +33,7 @@ export class FakeSpeech implements SpeechSynthesizer {
   voices: Voice[];
   /** Android shuts the engine down with its Activity; it then accepts text and never calls back. */
   isShutDown = false;
-  /** Android's voice query rejects when the engine fails to initialize. */
+  /** Android's voice query rejects once the engine has been shut down. */
   isVoiceQueryFailing = false;
 
   private waiting: Utterance[] = [];
@@ -51,7 +51,7 @@ export class FakeSpeech implements SpeechSynthesizer {
   }
 
   async getVoices(): Promise<Voice[]> {
-    if (this.isVoiceQueryFailing) throw new Error('speech engine failed to initialize');
+    if (this.isVoiceQueryFailing) throw new Error('speech engine was shut down');
     this.isInitialized = true;
     return this.voices;
   }

@@ -1,6 +1,7 @@
 import { findText, longPress } from '../../support/preview';
 import type { Scene, SceneContext } from '../scene';
 
+const SHEET_OPENING_MS = 700;
 const OSPREYS_URL = '/passage/shijing-001';
 
 function pressAll(...names: string[]) {
@@ -12,6 +13,7 @@ function pressAll(...names: string[]) {
 function askAssistant(question: string) {
   return async (context: SceneContext) => {
     await pressAll('More', 'Study assistant')(context);
+    await context.page.waitForTimeout(SHEET_OPENING_MS);
     await context.page.getByLabel(context.translate('Ask about this passage')).fill(question);
     await context.press('Ask');
   };

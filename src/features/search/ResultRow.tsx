@@ -47,6 +47,7 @@ export function ResultRow({
   return (
     <View style={styles.container}>
       <Touchable
+        testID="result-row"
         aria-label={[text, note, caption, badge].filter(Boolean).join(', ')}
         onPress={() => onPress()}
         style={styles.row}
