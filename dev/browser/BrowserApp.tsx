@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { Text, TextInput } from 'react-native';
+import { Text } from 'react-native';
 
 import { openUserData } from '@/user-data/open-user-data';
 import { saveSettings } from '@/user-data/settings';
@@ -7,13 +7,13 @@ import { saveSettings } from '@/user-data/settings';
 import { DevApp } from '../DevApp';
 import { seedUserData } from '../seed-user-data';
 import { createBrowserServices } from './create-browser-services';
+import { emulatePhoneBehavior } from './phone-behavior';
 import { readPreviewOptions } from './preview-options';
 import { hasTabLock } from './tab-lock';
 
 const SEEDED_KEY = 'weibian-seeded';
 
-// The sheet library calls this React Native function, which react-native-web names differently.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+emulatePhoneBehavior();
 
 const options = readPreviewOptions();
 const services = createBrowserServices(options);
