@@ -581,13 +581,6 @@
     - { passage: liji-005, lemma: 鴈行朋 }
     - { passage: shijing-218, lemma: 景行行 }
     - { passage: shujing-006, lemma: 太行恆 }
-- head: 行
-  reading: xìng
-  zh: 品行，行為。
-  en: Conduct, deeds.
-  usage:
-    - { passage: liji-020, lemma: 其行也 }
-    - { passage: shujing-047, lemma: 之行 }
 - head: 事
   reading: shì
   zh: 事情，職事；侍奉；從事；特指祭祀或戰事。

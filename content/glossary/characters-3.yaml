@@ -2023,8 +2023,8 @@
     - { passage: zuo-148, lemma: 亢杜回 }
 - head: 犧
   reading: xī
-  zh: 毛色純一的祭牲；「犧尊」，酒器名。
-  en: A sacrificial animal of one color; in xizun, a wine vessel.
+  zh: 毛色純一的祭牲。
+  en: A sacrificial animal of one color.
   usage:
     - { passage: shujing-027, lemma: 犧牲 }
 - head: 攝

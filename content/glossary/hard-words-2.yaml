@@ -1483,11 +1483,12 @@
     - { passage: shijing-262, lemma: 釐爾 }
 - head: 釐
   reading: lí
-  zh: 人名、地名用字。
-  en: Used in personal and place names.
+  zh: 治理，整飭；人名、地名用字。
+  en: To govern, put in order; used in personal and place names.
   usage:
+    - { passage: shujing-001, lemma: 允釐百 }
+    - { passage: shujing-052, lemma: 保釐東 }
     - { passage: zuo-272, lemma: 郁釐卒 }
-    - { passage: zuo-174, lemma: 圍釐虺 }
 - head: 仍
   reading: réng
   zh: 依舊，因襲；接連；氏名。

@@ -85,8 +85,6 @@ paragraphs:
     vernacular: 依禮，不隨便討好人，不說做不到的空話。依禮，不超越節度，不侵犯侮慢別人，不喜歡輕佻親暱。修養自身，實踐諾言，叫做好的品行。品行端正，說話合乎道理，這是禮的本質。依禮，只聽說被人取法，沒聽說硬要別人來取法自己。依禮，只聽說學生前來求學，沒聽說老師上門去教。
     readings:
       - {lemma: 好, pinyin: hào}
-      - {lemma: 行, context: 善行, pinyin: xìng}
-      - {lemma: 行, context: 行脩, pinyin: xìng}
   - first: 001-6a.2
     last: 001-6a.21
     opening: 道德仁義
@@ -154,7 +152,6 @@ paragraphs:
     readings:
       - {lemma: 夫, pinyin: fú}
       - {lemma: 弟, context: 弟也, pinyin: tì}
-      - {lemma: 行, pinyin: xìng}
   - first: 001-12a.2
     last: 001-13a.1
     opening: 夫為人子
@@ -507,7 +504,6 @@ paragraphs:
     vernacular: 見聞廣博、記憶力強而能謙讓，努力行善而不懈怠，這樣的人叫做君子。君子不要求別人把好意全都給自己，不要求別人為自己竭盡忠心，這樣才能保全交情。
     readings:
       - {lemma: 識, pinyin: zhì}
-      - {lemma: 行, pinyin: xìng}
   - first: 001-32a.8
     last: 001-32a.18
     opening: 禮曰君子

@@ -332,7 +332,7 @@ paragraphs:
   - first: 017-32a.2
     last: 017-33a.7
     opening: 為人祭曰
-    translation: '115'
+    translation: {lines: '115', supplied: 'When the state was worn down and impoverished, carriages were not carved or fluted, armour was not laced with silk cords, and food vessels were not engraved; men of rank did not wear silk shoes, and horses were not regularly fed on grain.'}
     vernacular: 替別人主祭，把祭肉送人時說「致福」；自己祭祀，把祭肉送給君子時說「膳」；附廟和練祭的祭肉，說「告」。凡是向君子致送祭肉，主人先要查看，在東階的南邊交給使者，面朝南，再拜叩頭送行；使者回來覆命，主人又再拜叩頭。所送的禮：祭祀用牛羊豬三牲的，就把牛的左肩、前腿上下部切成九段；用羊和豬的，就把羊的左肩切成七段；只用一頭豬的，就把豬的左肩切成五段。國家凋敝的時候，車不雕刻花紋，鎧甲不用絲帶裝飾，食器不刻鏤，君子不穿絲鞋，馬不經常餵穀物。
     readings:
       - {lemma: 為, context: 為人, pinyin: wèi, reason: {zh: 替，為了, en: 'for, on behalf of'}}

@@ -204,5 +204,5 @@ paragraphs:
   - first: 018-12a.2
     last: 018-12a.13
     opening: 君子曰大
-    translation: '52'
+    translation: {lines: '52', supplied: 'When the kings of the three dynasties sacrificed to the waters, they all put the river first and the sea after it, for the one is the source and the other is where the waters gather. This is what is meant by attending to the root.'}
     vernacular: 君子說：「最高的德行不限於一種官職，最大的道理不限於一種用途，最大的誠信不靠盟約，最大的天時不使萬物整齊劃一。明察這四點，就可以立志追求根本了。」三代的君王祭祀河川，都是先祭河，後祭海，因為一個是源頭，一個是歸宿。這就叫做致力於根本。

@@ -55,7 +55,6 @@ paragraphs:
       - {lemma: 樂, context: 樂心, pinyin: lè}
       - {lemma: 嘽, pinyin: chǎn}
       - {lemma: 道, context: 道其, pinyin: dǎo}
-      - {lemma: 行, pinyin: xìng}
   - first: 019-1a.42
     last: 019-1a.54
     opening: 凡音者生
@@ -223,7 +222,6 @@ paragraphs:
     readings:
       - {lemma: 行, context: 行綴遠, pinyin: háng}
       - {lemma: 行, context: 行綴短, pinyin: háng}
-      - {lemma: 行, context: 行也, pinyin: xìng}
   - first: 019-9a.2
     last: 019-9a.11
     opening: 大章章之
@@ -234,8 +232,6 @@ paragraphs:
     opening: 天地之道
     translation: '77'
     vernacular: 天地的規律是：寒暑不按時到來就會有疾病，風雨沒有節制就會有饑荒。教化，好比人民的寒暑；教化不及時就會傷害世道。政事，好比人民的風雨；政事沒有節制就不會有功效。那麼先王制作樂，就是效法天地來治理，做得好，人民的行為就會合乎君王的德行了。
-    readings:
-      - {lemma: 行, pinyin: xìng}
   - first: 019-10a.2
     last: 019-10a.13
     opening: 夫豢豕為
@@ -276,9 +272,7 @@ paragraphs:
     readings:
       - {lemma: 稽, pinyin: jī}
       - {lemma: 道, pinyin: dǎo}
-      - {lemma: 行, context: 之行, pinyin: xìng}
       - {lemma: 稱, pinyin: chèn}
-      - {lemma: 行, context: 事行, pinyin: xìng}
       - {lemma: 見, pinyin: xiàn}
   - first: 019-12a.26
     last: 019-13a.1
@@ -297,7 +291,6 @@ paragraphs:
       - {lemma: 樂, context: 和樂, pinyin: yuè}
       - {lemma: 和, context: 和有, pinyin: hè}
       - {lemma: 分, pinyin: fèn}
-      - {lemma: 行, context: 行姦, pinyin: xìng}
       - {lemma: 辟, pinyin: pì}
       - {lemma: 知, pinyin: zhì}
   - first: 019-13a.26
@@ -390,8 +383,6 @@ paragraphs:
     opening: 樂者非謂
     translation: '129'
     vernacular: 樂，並不是指黃鐘大呂、彈琴唱歌、揮盾舉斧，這些是樂的細枝末節，所以由兒童來表演。鋪設筵席，陳列酒樽和俎，擺放籩豆，把登階下階當作禮，這些是禮的細枝末節，所以由執事的人來掌管。樂師只懂得聲律和詩句，所以面朝北彈琴；宗人和祝只懂得宗廟的儀節，所以站在尸的後面；熟習商禮的祝只懂得喪禮的儀節，所以站在喪主的後面。因此，德行有成就的居上，技藝有成就的居下；品行有成就的在前，事務有成就的在後。所以先王分出上下先後，然後才可以為天下制禮作樂。
-    readings:
-      - {lemma: 行, pinyin: xìng}
   - first: 019-24a.2
     last: 019-24a.9
     opening: 魏文侯問

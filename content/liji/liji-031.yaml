@@ -171,7 +171,7 @@ paragraphs:
   - first: 031-9a.18
     last: 031-9a.26
     opening: 子云睦於
-    translation: '58'
+    translation: {lines: '58', supplied: 'Therefore the superior man uses that harmony to unite his clan.'}
     vernacular: 孔子說：「能和父母的親族和睦相處，可以說是孝了。所以君子借著和睦來團聚宗族。《詩》說：『這些好兄弟，相處寬厚有餘；不好的兄弟，卻互相傷害。』」
   - first: 031-9a.27
     last: 031-9a.31
@@ -267,7 +267,7 @@ paragraphs:
   - first: 031-17a.2
     last: 031-18a.1
     opening: 子云夫禮
-    translation: '103'
+    translation: {lines: '103', supplied: 'Therefore man and woman have no dealings without a go-between, and do not meet until the betrothal gifts have been given, for fear that the separation between them be lost.'}
     vernacular: 孔子說：「禮，是用來防止百姓貪戀淫欲，彰明男女的分別，使百姓沒有嫌疑，作為百姓的綱紀的。所以男女沒有媒人就不交往，沒有聘禮就不相見，是怕男女之間沒有分別。用這種辦法防範百姓，百姓還是有私自以身相許的。《詩》說：『砍斧柄該怎麼辦？沒有斧頭就不行；娶妻該怎麼辦？沒有媒人就不成。』『種麻該怎麼辦？先橫著直著把田耕好；娶妻該怎麼辦？一定要先稟告父母。』」
     readings:
       - {lemma: 夫, pinyin: fú}

@@ -50,7 +50,7 @@ paragraphs:
   - first: 044-5a.2
     last: 044-5a.17
     opening: 故孝弟忠
-    translation: '13'
+    translation: {lines: '13', supplied: 'So the ancients gave weight to capping, and because they gave it weight they performed it in the ancestral temple. They performed it there to honour a weighty matter; honouring it, they did not dare to act in it on their own authority; and by not daring to do so they humbled themselves and honoured their ancestors.'}
     vernacular: 所以孝、悌、忠、順的德行樹立了，然後才可以做人；可以做人，然後才可以治理別人。所以聖王重視禮。所以說：「冠禮是禮的開端，是嘉禮中重要的一項。」因此古人重視冠禮；重視冠禮，所以在宗廟裡舉行；在宗廟裡舉行，是為了尊崇這件大事；尊崇大事，就不敢擅自作主；不敢擅自作主，是為了自處謙卑而尊崇祖先。
     readings:
       - {lemma: 弟, pinyin: tì}

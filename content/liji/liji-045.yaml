@@ -93,7 +93,7 @@ paragraphs:
   - first: 045-9a.2
     last: 045-9a.28
     opening: 是故男教
-    translation: '28'
+    translation: {lines: '28', supplied: 'The Son of Heaven cultivates the lessons for men, which is the way of a father; the queen cultivates the obedience of women, which is the way of a mother. Hence it is said, ''The Son of Heaven and the queen are like father and mother.'' Therefore unhemmed sackcloth is worn for the king, on the principle of mourning for a father, and hemmed sackcloth for the queen, on the principle of mourning for a mother.'}
     vernacular: 所以男子的教化不修明，屬陽的事務不得當，上天就顯出譴責，太陽因此發生日食；婦女的順德不修明，屬陰的事務不得當，上天就顯出譴責，月亮因此發生月食。因此發生日食，天子就穿上素服，整頓六官的職事，清除天下陽事中的弊病；發生月食，王后就穿上素服，整頓六宮的職事，清除天下陰事中的弊病。所以天子和王后，就像太陽和月亮，陰和陽，是互相依靠然後才能成功的。天子修明男子的教化，是做父親的道理；王后修明婦女的順德，是做母親的道理。所以說：「天子和王后，就像父親和母親。」因此為天子服斬衰，是取為父親服喪的意義；為王后服齊衰，是取為母親服喪的意義。
     readings:
       - {lemma: 適, context: 適見於天日, pinyin: zhé, reason: {zh: 通「謫」, en: 'For 謫: reproach'}}

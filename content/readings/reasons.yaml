@@ -194,7 +194,6 @@
 綏 ruí: { zh: 通「緌」，下垂的旒或纓飾, en: 'a loan for 緌, a hanging streamer or tassel' }
 勦 chāo: { zh: 襲取別人的言論, en: to appropriate another’s words }
 頃 qīng: { zh: 同「傾」，傾斜。, en: 'The same as 傾, “tilted.”' }
-行 xìng: { zh: 名詞，品行（舊讀）, en: 'conduct, as a noun (traditional reading)' }
 奉 pěng: { zh: 同「捧」，雙手托著, en: 'the same as 捧, to hold in both hands' }
 唯 wěi: { zh: 恭敬的應答聲, en: 'a prompt, respectful “yes”' }
 間 xián: { zh: 同「閒」，空閒, en: 'the same as 閒, leisure' }

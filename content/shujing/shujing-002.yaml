@@ -140,7 +140,6 @@ paragraphs:
     english: The emperor said, “Long! I detest slanderous talk and destructive conduct, which alarm my people. I appoint you to be communicator. Morning and night send out my orders and bring in reports, and be truthful.” The emperor said, “Ah! You twenty-two men, be reverent! Always assist in the work of Heaven.” Every three years he examined achievements, and after three examinations he demoted the dull and promoted the bright, and all the works flourished. He divided and dispersed the Three Miao. Shun was called to service at thirty and held office for thirty years; fifty years later he died while on a tour of the regions.
     readings:
       - {lemma: 說, pinyin: shuō}
-      - {lemma: 行, pinyin: xìng}
       - {lemma: 北, pinyin: bèi}
       - {lemma: 載, context: 載陟, pinyin: zǎi}
     variants:

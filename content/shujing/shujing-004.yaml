@@ -31,8 +31,6 @@ paragraphs:
     opening: 皋陶曰都亦
     vernacular: 皋陶說：「啊！人的行為有九種德。說一個人有德，就要說出：他做了這件事、那件事。」禹說：「是哪九種？」皋陶說：「寬厚而莊重，柔和而能自立，老實而恭謹，有治事之才而敬慎，馴順而果毅，正直而溫和，簡易而方正，剛健而篤實，強勇而合於道義。表彰能長久保持這些德行的人，就吉利了！
     english: Gao Yao said, “Ah! In conduct there are nine virtues. When we say that a man has virtue, we should say that he did this and did that.” Yu said, “What are they?” Gao Yao said, “To be generous yet firm, mild yet independent, honest yet courteous, capable yet reverent, compliant yet resolute, upright yet gentle, easygoing yet scrupulous, hard yet sincere, strong yet just. Give distinction to those who show these constantly, and there will be good fortune!
-    readings:
-      - {lemma: 行, pinyin: xìng}
   - first: 004-1a.51
     last: 004-1a.66
     opening: 日宣三德夙

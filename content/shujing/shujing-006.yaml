@@ -206,8 +206,6 @@ paragraphs:
     opening: 九州攸同四
     vernacular: 九州於是統一，四方的土地都可以居住了。九州的山都開通道路，舉行了旅祭，九州的河都疏通了源頭，九州的湖澤都築起了堤防。四海之內的人都來會聚。水、火、金、木、土、穀六府都治理得很好。各地的土壤都相互比較定出等級，謹慎地徵收財賦，一律以上中下三等土壤為準則，在中國之內定出賦稅。又賜給諸侯土地和姓氏，說：「要把敬重我的德行放在首位，不要違背我的作為。」
     english: So the nine provinces were made one, and the land in all four quarters became habitable. Their mountains were cleared and given sacrifices, their rivers cleaned to the source, and their marshes banked. All within the four seas came together. The six storehouses were in excellent order. All the lands were compared and graded, and revenues carefully fixed; taking the three classes of soil as the standard throughout, he settled the taxes of the central states. He granted lands and surnames, saying, “Put reverence for my virtue first, and do not oppose what I do.”
-    readings:
-      - {lemma: 行, pinyin: xìng}
   - first: 006-2a.254
     last: 006-2a.272
     opening: 五百里甸服

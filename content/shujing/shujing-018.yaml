@@ -95,6 +95,7 @@ paragraphs:
     readings:
       - {lemma: 任, pinyin: rén, reason: {zh: 人名, en: A personal name}}
       - {lemma: 與, pinyin: yù}
+      - {lemma: 長, pinyin: cháng}
     variants:
       - lemma: 掩
         kind: textual

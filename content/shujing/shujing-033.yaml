@@ -47,7 +47,6 @@ paragraphs:
     vernacular: 啊！從早到晚不可有一刻不勤勉。不注重細小的行為，終究會損害大德。好比堆九仞高的山，只差一筐土也不能成功。真能照這樣做，人民就能安居，您也就能世代為王。」
     english: Ah! From morning to night, never be less than diligent. Neglect of small acts will in the end burden your great virtue. In building a mound nine fathoms high, the work may fail for want of one basket of earth. If you truly follow this, the people will keep their homes, and your line will be kings for generations.”
     readings:
-      - {lemma: 行, pinyin: xìng}
       - {lemma: 累, pinyin: lèi}
     variants:
       - lemma: 仞

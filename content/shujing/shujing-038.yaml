@@ -24,7 +24,6 @@ paragraphs:
     english: 'The king spoke thus: “Make my great command clear in the land of Mei. Your reverend father, King Wen, founded his state in the western lands. Morning and evening he warned the lords of the states, the officers, the deputies and the officials, ‘This wine is for sacrifice.’ When Heaven sent down its command and first gave it to our people, it was only for the great sacrifices. When Heaven sends down its terrors, and our people fall into great disorder and lose their virtue, it is always wine that is at work. When states small and great are destroyed, it is always wine that is to blame.'
     readings:
       - {lemma: 喪, context: 喪德, pinyin: sàng}
-      - {lemma: 行, pinyin: xìng}
       - {lemma: 喪, context: 喪亦, pinyin: sàng}
     variants:
       - lemma: 王若

@@ -28,7 +28,6 @@ paragraphs:
     english: 'When the Duke of Zhou was chief minister and directed the officials, the king’s uncles spread rumors. He executed Guan Shu in Shang, confined Cai Shu at Guolin with seven chariots, and reduced Huo Shu to a commoner, unlisted for three years. Cai Zhong was constant in his reverence for virtue, and the Duke of Zhou made him a minister. When Cai Shu died, the duke obtained the king’s order to give him the state of Cai. The king spoke thus: “Young Hu! You have followed virtue, changed your family’s conduct, and been careful of your ways. I therefore appoint you a lord in the eastern lands. Go to your fief, and be reverent! May you cover your predecessor’s fault by loyalty and filial devotion. Make a new track, starting from yourself. Be diligent and never idle, and leave a model to your descendants. Follow the constant teachings of your grandfather, King Wen, and do not defy the king’s command as your father did.'
     readings:
       - {lemma: 乘, pinyin: shèng}
-      - {lemma: 行, pinyin: xìng}
   - first: 045-2a.27
     last: 045-2a.55
     opening: 皇天無親惟

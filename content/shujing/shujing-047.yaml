@@ -24,8 +24,6 @@ paragraphs:
     opening: 古之人迪惟
     vernacular: 古人之中有夏的君主，他們的王室十分強盛，還招求傑出的人來尊奉上帝，確實懂得誠信地實行九德。這些人才敢告訴教導他們的君主說：『我們跪拜叩頭，您是君主了。』又說：『選好您管政事的人，選好您管人民的人，選好您管法律的人，這才算是君主。如果只憑外貌就認為他順從德行，這樣來任用人，這三種職位上就沒有賢人了。』桀的為人，不採用從前任人的辦法，只任用暴虐的人，因此斷絕了後代。
     english: 'Among the ancients were the rulers of Xia. When their house was very strong, they called outstanding men to honor the Lord on High, men who truly knew and faithfully practiced the nine virtues. These dared to instruct their ruler, saying, ‘We bow to the ground: you are the ruler.’ They said, ‘Place well your officers of affairs, place well your shepherds of the people, place well your officers of law; that is to be a ruler. If you judge by faces, suppose men virtuous, and place them accordingly, there will be no just men in these three positions.’ Jie’s way was not to make appointments as in the past. He used only the violent, and had no successor.'
-    readings:
-      - {lemma: 行, pinyin: xìng}
     variants:
       - lemma: 義
         kind: textual

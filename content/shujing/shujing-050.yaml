@@ -33,6 +33,7 @@ paragraphs:
     readings:
       - {lemma: 重, pinyin: chóng}
       - {lemma: 麗, pinyin: lí, reason: {zh: 通「附」, en: 'For 附: to depend on'}}
+      - {lemma: 夫, pinyin: fú}
     variants:
       - lemma: 侗
         kind: textual
