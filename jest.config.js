@@ -1,5 +1,8 @@
 const sharedOptions = {
-  moduleNameMapper: { '/assets/generated/.+\\.(bin|db|png|ttf|wav)$': '<rootDir>/test/support/generated-asset.js', '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '/assets/generated/.+\\.(bin|db|png|ttf|wav)$': '<rootDir>/test/support/generated-asset.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
   roots: ['src', 'test', 'tools', 'dev', 'plugins', 'app'].map((name) => `<rootDir>/${name}`),
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|@gorhom|@formatjs|standard-navigation))',

@@ -68,5 +68,5 @@ const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.surfaceVariant },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 4, paddingHorizontal: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: RADIUS.pill },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: SHADOW.card },
+  selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: SHADOW.card },
 }));

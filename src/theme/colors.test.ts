@@ -6,6 +6,7 @@ const TEXT_ROLES_BY_BACKGROUND = {
   background: ['text', 'textSecondary', 'accent', 'error', 'success'],
   surface: ['text', 'textSecondary', 'accent', 'error', 'success'],
   surfaceVariant: ['text', 'textSecondary', 'accent', 'error'],
+  surfaceRaised: ['text'],
   accentContainer: ['text', 'textSecondary', 'accent'],
   accent: ['onAccent'],
   errorContainer: ['text', 'error'],

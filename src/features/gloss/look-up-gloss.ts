@@ -29,11 +29,7 @@ function listCandidateRuns(cells: LineCell[], characterIndex: number): LineCell[
 }
 
 /** Returns the entries at a character: the longest headword first, then the sense read as in this line. */
-async function findGlossMatches(
-  corpus: Corpus,
-  line: Line,
-  characterIndex: number,
-): Promise<GlossMatch[]> {
+async function findGlossMatches(corpus: Corpus, line: Line, characterIndex: number): Promise<GlossMatch[]> {
   const candidates = listCandidateRuns(splitLineCells(line.traditionalText, line.pinyin), characterIndex).map(
     (run) => ({
       head: run.map((cell) => cell.character).join(''),

@@ -35,7 +35,7 @@ function createCellStyles({ colors, textScales }: Theme, isVerse: boolean, showP
     pinyin: {
       ...createTextStyle('pinyin', textScales),
       color: colors.textSecondary,
-      paddingHorizontal: 1,
+      paddingHorizontal: 1.5,
       marginTop: 4,
       marginBottom: -3,
     },
