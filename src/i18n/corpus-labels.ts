@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react';
 
-import type { BilingualText, PassageSummary } from '@/corpus/types';
+import type { BilingualText, Line, Passage, PassageSummary } from '@/corpus/types';
 
 /** Returns formatters that label corpus records in `locale`. */
 export function createCorpusLabels(locale: string) {
@@ -21,6 +21,10 @@ export function createCorpusLabels(locale: string) {
     /** "Book of Songs · Zhou and South"; a Zuo passage names its year instead of its section. */
     formatSource: (passage: PassageSummary) =>
       `${localize(passage.classicName)} · ${localize(passage.subtitle ?? passage.sectionName)}`,
+    /** The text beside a passage's first line on a card: that line's English, or else the introduction. */
+    formatLead: ({ introduction }: Pick<Passage, 'introduction'>, firstLine: Line | null) =>
+      (isEnglish && firstLine?.english?.replaceAll('\n', ' / ')) ||
+      (introduction ? localize(introduction) : ''),
     /** "詩經 · 關雎". */
     formatCitation: (passage: PassageSummary) =>
       `${passage.classicName.zh} · ${(passage.subtitle ?? passage.title).zh}`,

@@ -35,7 +35,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
 }));
 
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => require('react-native').View);
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {
+  const { useImperativeHandle } = require('react');
+  const { View } = require('react-native');
+  return function Swipeable({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ reset: () => undefined }));
+    return <View {...props} />;
+  };
+});
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock('../../assets/generated/handwriting-license.json', () => ({}), { virtual: true });
 

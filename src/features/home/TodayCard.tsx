@@ -60,9 +60,6 @@ function PassageHero({
   const columns =
     availableWidth >= MIN_VERTICAL_LAYOUT_WIDTH ? splitVerticalColumns(passage.firstLine) : null;
   const reason = pick.hint ? labels.localize(pick.hint.name) : t`Passage of the day`;
-  const summary =
-    (labels.isEnglish && firstLine?.english?.replaceAll('\n', ' ')) ||
-    (passage.introduction && labels.localize(passage.introduction));
 
   return (
     <Touchable
@@ -86,7 +83,7 @@ function PassageHero({
               </AppText>
             )}
             <AppText variant="quote" fontSize={15} color="onHeroSecondary" numberOfLines={columns ? 4 : 2}>
-              {summary}
+              {labels.formatLead(passage, firstLine)}
             </AppText>
             <View>
               <AppText variant="cardTitle" color="onHero">

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { CardList } from '@/components/CardList';
 import { Icon } from '@/components/Icon';
@@ -13,6 +13,30 @@ import { RADIUS } from '@/theme/tokens';
 
 const SWIPE_WIDTH = 110;
 const SWIPE_THRESHOLD = 80;
+
+function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      containerStyle={styles.swipeable}
+      rightThreshold={SWIPE_THRESHOLD}
+      onSwipeableOpen={() => {
+        onDelete();
+        // The list recycles this row for another item.
+        swipeableRef.current?.reset();
+      }}
+      renderRightActions={() => (
+        <View style={styles.deleteAction}>
+          <Icon name="delete-outline" color="error" />
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
 
 interface DatedListProps<Item> {
   /** Newest first. */
@@ -54,20 +78,7 @@ export function DatedList<Item>({
             <SectionLabel>{formatDay(date)}</SectionLabel>
           </View>
         )}
-        {/* The key resets the swipe when the list recycles this row for another item. */}
-        <Swipeable
-          key={getKey(item)}
-          containerStyle={styles.swipeable}
-          rightThreshold={SWIPE_THRESHOLD}
-          onSwipeableOpen={() => onDelete(item)}
-          renderRightActions={() => (
-            <View style={styles.deleteAction}>
-              <Icon name="delete-outline" color="error" />
-            </View>
-          )}
-        >
-          {renderCard(item)}
-        </Swipeable>
+        <SwipeToDelete onDelete={() => onDelete(item)}>{renderCard(item)}</SwipeToDelete>
       </>
     );
   }

@@ -89,16 +89,15 @@ function createTitleBadge({ title }: PassageSummary): string {
 
 export function createTodayTimeline(context: TimelineContext, days: DailyPassage[]): WidgetEntry[] {
   const { i18n } = context;
-  const { localize, isEnglish } = createCorpusLabels(i18n.locale);
-  const entries = days.map(({ date, hint, passage, firstLine }) => {
-    const english = isEnglish ? firstLine?.english?.replaceAll('\n', ' ') : undefined;
-    return createQuotationEntry(context, date, passage, {
+  const { localize, formatLead } = createCorpusLabels(i18n.locale);
+  const entries = days.map(({ date, hint, passage, firstLine }) =>
+    createQuotationEntry(context, date, passage, {
       url: createPassageUrl(passage.id),
       heading: hint ? localize(hint.name) : i18n._(msg`Passage of the day`),
       line: passage.firstLine,
-      translation: english ?? (passage.introduction ? localize(passage.introduction) : ''),
-    });
-  });
+      translation: formatLead(passage, firstLine),
+    }),
+  );
   return [...entries, createExpiryEntry(context, i18n._(WIDGET_LABELS.TodayWidget.title))];
 }
 
